@@ -1,0 +1,45 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const serverTests = {
+  testTimeout: 180_000,
+  hookTimeout: 180_000,
+  globalSetup: 'server/test/support/buildFirst.ts',
+};
+
+export default defineConfig({
+  resolve: { alias: { '@core': fileURLToPath(new URL('core/src', import.meta.url)) } },
+  test: {
+    maxWorkers: 2,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'core',
+          include: ['core/**/*.test.ts'],
+          testTimeout: 60_000,
+          setupFiles: 'core/test/seed.ts',
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['server/**/*.test.ts'],
+          exclude: ['server/test/models/**'],
+          ...serverTests,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'models',
+          include: ['server/test/models/**/*.test.ts'],
+          ...serverTests,
+          testTimeout: 1_200_000,
+          hookTimeout: 1_200_000,
+        },
+      },
+    ],
+  },
+});
