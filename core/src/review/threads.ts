@@ -1,0 +1,22 @@
+import type { Comment } from './comment.schema';
+
+type Threadable = Pick<Comment, 'id' | 'parentId' | 'shown' | 'createdAt'>;
+
+export interface Thread<Item = Comment> {
+  comment: Item;
+  replies: Item[];
+}
+
+const byAge = (a: Threadable, b: Threadable) =>
+  Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.id.localeCompare(b.id);
+
+/** Threads in the order in which the video reaches them; replies, oldest first. */
+export function threadsOf<Item extends Threadable>(comments: Item[]): Thread<Item>[] {
+  const threads = new Map<string, Thread<Item>>();
+  for (const comment of comments) if (!comment.parentId) threads.set(comment.id, { comment, replies: [] });
+  for (const reply of comments.filter(({ parentId }) => parentId).sort(byAge))
+    threads.get(reply.parentId ?? '')?.replies.push(reply);
+  return [...threads.values()].sort(
+    (a, b) => a.comment.shown.timeMs - b.comment.shown.timeMs || byAge(a.comment, b.comment),
+  );
+}
