@@ -1,9 +1,29 @@
 import { z } from 'zod';
 import { typedLine, uuid } from '../fields';
-import { defineRoutes } from './routeSpec';
+import { defineRoutes, listOf } from './routeSpec';
 
 export const assetKinds = ['video', 'audio', 'speech', 'render', 'thumbnail'] as const;
 export const assetStatuses = ['uploading', 'ready', 'failed'] as const;
+export const proxyStatuses = ['pending', 'ready', 'failed'] as const;
+
+const filmstripSchema = z
+  .object({
+    url: z.string(),
+    count: z.int(),
+    columns: z.int(),
+    rows: z.int(),
+    tileWidth: z.int(),
+    tileHeight: z.int(),
+    intervalMs: z.int(),
+  })
+  .describe('One JPEG of tiles, row by row. Tile n shows the source at n times `intervalMs`');
+export type Filmstrip = z.input<typeof filmstripSchema>;
+
+const waveformSchema = z.object({
+  msPerPeak: z.int(),
+  peaks: z.array(z.int()).describe('The loudest sample of each stretch, 0 to 255'),
+});
+export type Waveform = z.input<typeof waveformSchema>;
 
 const assetSchema = z.object({
   id: uuid,
@@ -20,6 +40,13 @@ const assetSchema = z.object({
   width: z.int().nullable().describe('As displayed, after rotation'),
   height: z.int().nullable(),
   hasAudio: z.boolean(),
+  playUrl: z
+    .string()
+    .nullable()
+    .describe('The proxy; until that is made, the upload itself if every player can show it'),
+  proxyStatus: z.enum(proxyStatuses),
+  filmstrip: filmstripSchema.nullable(),
+  hasWaveform: z.boolean(),
 });
 export type MediaAsset = z.input<typeof assetSchema>;
 
@@ -43,4 +70,14 @@ export const mediaRoutes = defineRoutes({
     response: assetSchema,
   },
   'GET /media/:id': { summary: 'An upload or a stored file', access: 'user', response: assetSchema },
+  'GET /projects/:id/media': {
+    summary: "A project's uploaded videos and music, oldest first",
+    access: { member: 'project' },
+    response: listOf(assetSchema),
+  },
+  'GET /media/:id/waveform': {
+    summary: 'The loudness of an upload over time, once `hasWaveform` is set',
+    access: { member: 'asset' },
+    response: waveformSchema,
+  },
 });
