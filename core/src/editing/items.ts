@@ -1,0 +1,100 @@
+/** Edits to single texts, speech items and clips that leave the footage where it is. */
+import { limits } from '../limits';
+import { frameAt, msOfFrame } from '../timeline/frames';
+import { frameCountOf } from '../timeline/placement';
+import type { Clip, SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
+import type { Edge } from './cuts';
+
+const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
+
+const changeById = <Item extends { id: string }>(items: Item[], id: string, change: (item: Item) => Item) =>
+  items.map((item) => (item.id === id ? change(item) : item));
+
+export type ClipChange = Partial<Pick<Clip, 'volume' | 'muted' | 'color'>>;
+
+export const changeClip = (timeline: Timeline, id: string, change: ClipChange): Timeline => ({
+  ...timeline,
+  clips: changeById(timeline.clips, id, (clip) => ({ ...clip, ...change })),
+});
+
+export const changeText = (timeline: Timeline, id: string, change: Partial<TextItem>): Timeline => ({
+  ...timeline,
+  texts: changeById(timeline.texts, id, (text) => ({ ...text, ...change })),
+});
+
+/** Audio made for other words or another voice no longer belongs to the item. */
+export const changeSpeech = (timeline: Timeline, id: string, change: Partial<SpeechItem>): Timeline => ({
+  ...timeline,
+  speech: changeById(timeline.speech, id, (item) => {
+    const { assetId, ...changed } = { ...item, ...change };
+    return changed.text === item.text && changed.voice === item.voice ? { ...item, ...change } : changed;
+  }),
+});
+
+/** Removes a text or a speech item. */
+export const removeItem = (timeline: Timeline, id: string): Timeline => ({
+  ...timeline,
+  texts: timeline.texts.filter((text) => text.id !== id),
+  speech: timeline.speech.filter((item) => item.id !== id),
+});
+
+/** Starts a text or a speech item at another time. A text keeps its length, and stops at the video's ends. */
+export function moveItem(timeline: Timeline, id: string, startMs: number): Timeline {
+  const { fps } = timeline.canvas;
+  const frames = frameCountOf(timeline);
+  const text = timeline.texts.find((candidate) => candidate.id === id);
+  const length = text ? clamp(frameAt(text.endMs, fps) - frameAt(text.startMs, fps), 1, frames) : 1;
+  const start = clamp(frameAt(startMs, fps), 0, frames - length);
+  return text
+    ? changeText(timeline, id, { startMs: msOfFrame(start, fps), endMs: msOfFrame(start + length, fps) })
+    : changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) });
+}
+
+/** Moves one end of a text, which keeps at least one frame. */
+export function trimText(timeline: Timeline, id: string, edge: Edge, timeMs: number): Timeline {
+  const { fps } = timeline.canvas;
+  const frames = frameCountOf(timeline);
+  const text = timeline.texts.find((candidate) => candidate.id === id);
+  if (!text) return timeline;
+  const wanted = frameAt(timeMs, fps);
+  if (edge === 'start') {
+    const end = clamp(frameAt(text.endMs, fps), 1, frames);
+    return changeText(timeline, id, {
+      startMs: msOfFrame(clamp(wanted, 0, end - 1), fps),
+      endMs: msOfFrame(end, fps),
+    });
+  }
+  const start = Math.min(frameAt(text.startMs, fps), frames - 1);
+  return changeText(timeline, id, {
+    startMs: msOfFrame(start, fps),
+    endMs: msOfFrame(clamp(wanted, start + 1, frames), fps),
+  });
+}
+
+const titleMs = 3000;
+const titleHeights = [0.5, 0.3, 0.7, 0.18, 0.82];
+
+/** Adds a title that reads on any footage, white with an outline, clear of the texts already on screen. */
+export function addTitle(timeline: Timeline, id: string, content: string, atMs: number): Timeline {
+  if (timeline.texts.length >= limits.texts) return timeline;
+  const shown = timeline.texts.filter((text) => text.startMs < atMs + titleMs && text.endMs > atMs);
+  const y = titleHeights.find((height) => shown.every((text) => Math.abs(text.y - height) > 0.08)) ?? 0.5;
+  const title = { id, content, startMs: 0, endMs: titleMs, x: 0.5, y, sizePt: 88, color: '#FFFFFF' };
+  return moveItem({ ...timeline, texts: [...timeline.texts, title] }, id, atMs);
+}
+
+/** The copy follows the original in time, or sits just below it when there is no time left. */
+export function duplicateText(timeline: Timeline, id: string, copyId: string): Timeline {
+  const text = timeline.texts.find((candidate) => candidate.id === id);
+  if (!text || timeline.texts.length >= limits.texts) return timeline;
+  const { fps } = timeline.canvas;
+  const fits = 2 * frameAt(text.endMs, fps) - frameAt(text.startMs, fps) <= frameCountOf(timeline);
+  const y = fits ? text.y : text.y + (text.y > 0.8 ? -0.1 : 0.1);
+  const withCopy = { ...timeline, texts: [...timeline.texts, { ...text, id: copyId, y }] };
+  return fits ? moveItem(withCopy, copyId, text.endMs) : withCopy;
+}
+
+export function addSpeech(timeline: Timeline, item: SpeechItem): Timeline {
+  if (timeline.speech.length >= limits.speechItems) return timeline;
+  return moveItem({ ...timeline, speech: [...timeline.speech, item] }, item.id, item.startMs);
+}
