@@ -1,0 +1,102 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { setPriority, tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { execa } from 'execa';
+
+/** Containers that hold their own media. Playlists and scripts (HLS, concat, DASH) would open other files. */
+const readableFormats =
+  'mov,matroska,avi,mpegts,mpeg,flv,asf,ogg,gif,mxf,dv,mp3,wav,w64,flac,aac,aiff,caf,ac3,eac3,amr';
+
+/** Input arguments for a file that a user sent: ffmpeg reads that file and nothing that it refers to. */
+export const guardedInput = (path: string): string[] => [
+  ...['-protocol_whitelist', 'file', '-format_whitelist', readableFormats],
+  ...['-i', `file:${resolve(path)}`],
+];
+
+export interface RunOptions {
+  timeLimitMs?: number;
+  signal?: AbortSignal;
+  /** Standard input, `pipe:0`. */
+  input?: Readable;
+  /** Written to a private folder that is the program's working directory, so filters name them plainly. */
+  files?: Record<string, Buffer | string>;
+  /** Nobody waits for the result, so it gets only the processor time that is left over. */
+  background?: boolean;
+  /** Receives the end of the log of a run that succeeded. */
+  onLog?: (log: string) => void;
+}
+
+export class FfmpegFailure extends Error {
+  constructor(
+    readonly reason: 'failed' | 'killed' | 'timed_out',
+    readonly log: string,
+  ) {
+    super(`ffmpeg ${reason}: ${log.slice(-1000)}`);
+  }
+}
+
+const defaultTimeLimitMs = 10 * 60_000;
+const keptLogLength = 16_000;
+/** Both are below the server's own priority, which keeps requests quick while every core encodes. */
+const niceness = { waitedFor: 10, background: 19 };
+
+async function* run(program: string, args: string[], options: RunOptions): AsyncGenerator<Buffer> {
+  const { timeLimitMs = defaultTimeLimitMs, signal, input, files = {} } = options;
+  const names = Object.entries(files);
+  const folder = names.length > 0 ? await mkdtemp(join(tmpdir(), 'video-review-ffmpeg-')) : undefined;
+  try {
+    if (folder) await Promise.all(names.map(([name, data]) => writeFile(join(folder, name), data)));
+    signal?.throwIfAborted();
+    const child = execa(program, args, {
+      ...(input ? { input } : { stdin: 'ignore' }),
+      cwd: folder,
+      cancelSignal: signal,
+      timeout: timeLimitMs,
+      killSignal: 'SIGKILL',
+      buffer: false,
+      reject: false,
+    });
+    let log = '';
+    child.stderr.on('data', (chunk: Buffer) => (log = (log + chunk.toString()).slice(-keptLogLength)));
+    if (child.pid) lowerPriority(child.pid, options.background ? niceness.background : niceness.waitedFor);
+    let readToEnd = false;
+    try {
+      yield* child.stdout;
+      readToEnd = true;
+    } finally {
+      if (!readToEnd) child.kill();
+    }
+    const result = await child;
+    signal?.throwIfAborted();
+    // The program is missing, or its input failed.
+    if (result.cause) throw result.cause;
+    if (result.timedOut) throw new FfmpegFailure('timed_out', log);
+    // 255 is ffmpeg's answer to SIGINT and SIGTERM.
+    if (result.failed)
+      throw new FfmpegFailure(result.signal || result.exitCode === 255 ? 'killed' : 'failed', log);
+    options.onLog?.(log);
+  } finally {
+    if (folder) await rm(folder, { recursive: true, force: true });
+  }
+}
+
+function lowerPriority(pid: number, nice: number) {
+  try {
+    setPriority(pid, nice);
+  } catch {
+    // The server itself was started at a lower priority, which the child has inherited.
+  }
+}
+
+/** ffmpeg's standard output as it comes. Throws at the end if it failed; leaving the loop early stops it. */
+export const streamFfmpeg = (args: string[], options: RunOptions = {}): AsyncGenerator<Buffer> =>
+  run('ffmpeg', ['-hide_banner', '-nostdin', '-nostats', '-v', 'error', '-y', ...args], options);
+
+/** Runs ffmpeg to its end, and gives its standard output. */
+export const runFfmpeg = (args: string[], options?: RunOptions): Promise<Buffer> =>
+  buffer(streamFfmpeg(args, options));
+
+export const streamFfprobe = (args: string[], options: RunOptions): AsyncGenerator<Buffer> =>
+  run('ffprobe', ['-v', 'error', ...args], options);

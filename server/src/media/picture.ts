@@ -1,0 +1,107 @@
+import { longestSourceSide, type MediaFacts, type PictureFacts } from '@core/render/mediaFacts';
+import type { Size } from '@core/timeline/canvas';
+import { exactRate, secondsOfFrame, type FrameRate } from '@core/timeline/frames';
+import { guardedInput, type RunOptions } from './ffmpeg';
+import { sdrTable } from './pictureLut';
+
+export interface PictureRequest {
+  size: Size;
+  fit: 'fit' | 'fill';
+  fps: FrameRate;
+  /** Frames count at `fps` from source time 0. Past the picture's end, its last frame is held. */
+  fromFrame: number;
+  frameCount: number;
+  /** Scales more quickly and less sharply. */
+  quick?: boolean;
+}
+
+export interface PictureReading {
+  /** Input arguments, `-i` included. Timestamps stay the file's own: see `soundFromZero`. */
+  input: string[];
+  /** The stream to filter, as `-map` names it. */
+  stream: string;
+  /** Gives upright, square-pixel, limited-range BT.709 yuv420p frames, numbered from 0 at the rate asked for. */
+  filter: string;
+  /** For `runFfmpeg`. */
+  files: NonNullable<RunOptions['files']>;
+}
+
+/** Output arguments for what a `PictureReading` gives: its tags, and nothing of the source's metadata. */
+export const pictureOutput = (fps: FrameRate, frameCount: number): string[] => [
+  ...['-r', rateOf(fps), '-fps_mode', 'cfr', '-frames:v', String(frameCount)],
+  ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv'],
+  ...['-map_metadata', '-1', '-map_chapters', '-1'],
+  // A damaged stretch shows as a player would show it, and does not fail the whole video.
+  ...['-max_error_rate', '1'],
+];
+
+/** With `-copyts` among the input arguments, puts sound on the picture's clock: gaps are filled, a lead is cut. */
+export const soundFromZero = ({ zeroUs }: MediaFacts): string =>
+  `asetpts=PTS-(${zeroUs / 1e6})/TB,aresample=async=1:min_hard_comp=0.02:first_pts=0`;
+
+export function readPicture(path: string, facts: MediaFacts, request: PictureRequest): PictureReading {
+  const { picture } = facts;
+  if (!picture) throw new Error('This file has no picture');
+  const { fps, fromFrame, frameCount } = request;
+
+  // A frame shows the last picture that begins before its own start plus this much, which absorbs the
+  // rounding and jitter of the source's timestamps.
+  const sourceRate = picture.rate * (picture.interlaced ? 2 : 1);
+  const slackUs = Math.round(0.45e6 * Math.min(1 / sourceRate, secondsOfFrame(1, fps)));
+  const startUs = secondsOfFrame(fromFrame, fps) * 1e6 + slackUs;
+  const keyframeUs = picture.keyframesUs.findLast((time) => time <= startUs);
+  const seekUs = keyframeUs === undefined ? 0 : facts.zeroUs + keyframeUs - picture.seekLeadUs + 100;
+
+  const mapsGamut = picture.color.transfer !== 'sdr' || picture.color.primaries !== 'bt709';
+  const filters = [
+    ...(picture.interlaced ? ['bwdif=mode=send_field:deint=interlaced'] : []),
+    `settb=AVTB,setpts=PTS-(${facts.zeroUs + slackUs})`,
+    `fps=${rateOf(fps)}:round=up:eof_action=pass,tpad=stop=-1:stop_mode=clone`,
+    `trim=start_pts=${fromFrame},setpts=PTS-${fromFrame}`,
+    ...(picture.transparent ? ['format=gbrap,premultiply=inplace=1'] : []),
+    ...shapeAndColor(picture, request, mapsGamut),
+    'sidedata=delete,setsar=1',
+    'setparams=field_mode=prog:range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709',
+    // Holds the first picture where it starts late.
+    `fps=${rateOf(fps)}:start_time=0,trim=end_pts=${frameCount}`,
+  ];
+  return {
+    input: [
+      ...['-copyts', '-max_pixels', String(longestSourceSide ** 2)],
+      // The filters choose the frames: ffmpeg's own accurate seek would drop a picture that is still showing.
+      ...(seekUs > 0 ? ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', `${seekUs}us`] : []),
+      ...guardedInput(path),
+    ],
+    stream: `0:${picture.stream}`,
+    filter: filters.join(','),
+    files: mapsGamut ? { 'sdr.cube': sdrTable(picture.color) } : {},
+  };
+}
+
+function shapeAndColor(
+  { color }: PictureFacts,
+  { size: { width, height }, fit, quick }: PictureRequest,
+  mapsGamut: boolean,
+): string[] {
+  // How much wider than the canvas the picture is. ffmpeg works it out, as the size can change within a file.
+  const wider = `(dar*${height}/${width})`;
+  // Rounding a canvas to even sides must not leave a hairline of black.
+  const differs = `gt(abs(${wider}-1),0.01)`;
+  const even = (side: number, factor: string) => `'max(2,2*round(${side}*if(${differs},${factor},1)/2))'`;
+  const [scaledWidth, scaledHeight] =
+    fit === 'fit' ? [even(width, `min(1,${wider})`), even(height, `min(1,1/${wider})`)] : [width, height];
+
+  const flags = `flags=${quick ? 'bilinear' : 'bicubic'}`;
+  const scale = `scale=${scaledWidth}:${scaledHeight}:${flags}:in_color_matrix=${color.matrix}:in_range=${color.range}`;
+  const toBt709 = 'out_color_matrix=bt709:out_range=limited,format=yuv420p';
+  return [
+    ...(fit === 'fill' ? [`crop='min(iw,ceil(iw/${wider}))':'min(ih,ceil(ih*${wider}))'`] : []),
+    mapsGamut ? `${scale},format=gbrp10le,lut3d=sdr.cube,scale=${flags}:${toBt709}` : `${scale}:${toBt709}`,
+    ...(fit === 'fit' ? [`pad=${width}:${height}:-1:-1`] : []),
+  ];
+}
+
+function rateOf(fps: FrameRate): string {
+  const { frames, seconds } = exactRate(fps);
+  return `${frames}/${seconds}`;
+}
