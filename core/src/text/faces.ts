@@ -1,0 +1,65 @@
+import type { Lettering } from './textLook';
+
+/** Each face is one file of an npm package. The app lists the same files as assets. */
+export const faceFiles = {
+  inter: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+  playfair: '@expo-google-fonts/playfair-display/700Bold/PlayfairDisplay_700Bold.ttf',
+  anton: '@expo-google-fonts/anton/400Regular/Anton_400Regular.ttf',
+  nunito: '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
+  caveat: '@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf',
+  notoJapanese: '@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf',
+  zenMincho: '@expo-google-fonts/zen-old-mincho/700Bold/ZenOldMincho_700Bold.ttf',
+  delaGothic: '@expo-google-fonts/dela-gothic-one/400Regular/DelaGothicOne_400Regular.ttf',
+  zenMaru: '@expo-google-fonts/zen-maru-gothic/700Bold/ZenMaruGothic_700Bold.ttf',
+  yusei: '@expo-google-fonts/yusei-magic/400Regular/YuseiMagic_400Regular.ttf',
+  notoChinese: '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf',
+  notoKorean: '@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf',
+  notoArabic: '@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf',
+  notoHebrew: '@expo-google-fonts/noto-sans-hebrew/700Bold/NotoSansHebrew_700Bold.ttf',
+  notoThai: '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf',
+  notoDevanagari: '@expo-google-fonts/noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold.ttf',
+  emoji: 'twemoji-colr-font/twemoji.woff2',
+} as const;
+export type FaceId = keyof typeof faceFiles;
+
+/** `averageAdvance` is the width of a letter of English text, in ems, for estimates made without the files. */
+export const families = {
+  sans: { latin: 'inter', japanese: 'notoJapanese', averageAdvance: 0.52 },
+  serif: { latin: 'playfair', japanese: 'zenMincho', averageAdvance: 0.48 },
+  display: { latin: 'anton', japanese: 'delaGothic', averageAdvance: 0.42 },
+  rounded: { latin: 'nunito', japanese: 'zenMaru', averageAdvance: 0.5 },
+  handwriting: { latin: 'caveat', japanese: 'yusei', averageAdvance: 0.46 },
+} as const satisfies Record<Lettering['font'], { latin: FaceId; japanese: FaceId; averageAdvance: number }>;
+
+/** Caveat is drawn small for its em; this keeps a title's size when its font changes. */
+export const faceZoom = (face: FaceId): number => (face === 'caveat' ? 1.3 : 1);
+
+const scriptFaces: [RegExp, FaceId][] = [
+  [/[\u0600-\u06ff\u0750-\u077f\u0870-\u08ff\ufb50-\ufdff\ufe70-\ufefc]/, 'notoArabic'],
+  [/[\u0590-\u05ff\ufb1d-\ufb4f]/, 'notoHebrew'],
+  [/[\u0e00-\u0e7f]/, 'notoThai'],
+  [/[\u0900-\u097f]/, 'notoDevanagari'],
+  [/[\u1100-\u11ff\u3130-\u318f\uac00-\ud7ff]/, 'notoKorean'],
+];
+const eastAsian = /[\u2e80-\u9fff\uf900-\ufaff\ufe10-\ufe6f\uff00-\uffef\u{20000}-\u{3ffff}]/u;
+const symbol = /[\u2000-\u2bff\u{1f100}-\u{1f2ff}]/u;
+const pictograph = /\p{Extended_Pictographic}/u;
+
+export const isEmoji = (grapheme: string): boolean =>
+  /\p{Emoji_Presentation}|\p{Emoji}\ufe0f|\u20e3/u.test(grapheme) && !grapheme.includes('\ufe0e');
+
+export const isFullWidth = (grapheme: string): boolean =>
+  eastAsian.test(grapheme) || /[\uac00-\ud7ff]/.test(grapheme) || isEmoji(grapheme);
+
+/** The faces worth trying for one character, best first. A large file is named only if it can help. */
+export function facesToTry(grapheme: string, font: Lettering['font']): FaceId[] {
+  const { latin, japanese } = families[font];
+  if (isEmoji(grapheme)) return ['emoji', latin];
+  const ofScript = scriptFaces.find(([script]) => script.test(grapheme));
+  if (ofScript) return [ofScript[1]];
+  if (eastAsian.test(grapheme)) return [japanese, 'notoJapanese', 'notoChinese'];
+  const faces: FaceId[] = [latin, 'inter'];
+  if (symbol.test(grapheme)) faces.push(japanese, 'notoJapanese');
+  if (pictograph.test(grapheme)) faces.push('emoji');
+  return faces;
+}
