@@ -1,0 +1,66 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import type { IconName } from './Icon';
+import { Row } from './Row';
+
+interface Action {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+interface Props {
+  visible: boolean;
+  title: string;
+  message?: string;
+  actions: (Action | false | undefined)[];
+  onClose: () => void;
+}
+
+/** Closes itself, then runs the chosen action. Keep it mounted and switch `visible`. */
+export function ActionList({ actions, ...dialog }: Props) {
+  const { t } = useTranslation();
+  const afterDismissal = useRef<() => void>(undefined);
+
+  function choose({ onPress }: Action) {
+    dialog.onClose();
+    // iOS refuses a second dialog or a picker until this one has gone.
+    if (Platform.OS === 'ios') afterDismissal.current = onPress;
+    else onPress();
+  }
+
+  return (
+    <Dialog
+      {...dialog}
+      onDismiss={() => {
+        afterDismissal.current?.();
+        afterDismissal.current = undefined;
+      }}
+      buttons={[<Button key="cancel" variant="secondary" label={t('cancel')} onPress={dialog.onClose} />]}
+    >
+      <View>
+        {actions.map(
+          (action) =>
+            action && (
+              <Row
+                key={action.label}
+                flush
+                title={action.label}
+                subtitle={action.hint}
+                icon={action.icon}
+                destructive={action.destructive}
+                disabled={action.disabled}
+                onPress={() => choose(action)}
+              />
+            ),
+        )}
+      </View>
+    </Dialog>
+  );
+}

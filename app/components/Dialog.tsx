@@ -1,0 +1,82 @@
+import { Children, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { themedStyles } from '@design/theme';
+import { radius, raisedShadow, size, space } from '@design/tokens';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** Buttons, which share one row equally. The main one goes last. */
+  buttons?: ReactNode[];
+  /** Escape, Android's Back, or a tap outside. */
+  onClose: () => void;
+  /** Ignores taps outside, which would lose typed text. */
+  keepOpen?: boolean;
+  onDismiss?: () => void;
+}
+
+export function Dialog({ visible, title, message, children, buttons, onClose, keepOpen, onDismiss }: Props) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      visible={visible}
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => !keepOpen}
+          onResponderRelease={onClose}
+        />
+        <View style={styles.dialog}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="subtitle"
+            center
+            numberOfLines={3}
+            style={styles.inset}
+          >
+            {title}
+          </Text>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {!!message && <Text center>{message}</Text>}
+            {children}
+          </ScrollView>
+          <View style={[styles.buttons, styles.inset]}>
+            {Children.map(buttons, (button) => button && <View style={styles.button}>{button}</View>)}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.overlay },
+  dialog: {
+    width: '90%',
+    maxWidth: size.dialog,
+    maxHeight: '85%',
+    gap: space.sm,
+    paddingVertical: space.xl,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+    boxShadow: raisedShadow,
+  },
+  inset: { paddingHorizontal: space.xl },
+  content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  button: { flexGrow: 1, flexBasis: 120 },
+}));

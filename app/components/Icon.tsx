@@ -1,0 +1,22 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { useTheme } from '@design/theme';
+import type { Colors } from '@design/tokens';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: keyof Colors;
+}
+
+/** Decoration only: the control around it carries the label. Holds its place while the font loads. */
+export function Icon({ name, size = 23, color = 'text' }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+      <Ionicons name={name} size={size} color={colors[color]} />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { themedStyles } from '@design/theme';
+import { radius, size, space } from '@design/tokens';
+import { SliderTrack, type SliderTrackProps } from './SliderTrack';
+import { Text } from './Text';
+
+interface Props extends SliderTrackProps {
+  /** People see and type `value * scale`: 100 with the unit "%", or 0.001 with "s". */
+  scale?: number;
+  unit?: string;
+}
+
+/** Reads a number with or without its unit, with a decimal comma, or in full-width digits. */
+const readNumber = (typed: string) =>
+  Number.parseFloat(typed.normalize('NFKC').replace(/[−ー]/, '-').replace(',', '.'));
+
+export function Slider({ scale = 1, unit = '', ...track }: Props) {
+  const { label, value, min, max, step, onChange, onCommit, disabled } = track;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [typed, setTyped] = useState<string>();
+  const shown = `${Number((value * scale).toFixed(2))}${unit}`;
+
+  function finishTyping() {
+    const number = readNumber(typed ?? '') / scale;
+    setTyped(undefined);
+    if (Number.isNaN(number)) return;
+    const next = Math.min(max, Math.max(min, Number(number.toFixed(Number.isInteger(step) ? 0 : 6))));
+    onChange(next);
+    onCommit?.(next);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text style={styles.label}>{label}</Text>
+      <SliderTrack {...track} valueText={shown} />
+      <TextInput
+        aria-label={t('exactValue', { label })}
+        value={typed ?? shown}
+        onChangeText={setTyped}
+        onBlur={finishTyping}
+        editable={!disabled}
+        selectTextOnFocus
+        // The decimal pad of iOS has no minus sign.
+        keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+        returnKeyType="done"
+        style={styles.value}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, type }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { width: type.body.fontSize * 6.2 },
+  value: {
+    width: type.input.fontSize * 4,
+    height: size.target,
+    padding: 0,
+    textAlign: 'center',
+    fontSize: type.input.fontSize,
+    fontVariant: ['tabular-nums'],
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderRadius: radius.option,
+  },
+}));

@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { create } from 'zustand';
+import { themedStyles } from '@design/theme';
+import { radius, raisedShadow, size, space } from '@design/tokens';
+import { Text } from './Text';
+
+interface Options {
+  tone?: 'info' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+const useToast = create<{ toast?: Options & { message: string } }>(() => ({}));
+const hide = () => useToast.setState({ toast: undefined });
+
+export const showToast = (message: string, options?: Options) =>
+  useToast.setState({ toast: { message, ...options } });
+
+export function ToastHost() {
+  const styles = useStyles();
+  const { toast } = useToast();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const readingMs = Math.max(
+      toast.action || toast.tone === 'error' ? 6000 : 3000,
+      toast.message.length * 70,
+    );
+    const timer = setTimeout(hide, readingMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={styles.host}>
+      {toast && (
+        <View style={[styles.toast, toast.tone === 'error' && styles.error, !toast.action && styles.inert]}>
+          <Text variant="label" color="onFill" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Pressable
+              role="button"
+              style={styles.action}
+              onPress={() => {
+                hide();
+                toast.action?.onPress();
+              }}
+            >
+              <Text variant="label" color="onFill" style={styles.actionLabel}>
+                {toast.action.label}
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  host: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: 120,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    borderRadius: radius.dialog + space.md,
+    backgroundColor: colors.accentFill,
+    boxShadow: raisedShadow,
+  },
+  error: { backgroundColor: colors.dangerFill },
+  inert: { pointerEvents: 'none' },
+  message: { flexShrink: 1, maxWidth: size.dialog, paddingVertical: space.md },
+  action: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,24 @@
+import enCommon from './locales/en/common.json';
+import enPlayer from './locales/en/player.json';
+import enReview from './locales/en/review.json';
+import enDecision from './locales/en/decision.json';
+import jaCommon from './locales/ja/common.json';
+import jaPlayer from './locales/ja/player.json';
+import jaReview from './locales/ja/review.json';
+import jaDecision from './locales/ja/decision.json';
+
+/** All that the Review page loads. */
+export const reviewStrings = {
+  en: {
+    common: enCommon,
+    player: enPlayer,
+    review: enReview,
+    decision: enDecision,
+  },
+  ja: {
+    common: jaCommon,
+    player: jaPlayer,
+    review: jaReview,
+    decision: jaDecision,
+  },
+};

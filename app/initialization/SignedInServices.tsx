@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+import { followProjects } from '@features/realtime/projectEvents';
+
+/** Mounted for as long as someone is signed in, whatever the screen. */
+export function SignedInServices({ token }: { token: string }) {
+  useEffect(() => followProjects(token), [token]);
+  return null;
+}

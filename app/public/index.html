@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #fff;
+        -webkit-text-size-adjust: 100%;
+      }
+      #root {
+        display: flex;
+      }
+      [data-drag] {
+        touch-action: none;
+        user-select: none;
+        -webkit-user-select: none;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1a1a1a;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This page needs JavaScript. このページには JavaScript が必要です。</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,9 @@
+import { Screen } from '@components/Screen';
+
+export default function AccountScreen() {
+  return (
+    <Screen title="Account" inTabs>
+      {null}
+    </Screen>
+  );
+}

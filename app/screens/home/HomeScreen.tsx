@@ -1,0 +1,9 @@
+import { Screen } from '@components/Screen';
+
+export default function HomeScreen() {
+  return (
+    <Screen title="Home" inTabs>
+      {null}
+    </Screen>
+  );
+}
