@@ -1,0 +1,6 @@
+export default {
+  dialect: 'postgresql',
+  schema: './server/src/data/schema',
+  out: './server/migrations',
+  casing: 'snake_case',
+};

@@ -1,0 +1,88 @@
+import { join, resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+const userFolders = envPaths('video-review-editing', { suffix: '' });
+const folder = z.string().transform((path) => resolve(path));
+const commaList = z.string().transform((list) =>
+  list
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean),
+);
+
+const environmentSchema = z
+  .object({
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, abort: true, error: 'must start with http:// or https://' })
+      .refine((url) => new URL(url).pathname === '/', 'must have no path')
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    TRUST_PROXY: commaList.default([]),
+    ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    DATA_DIR: folder.default(userFolders.data),
+    DATABASE_URL: z.string().optional(),
+    SECRET_KEY: z.string().min(32).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string().optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: z.url().optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    RENDER_CACHE_GB: z.coerce.number().positive().default(20),
+    MODEL_DIR: folder.default(join(userFolders.cache, 'models')),
+    LANGUAGE_MODEL: z.string().optional(),
+    LANGUAGE_SERVER_URL: z.url().optional(),
+    LANGUAGE_SERVER_KEY: z.string().optional(),
+    SPEECH_MODEL: z.string().optional(),
+    ALLOWED_SIGN_UPS: commaList.default([]),
+    CHAT_ALLOWED_HOSTS: commaList.default([]),
+  })
+  .check(({ value, issues }) => {
+    if (!value.S3_BUCKET) return;
+    for (const name of ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'SECRET_KEY'] as const)
+      if (!value[name])
+        issues.push({ code: 'custom', input: value, path: [name], message: 'is needed with S3_BUCKET' });
+  });
+
+export type Settings = z.infer<typeof environmentSchema> & {
+  /** Set by the `stand-in` command alone, never by the environment. */
+  standIn: boolean;
+};
+
+/** A fault in the set-up that the operator can mend; it is printed without a stack. */
+export class SetupError extends Error {}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(environment).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const parsed = environmentSchema.safeParse(Object.fromEntries(given));
+  if (parsed.success) return { ...parsed.data, standIn: false };
+  throw new SetupError(
+    parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
+  );
+}
+
+/** Anyone can sign in to the stand-in, so it must reach no real store, mail server or network. */
+export function standInSettings(environment: NodeJS.ProcessEnv, throwawayDir: string): Settings {
+  const settings = readSettings({
+    ...environment,
+    S3_BUCKET: '',
+    DATABASE_URL: '',
+    SMTP_URL: '',
+    SECRET_KEY: '',
+  });
+  return {
+    ...settings,
+    standIn: true,
+    ROLE: 'all',
+    HOST: '127.0.0.1',
+    PUBLIC_URL: undefined,
+    DATA_DIR: throwawayDir,
+  };
+}

@@ -1,0 +1,94 @@
+import type { Access, TicketScope } from '@core/api/routeSpec';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { HttpError, linkInactive, notFound } from '../core/errors';
+import type { UserRow } from '../data/schema/accounts';
+import { sessions } from '../data/schema/accounts';
+import { projectMembers } from '../data/schema/projects';
+import { shareLinks, type ReviewerRow, type ShareLinkRow } from '../data/schema/review';
+import type { Services } from '../services';
+import { findActiveLink, findReviewer, findSession, linkIsActive, sessionIsLive } from './credentials';
+import type { Membership } from './membership';
+import { readTicket, type Ticket, type Viewer } from './tickets';
+
+export interface UserCaller {
+  user: UserRow;
+  sessionId: string;
+  viewer: Viewer;
+}
+
+export interface LinkCaller {
+  link: ShareLinkRow;
+  projectId: string;
+  /** Present when the call carries a valid reviewer token. */
+  reviewer: ReviewerRow | undefined;
+  viewer: Viewer;
+}
+
+interface TicketCaller {
+  ticket: Ticket;
+  projectId: string;
+  viewer: Viewer;
+}
+
+/** What a handler learns from its route's access rule. */
+export type CallerOf<Rule> = Rule extends 'user'
+  ? UserCaller
+  : Rule extends { member: string }
+    ? UserCaller & Membership
+    : Rule extends 'link'
+      ? LinkCaller
+      : Rule extends 'reviewer'
+        ? LinkCaller & { reviewer: ReviewerRow }
+        : Rule extends { ticket: string }
+          ? TicketCaller
+          : unknown;
+
+export type Caller = Partial<UserCaller & LinkCaller & TicketCaller>;
+
+const bearerToken = (request: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+async function ticketCaller({ db, secrets }: Services, scope: TicketScope, text: string, origin: string) {
+  const ticket = readTicket(secrets, scope, text);
+  if (!ticket) throw notFound();
+  const { viewer, projectId } = ticket;
+  if (viewer.kind === 'link') {
+    if (!(await db.$count(shareLinks, and(eq(shareLinks.id, viewer.id), linkIsActive)))) throw linkInactive();
+  } else {
+    const [member] = await db
+      .select({ userId: sessions.userId })
+      .from(sessions)
+      .innerJoin(projectMembers, eq(projectMembers.userId, sessions.userId))
+      .where(and(eq(sessions.id, viewer.id), sessionIsLive, eq(projectMembers.projectId, projectId)));
+    if (!member) throw notFound();
+  }
+  return { ticket, projectId, viewer: { ...viewer, origin } };
+}
+
+/** Finds out who is calling, before the body is read. Membership is checked after that, as it may need the body. */
+export async function identify(
+  services: Services,
+  access: Access,
+  request: FastifyRequest,
+  origin: string,
+): Promise<Caller> {
+  const { db } = services;
+  const params = request.params as { token?: string; ticket?: string };
+  const token = bearerToken(request);
+
+  if (access === 'public') return {};
+  if (access === 'link' || access === 'reviewer') {
+    const link = await findActiveLink(db, params.token ?? '');
+    if (!link) throw linkInactive();
+    const reviewer = token ? await findReviewer(db, link.id, token) : undefined;
+    if (access === 'reviewer' && !reviewer) throw new HttpError(401, 'common:name_needed');
+    return { link, reviewer, projectId: link.projectId, viewer: { kind: 'link', id: link.id, origin } };
+  }
+  if (access !== 'user' && 'ticket' in access)
+    return ticketCaller(services, access.ticket, params.ticket ?? '', origin);
+
+  const session = token ? await findSession(db, token) : undefined;
+  if (!session) throw new HttpError(401, 'common:signed_out');
+  return { ...session, viewer: { kind: 'session', id: session.sessionId, origin } };
+}

@@ -1,0 +1,44 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { readSettings, SetupError, standInSettings } from './core/settings';
+import { startServer, type OnStop } from './startServer';
+
+const stopStepLimitMs = 20_000;
+const stopping = new AbortController();
+const stopSteps: Parameters<OnStop>[0][] = [];
+const onStop: OnStop = (step) => void stopSteps.unshift(step);
+
+async function serve(standIn: boolean): Promise<void> {
+  const settings = standIn
+    ? standInSettings(process.env, await mkdtemp(join(tmpdir(), 'video-review-editing-stand-in-')))
+    : readSettings(process.env);
+  if (standIn) onStop(() => rm(settings.DATA_DIR, { recursive: true, force: true }));
+  const address = await startServer(settings, stopping.signal, onStop);
+  console.log(
+    settings.ROLE === 'worker' ? 'The worker is ready.' : `Video Review Editing is ready at ${address}/app`,
+  );
+  if (standIn)
+    console.log(`Any address signs in with the code 000000. ${settings.DATA_DIR} is deleted at the end.`);
+  else if (!settings.SMTP_URL) console.log(`Sign-in codes appear here. Data is kept in ${settings.DATA_DIR}`);
+}
+
+const stopRequested = new Promise((resolve) => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+});
+// One failed background task must not take every request down with it.
+process.on('unhandledRejection', (error) =>
+  console.error('Unhandled:', error instanceof Error ? error.stack : error),
+);
+
+try {
+  await serve(process.argv[2] === 'stand-in');
+  await stopRequested;
+} catch (error) {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exitCode = 1;
+}
+stopping.abort();
+for (const step of stopSteps) await Promise.race([step().catch(console.error), sleep(stopStepLimitMs)]);
+process.exit();

@@ -1,0 +1,47 @@
+import type { ProjectEvent } from '@core/api/events';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../data/database';
+import { projects } from '../data/schema/projects';
+import { defineTopic, type Signals } from '../data/signals';
+
+export type EventSubscriber = (tx: Database, event: ProjectEvent) => Promise<void>;
+
+export const projectEventTopic = defineTopic<ProjectEvent>('project-event');
+export const linkChangedTopic = defineTopic<{ linkId: string }>('link-changed');
+export const accountChangedTopic = defineTopic<{ userId: string }>('account-changed');
+
+const excerptLength = 200;
+
+/** Tells other capabilities and open sockets what happened. Pass the transaction: sockets hear once it commits. */
+export class Events {
+  private readonly subscribers: EventSubscriber[] = [];
+
+  constructor(private readonly signals: Signals) {}
+
+  subscribe(subscriber: EventSubscriber): void {
+    this.subscribers.push(subscriber);
+  }
+
+  /** For the project's members only. */
+  async publish(tx: Database, details: Omit<ProjectEvent, 'projectTitle'>): Promise<void> {
+    const [project] = await tx
+      .select({ title: projects.title })
+      .from(projects)
+      .where(eq(projects.id, details.projectId));
+    if (!project) return;
+    const text = details.text && [...details.text].slice(0, excerptLength).join('');
+    const event = { ...details, text, projectTitle: project.title };
+    for (const subscriber of this.subscribers) await subscriber(tx, event);
+    await this.signals.send(tx, projectEventTopic, event);
+  }
+
+  /** Makes the links' open pages ask again what they may see, and closes those whose link is now inactive. */
+  async linksChanged(tx: Database, linkIds: string[]): Promise<void> {
+    for (const linkId of linkIds) await this.signals.send(tx, linkChangedTopic, { linkId });
+  }
+
+  /** Makes the users' open apps refetch, and closes those whose session has ended. */
+  async accountsChanged(tx: Database, userIds: string[]): Promise<void> {
+    for (const userId of userIds) await this.signals.send(tx, accountChangedTopic, { userId });
+  }
+}
