@@ -13,6 +13,7 @@ import enAccount from './locales/en/account.json';
 import enTeam from './locales/en/team.json';
 import enIntegrations from './locales/en/integrations.json';
 import enNotifications from './locales/en/notifications.json';
+import enTimeline from '../../core/locales/en/timeline.json';
 import jaAuth from './locales/ja/auth.json';
 import jaHome from './locales/ja/home.json';
 import jaVersions from './locales/ja/versions.json';
@@ -28,6 +29,7 @@ import jaAccount from './locales/ja/account.json';
 import jaTeam from './locales/ja/team.json';
 import jaIntegrations from './locales/ja/integrations.json';
 import jaNotifications from './locales/ja/notifications.json';
+import jaTimeline from '../../core/locales/ja/timeline.json';
 
 /** What the signed-in app adds to `reviewStrings`. */
 export const memberStrings = {
@@ -47,6 +49,7 @@ export const memberStrings = {
     team: enTeam,
     integrations: enIntegrations,
     notifications: enNotifications,
+    timeline: enTimeline,
   },
   ja: {
     auth: jaAuth,
@@ -64,5 +67,6 @@ export const memberStrings = {
     team: jaTeam,
     integrations: jaIntegrations,
     notifications: jaNotifications,
+    timeline: jaTimeline,
   },
 };
