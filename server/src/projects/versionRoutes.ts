@@ -1,13 +1,17 @@
+import { describeChange } from '@core/changes/change';
+import { mergeTimelines } from '@core/changes/mergeTimelines';
+import type { Timeline } from '@core/timeline/timeline.schema';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { found } from '../core/errors';
+import type { Translate } from '../core/i18n';
 import type { Database } from '../data/database';
 import { pageOf, readCursor } from '../data/pagination';
 import { users } from '../data/schema/accounts';
-import { versions } from '../data/schema/projects';
+import { versions, type VersionRow } from '../data/schema/projects';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
-import { completeTimeline } from './completeTimeline';
+import { assertSavable, completeTimeline } from './completeTimeline';
 import { presentVersion } from './presentVersion';
 import { appendVersion, loadVersion, lockNewestVersion } from './versionLog';
 
@@ -16,6 +20,14 @@ const versionsWithAuthors = (db: Database) =>
     .select({ version: versions, authorName: users.displayName })
     .from(versions)
     .leftJoin(users, eq(users.id, versions.authorId));
+
+async function mergeOnto(tx: Database, newest: VersionRow, base: VersionRow, draft: Timeline, t: Translate) {
+  await assertSavable(tx, newest.projectId, draft);
+  const { timeline, replaced } = mergeTimelines({ base: base.timeline, theirs: newest.timeline, draft });
+  const { authorName } = found(await versionsWithAuthors(tx).where(eq(versions.id, newest.id)));
+  const clashes = replaced.map((change) => describeChange(change, t));
+  return { timeline, merge: { ontoNumber: newest.number, authorName, clashes } };
+}
 
 export function versionRoutes(router: Router, services: Services): void {
   const { db } = services;
@@ -37,10 +49,13 @@ export function versionRoutes(router: Router, services: Services): void {
     return presentVersion(services, viewer, version, authorName);
   });
 
-  router.transact('POST /projects/:id/versions', async ({ tx, projectId, body, user, viewer }) => {
+  router.transact('POST /projects/:id/versions', async ({ tx, projectId, body, user, viewer, t }) => {
     const newest = await lockNewestVersion(tx, projectId);
-    const base = await loadVersion(tx, projectId, body.baseVersionId);
-    const timeline = completeTimeline(body.timeline, base.timeline);
+    const base =
+      body.baseVersionId === newest.id ? newest : await loadVersion(tx, projectId, body.baseVersionId);
+    const draft = completeTimeline(body.timeline, base.timeline);
+    const { timeline, merge } =
+      base === newest ? { timeline: draft, merge: null } : await mergeOnto(tx, newest, base, draft, t);
     const note = body.note ?? '';
     const version = await appendVersion(services, tx, {
       after: newest,
@@ -49,7 +64,7 @@ export function versionRoutes(router: Router, services: Services): void {
       source: 'manual',
       note,
     });
-    return { ...presentVersion(services, viewer, version, user.displayName), merge: null };
+    return { ...presentVersion(services, viewer, version, user.displayName), merge };
   });
 
   router.transact('POST /versions/:id/restore', async ({ tx, projectId, params, user, viewer, t }) => {
