@@ -1,10 +1,46 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@components/Banner';
 import { Screen } from '@components/Screen';
-import type { ScreenProps } from '@features/routing/routes';
+import { Text } from '@components/Text';
+import { radius, size, space } from '@design/tokens';
+import { useSession } from '@features/auth/session';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
 
-export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export default function SignInScreen() {
+  const { t } = useTranslation(['auth', 'common']);
+  const expired = useSession((session) => session.expired);
+  const [email, setEmail] = useState('');
+  const [sentTo, setSentTo] = useState<string>();
+
   return (
-    <Screen title="SignIn" onBack={navigation.goBack}>
-      {null}
+    <Screen offlineMessage={t('offline')}>
+      <View style={styles.form}>
+        <View style={styles.welcome}>
+          <Image source={require('../../assets/favicon.png')} accessibilityLabel="" style={styles.logo} />
+          <Text role="heading" variant="display" center>
+            {t('common:appName')}
+          </Text>
+          <Text color="muted" center>
+            {t('tagline')}
+          </Text>
+        </View>
+        {expired && <Banner message={t('expired')} />}
+        {sentTo ? (
+          <CodeStep email={sentTo} onBack={() => setSentTo(undefined)} />
+        ) : (
+          <EmailStep email={email} onEmailChange={setEmail} onCodeSent={setSentTo} />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: size.dialog, margin: 'auto', gap: space.lg, padding: space.sm },
+  welcome: { alignItems: 'center', gap: space.xs, paddingBottom: space.xxl },
+  logo: { width: 64, height: 64, marginBottom: space.sm, borderRadius: radius.dialog },
+});

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { fromBrowserFile } from './browserFile';
+import type * as Phone from './useDroppedFile';
+
+export const useDroppedFile: typeof Phone.useDroppedFile = (onFile, enabled = true) => {
+  const focused = useIsFocused();
+  const [hovering, setHovering] = useState(false);
+
+  const hear = useEffectEvent(async (event: DragEvent) => {
+    if (!event.dataTransfer?.types.includes('Files')) return;
+    // Otherwise the browser leaves the app to show the file.
+    event.preventDefault();
+    setHovering(enabled && event.type === 'dragover');
+    const [file] = event.dataTransfer.files;
+    if (enabled && event.type === 'drop' && file)
+      onFile(await fromBrowserFile(file), file.type.startsWith('audio/') ? 'audio' : 'video');
+  });
+
+  useEffect(() => {
+    if (!focused) return;
+    const listening = new AbortController();
+    for (const type of ['dragover', 'dragleave', 'drop'] as const)
+      addEventListener(type, (event) => hear(event), { signal: listening.signal });
+    return () => listening.abort();
+  }, [focused]);
+
+  return hovering;
+};
