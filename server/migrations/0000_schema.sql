@@ -17,6 +17,65 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "approval_history" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "approval_history_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"project_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"round_number" integer,
+	"version_id" uuid,
+	"version_number" integer,
+	"timeline_hash" text,
+	"stage_name" text,
+	"approver_id" uuid,
+	"actor_user_id" uuid,
+	"actor_name" text,
+	"identified_by" text,
+	"note" text DEFAULT '' NOT NULL,
+	"detail" text DEFAULT '' NOT NULL,
+	"once_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "approval_history_onceKey_unique" UNIQUE("once_key")
+);
+--> statement-breakpoint
+CREATE TABLE "approval_plans" (
+	"project_id" uuid PRIMARY KEY NOT NULL,
+	"stages" jsonb NOT NULL,
+	"allow_download" boolean NOT NULL,
+	"language" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "approval_rounds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"version_id" uuid NOT NULL,
+	"version_number" integer NOT NULL,
+	"timeline_hash" text NOT NULL,
+	"requested_by_id" uuid,
+	"status" text NOT NULL,
+	"stages" jsonb NOT NULL,
+	"awaited_user_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"is_stalled" boolean DEFAULT false NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "approval_rounds_projectId_number_unique" UNIQUE("project_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "approvers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"user_id" uuid,
+	"guest_name" text,
+	"guest_email" text,
+	"verified_reviewer_id" uuid,
+	"verified_round_id" uuid,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "approvers_linkId_unique" UNIQUE("link_id")
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"project_id" uuid,
@@ -131,6 +190,15 @@ CREATE TABLE "server_facts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_history" ADD CONSTRAINT "approval_history_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_history" ADD CONSTRAINT "approval_history_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_plans" ADD CONSTRAINT "approval_plans_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_rounds" ADD CONSTRAINT "approval_rounds_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_rounds" ADD CONSTRAINT "approval_rounds_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_rounds" ADD CONSTRAINT "approval_rounds_requested_by_id_users_id_fk" FOREIGN KEY ("requested_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvers" ADD CONSTRAINT "approvers_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvers" ADD CONSTRAINT "approvers_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvers" ADD CONSTRAINT "approvers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_members" ADD CONSTRAINT "project_members_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -146,6 +214,11 @@ ALTER TABLE "link_versions" ADD CONSTRAINT "link_versions_version_id_versions_id
 ALTER TABLE "reviewers" ADD CONSTRAINT "reviewers_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "approval_history_project_id_id_index" ON "approval_history" USING btree ("project_id","id");--> statement-breakpoint
+CREATE INDEX "approval_history_actor_user_id_index" ON "approval_history" USING btree ("actor_user_id");--> statement-breakpoint
+CREATE INDEX "approval_rounds_version_id_index" ON "approval_rounds" USING btree ("version_id");--> statement-breakpoint
+CREATE INDEX "approvers_project_id_index" ON "approvers" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "approvers_user_id_index" ON "approvers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "assets_project_id_index" ON "assets" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "assets_uploader_id_index" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "project_members_user_id_index" ON "project_members" USING btree ("user_id");--> statement-breakpoint

@@ -117,12 +117,13 @@ export const approvalRoutes = defineRoutes({
   'POST /versions/:id/decisions': {
     summary: 'Decide as a team member who is an approver',
     access: { member: 'version' },
-    body: decision,
+    body: decision.extend({ approverId: uuid }),
     response: versionApproval,
   },
   'POST /versions/:id/decisions/withdraw': {
     summary: "Withdraw a team member's decision while its stage is open",
     access: { member: 'version' },
+    body: z.object({ approverId: uuid }),
     response: versionApproval,
   },
   'GET /projects/:id/approval-history': {

@@ -16,22 +16,28 @@ test.each([
   expect(continuesApprover(stored, sent)).toBe(expected),
 );
 
-test('an id outranks a name', () => {
-  const stored = [
-    { id: '1', name: 'Client' },
-    { id: '2', name: 'Legal' },
+const stage = (id, name, ...people) => ({ id, name, approvers: people.map((person) => guest(person)) });
+
+test('a stage continues by id or by name, but not under a new name with new people', () => {
+  const stored = [stage('1', 'Client', 'Rin'), stage('2', 'Legal', 'Lee'), stage('3', 'Supervisor', 'Sam')];
+  const sent = [
+    stage(undefined, 'Client', 'Kai'),
+    stage('1', 'Agency', 'Rin'),
+    stage(undefined, 'legal', 'Mo'),
+    stage('3', 'Buyer', 'Ana'),
   ];
-  expect(
-    continuedStageIds(stored, [{ name: 'Client' }, { id: '1', name: 'Agency' }, { name: 'legal' }]),
-  ).toEqual([undefined, '1', '2']);
+  expect(continuedStageIds(stored, sent)).toEqual([undefined, '1', '2', undefined]);
 });
 
 test('no stored stage is continued twice, and no foreign id is taken', () => {
-  const stored = ['a', 'b', 'c'].map((id) => ({ id, name: id }));
+  const stored = ['a', 'b', 'c'].map((id) => stage(id, id, id));
   const letter = fc.constantFrom('a', 'b', 'c', 'x');
   fc.assert(
-    fc.property(fc.array(fc.record({ id: fc.option(letter, { nil: undefined }), name: letter })), (sent) => {
-      const ids = continuedStageIds(stored, sent).filter(Boolean);
+    fc.property(fc.array(fc.tuple(fc.option(letter, { nil: undefined }), letter, letter)), (sent) => {
+      const ids = continuedStageIds(
+        stored,
+        sent.map((parts) => stage(...parts)),
+      ).filter(Boolean);
       expect(new Set(ids).size).toBe(ids.length);
       expect(ids).not.toContain('x');
     }),

@@ -1,10 +1,18 @@
-import type { SentApprover, SentStage } from './plan.schema';
+interface Person {
+  name: string | null;
+  email: string | null;
+  userId?: string | null;
+}
 
-type Person = Pick<SentApprover, 'name' | 'email' | 'userId'>;
+interface Stage {
+  id?: string;
+  name: string;
+  approvers: Person[];
+}
 
-const nameKey = (name: string) => name.normalize('NFKC').toLowerCase();
+const nameKey = (name: string | null) => name?.normalize('NFKC').toLowerCase();
 
-export const isSameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
+const isSameName = (a: string | null, b: string | null) => nameKey(a) === nameKey(b);
 
 /** Whether two entries of one stage would be one person. */
 function isSamePerson(a: Person, b: Person): boolean {
@@ -22,17 +30,21 @@ export function continuesApprover(stored: Person, sent: Person): boolean {
   return isSameName(stored.name, sent.name) && (stored.email === null || stored.email === sent.email);
 }
 
-/** For each sent stage, the id of the stored stage that it continues: by id, or else by name. */
-export function continuedStageIds(
-  stored: { id: string; name: string }[],
-  sent: Pick<SentStage, 'id' | 'name'>[],
-): (string | undefined)[] {
-  const free = new Map(stored.map(({ id, name }) => [id, name]));
-  const claim = (id: string | undefined) => (id !== undefined && free.delete(id) ? id : undefined);
-  const byId = sent.map(({ id }) => claim(id));
-  return sent.map(
-    ({ name }, index) => byId[index] ?? claim([...free].find(([, other]) => isSameName(other, name))?.[0]),
-  );
+/**
+ * For each sent stage, the id of the stored stage that it continues: by id, or else by name. One with a new
+ * name and all new people is a new stage whatever its id, since a stage's approvers share their comments.
+ */
+export function continuedStageIds(stored: (Stage & { id: string })[], sent: Stage[]): (string | undefined)[] {
+  const free = new Set(stored);
+  function claim(matches: (candidate: Stage) => boolean) {
+    const match = [...free].find(matches);
+    if (match) free.delete(match);
+    return match?.id;
+  }
+  const sharesPeople = (a: Stage, b: Stage) =>
+    a.approvers.some((person) => b.approvers.some((other) => continuesApprover(person, other)));
+  const byId = sent.map((stage) => claim((old) => old.id === stage.id && sharesPeople(old, stage)));
+  return sent.map((stage, index) => byId[index] ?? claim((old) => isSameName(old.name, stage.name)));
 }
 
 export interface PlanProblem {
@@ -40,13 +52,11 @@ export interface PlanProblem {
   /** The field at fault, as a path joined with dots. */
   field: string;
   stage: string;
-  name?: string;
+  name?: string | null;
 }
 
 /** What makes a plan unusable although each of its fields is valid. */
-export function planProblems(
-  stages: { name: string; requiresCode: boolean; approvers: Person[] }[],
-): PlanProblem[] {
+export function planProblems(stages: (Stage & { requiresCode: boolean })[]): PlanProblem[] {
   return stages.flatMap(({ name: stage, requiresCode, approvers }, s) => {
     const problems: PlanProblem[] = [];
     if (stages.slice(0, s).some(({ name }) => isSameName(name, stage))) {

@@ -12,7 +12,10 @@ export type StatusFilter = (typeof statusFilters)[number];
 /** Where a project's approval stands, for one user. */
 export const projectStatusSchema = z.object({
   state: z.enum(['none', ...statusFilters]),
-  versionNumber: z.int().nullable(),
+  versionNumber: z
+    .int()
+    .nullable()
+    .describe('Of the latest round. With state `none`: approved, but edited since'),
   stageName: z.string().nullable(),
   dueAt: timestamp.nullable(),
 });

@@ -1,13 +1,15 @@
 import type { Round, RoundStage, Verdict } from './round.types';
 
-export const openStageOf = (round: Round): RoundStage | undefined =>
+type Stages = Pick<Round, 'stages'>;
+
+export const openStageOf = (round: Stages): RoundStage | undefined =>
   round.stages.find((stage) => stage.state === 'open');
 
 export const verdictOf = (stage: RoundStage, approverId: string): Verdict | undefined =>
   stage.verdicts.find((verdict) => verdict.approverId === approverId);
 
 /** The approver's stage, once it has opened. Until then the round does not exist for them. */
-export const reachedStageOf = (round: Round, approverId: string): RoundStage | undefined =>
+export const reachedStageOf = (round: Stages, approverId: string): RoundStage | undefined =>
   round.stages.find((stage) => stage.state !== 'waiting' && stage.approverIds.includes(approverId));
 
 export function meetsRule(stage: RoundStage): boolean {
@@ -30,5 +32,5 @@ export function awaitedIn(stage: RoundStage): string[] {
 }
 
 /** The open stage, when a later one is not meant to see the version yet. */
-export const stageHoldingBack = (round: Round): RoundStage | undefined =>
+export const stageHoldingBack = (round: Stages): RoundStage | undefined =>
   round.stages.some((stage) => stage.state === 'waiting') ? openStageOf(round) : undefined;

@@ -1,16 +1,54 @@
 import type { projectStatusSchema, StatusFilter } from '@core/approvals/projectStatus.schema';
-import { sql, type SQL } from 'drizzle-orm';
+import { openStageOf } from '@core/approvals/roundQueries';
+import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../data/database';
+import { approvalRounds as rounds } from '../data/schema/approvals';
+import { projects } from '../data/schema/projects';
 
-export async function projectStatuses(_db: Database, _userId: string, _projectIds: string[]) {
-  return (_projectId: string): z.output<typeof projectStatusSchema> => ({
-    state: 'none',
-    versionNumber: null,
-    stageName: null,
-    dueAt: null,
-  });
+type Status = z.output<typeof projectStatusSchema>;
+
+const noStatus: Status = { state: 'none', versionNumber: null, stageName: null, dueAt: null };
+
+/** What a project's latest round means to the user. Home's words and its filters both come from here. */
+const stateFor = (userId: string) => sql<Status['state']>`case
+  when ${rounds.status} = 'pending' and (${rounds.isStalled} or ${userId} = any(${rounds.awaitedUserIds}))
+    then 'waiting_for_me'
+  when ${rounds.status} = 'pending' then 'waiting_for_others'
+  when ${rounds.status} = 'changes_requested' then 'changes_requested'
+  when ${rounds.status} = 'approved' and ${rounds.versionId} = ${projects.currentVersionId} then 'approved'
+  else 'none' end`;
+
+export async function projectStatuses(db: Database, userId: string, projectIds: string[]) {
+  const latest = await db
+    .selectDistinctOn([rounds.projectId], {
+      projectId: rounds.projectId,
+      status: rounds.status,
+      versionNumber: rounds.versionNumber,
+      stages: rounds.stages,
+      state: stateFor(userId),
+    })
+    .from(rounds)
+    .innerJoin(projects, eq(projects.id, rounds.projectId))
+    .where(inArray(rounds.projectId, projectIds))
+    .orderBy(rounds.projectId, desc(rounds.number));
+  const byProject = new Map(latest.map((round) => [round.projectId, round]));
+
+  return (projectId: string): Status => {
+    const round = byProject.get(projectId);
+    if (!round || round.status === 'cancelled') return noStatus;
+    const stage = openStageOf(round);
+    return {
+      state: round.state,
+      versionNumber: round.versionNumber,
+      stageName: stage?.name ?? null,
+      dueAt: stage?.dueAt ? new Date(stage.dueAt) : null,
+    };
+  };
 }
 
 /** Keeps the rows of `projects` that have this status for the user. */
-export const statusCondition = (_userId: string, _filter: StatusFilter): SQL => sql`false`;
+export const statusCondition = (userId: string, filter: StatusFilter): SQL => sql`(
+  select ${stateFor(userId)} from ${rounds}
+  where ${rounds.projectId} = ${projects.id} order by ${rounds.number} desc limit 1
+) = ${filter}`;
