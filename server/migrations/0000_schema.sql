@@ -87,6 +87,15 @@ CREATE TABLE "assets" (
 	"status" text NOT NULL,
 	"duration_ms" integer,
 	"facts" jsonb,
+	"failure" jsonb,
+	"next_chunk" integer DEFAULT 0 NOT NULL,
+	"later_chunks" integer[] DEFAULT '{}' NOT NULL,
+	"proxy_status" text DEFAULT 'pending' NOT NULL,
+	"filmstrip" jsonb,
+	"has_waveform" boolean DEFAULT false NOT NULL,
+	"script" jsonb,
+	"saved" boolean DEFAULT false NOT NULL,
+	"touched_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

@@ -16,7 +16,7 @@ const filmstripSchema = z
     tileHeight: z.int(),
     intervalMs: z.int(),
   })
-  .describe('One JPEG of tiles, row by row. Tile n shows the source at n times `intervalMs`');
+  .describe('One JPEG of tiles, row by row. Tile n shows the source near n times `intervalMs`');
 export type Filmstrip = z.input<typeof filmstripSchema>;
 
 const waveformSchema = z.object({
@@ -44,6 +44,7 @@ const assetSchema = z.object({
     .string()
     .nullable()
     .describe('The proxy; until that is made, the upload itself if every player can show it'),
+  originalUrl: z.string().nullable().describe('The upload itself, for players that can decode it'),
   proxyStatus: z.enum(proxyStatuses),
   filmstrip: filmstripSchema.nullable(),
   hasWaveform: z.boolean(),
@@ -70,8 +71,14 @@ export const mediaRoutes = defineRoutes({
     response: assetSchema,
   },
   'GET /media/:id': { summary: 'An upload or a stored file', access: 'user', response: assetSchema },
+  'DELETE /media/:id': { summary: 'Give up an upload that no project uses yet', access: 'user' },
+  'GET /files/:ticket/:name': {
+    summary: 'An upload, its proxy or its filmstrip, or a speech item, with byte ranges',
+    access: { ticket: 'asset' },
+    produces: 'application/octet-stream',
+  },
   'GET /projects/:id/media': {
-    summary: "A project's uploaded videos and music, oldest first",
+    summary: "A project's uploaded videos and music, oldest first, on one page",
     access: { member: 'project' },
     response: listOf(assetSchema),
   },

@@ -1,9 +1,15 @@
-import { assetKinds, assetStatuses } from '@core/api/media.routes';
+import { assetKinds, assetStatuses, proxyStatuses, type Filmstrip } from '@core/api/media.routes';
 import type { MediaFacts } from '@core/render/mediaFacts';
-import { bigint, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { madeByUser } from './accounts';
 import { momentNow, primaryId } from './columns';
 import { projects } from './projects';
+
+/** A key of `locales/` and what fills its blanks, so that each reader gets it in their own language. */
+export interface AssetFailure {
+  key: `${string}:${string}`;
+  values: Record<string, string | number>;
+}
 
 export const assets = pgTable(
   'assets',
@@ -19,6 +25,17 @@ export const assets = pgTable(
     status: text({ enum: assetStatuses }).notNull(),
     durationMs: integer(),
     facts: jsonb().$type<MediaFacts>(),
+    failure: jsonb().$type<AssetFailure>(),
+    /** Every chunk before this one is stored, and so are `laterChunks`. */
+    nextChunk: integer().notNull().default(0),
+    laterChunks: integer().array().notNull().default([]),
+    proxyStatus: text({ enum: proxyStatuses }).notNull().default('pending'),
+    filmstrip: jsonb().$type<Omit<Filmstrip, 'url'>>(),
+    hasWaveform: boolean().notNull().default(false),
+    /** What a speech asset says. `saved` is set once a version uses it. */
+    script: jsonb().$type<{ text: string; voice: string }>(),
+    saved: boolean().notNull().default(false),
+    touchedAt: momentNow(),
     createdAt: momentNow(),
   },
   (table) => [index().on(table.projectId), index().on(table.uploaderId)],
