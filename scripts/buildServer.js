@@ -15,6 +15,8 @@ export async function buildServer() {
     outdir: join(root, 'dist/server'),
     tsconfig: join(root, 'tsconfig.json'),
     bundle: true,
+    splitting: true,
+    chunkNames: '[name]-[hash].chunk',
     packages: 'external',
     platform: 'node',
     format: 'esm',

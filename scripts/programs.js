@@ -1,9 +1,10 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+const pathFolders = () => (process.env.PATH ?? '').split(delimiter);
+
 export const onPath = (name) =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
+  pathFolders()
     .map((folder) => join(folder, name))
     .find(existsSync);
 
@@ -11,3 +12,16 @@ export const findChromium = () =>
   process.env.CHROMIUM ??
   ['chromium', 'chromium-browser', 'google-chrome'].map(onPath).find(Boolean) ??
   ['/Applications/Google Chrome.app/Contents/MacOS/Google Chrome'].find(existsSync);
+
+const binFoldersIn = (parent, prefix) =>
+  (existsSync(parent) ? readdirSync(parent) : [])
+    .filter((name) => name.startsWith(prefix))
+    .map((name) => join(parent, name, 'bin'));
+
+/** Debian and Homebrew keep PostgreSQL's programs off the PATH, in a folder for each major version. */
+export const postgresFolders = () =>
+  [
+    ...pathFolders(),
+    ...binFoldersIn('/usr/lib/postgresql', ''),
+    ...['/opt/homebrew/opt', '/usr/local/opt'].flatMap((parent) => binFoldersIn(parent, 'postgresql')),
+  ].filter((folder) => existsSync(join(folder, 'initdb')) && existsSync(join(folder, 'postgres')));

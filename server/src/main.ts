@@ -1,9 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { backUp, restore } from './backup/backup';
 import { readSettings, SetupError, standInSettings } from './core/settings';
-import { startServer, type OnStop } from './startServer';
+import type { OnStop } from './data/openStore';
+import { startServer } from './startServer';
 
 const stopStepLimitMs = 20_000;
 const stopping = new AbortController();
@@ -24,17 +26,29 @@ async function serve(standIn: boolean): Promise<void> {
   else if (!settings.SMTP_URL) console.log(`Sign-in codes appear here. Data is kept in ${settings.DATA_DIR}`);
 }
 
-const stopRequested = new Promise((resolve) => {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
-});
+async function run([command, folder, ...rest]: string[]): Promise<void> {
+  if (!folder && (!command || command === 'stand-in')) {
+    const stopRequested = new Promise((stop) => {
+      for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+    });
+    await serve(command === 'stand-in');
+    await stopRequested;
+  } else if (folder && rest.length === 0 && (command === 'backup' || command === 'restore')) {
+    // npm runs scripts in the package's folder, and names the user's in INIT_CWD.
+    const path = resolve(process.env.INIT_CWD ?? '', folder);
+    console.log(await (command === 'backup' ? backUp : restore)(readSettings(process.env), path, onStop));
+  } else {
+    throw new SetupError('Usage: video-review-editing [stand-in | backup <folder> | restore <folder>]');
+  }
+}
+
 // One failed background task must not take every request down with it.
 process.on('unhandledRejection', (error) =>
   console.error('Unhandled:', error instanceof Error ? error.stack : error),
 );
 
 try {
-  await serve(process.argv[2] === 'stand-in');
-  await stopRequested;
+  await run(process.argv.slice(2));
 } catch (error) {
   console.error(error instanceof SetupError ? error.message : error);
   process.exitCode = 1;

@@ -1,17 +1,14 @@
 import { setMaxListeners } from 'node:events';
-import { mkdir, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { capabilities } from './capabilities';
 import { createLogger } from './core/logger';
 import { loadSecrets } from './core/secrets';
 import { SetupError, type Settings } from './core/settings';
 import { connectDatabase, migrateDatabase } from './data/database';
-import { EmbeddedCluster } from './data/embedded/embeddedCluster';
 import { Jobs } from './data/jobs';
-import { makeScratchDir } from './data/scratch';
+import { openStore, type OnStop } from './data/openStore';
+import { assertSameSecret } from './data/secretCheck';
 import { Signals } from './data/signals';
-import { DiskStorage } from './data/storage/diskStorage';
 import { createHttpServer } from './http/createHttpServer';
 import { Router } from './http/router';
 import { serveWebApp } from './http/webApp';
@@ -20,24 +17,10 @@ import { serveSockets } from './realtime/socket';
 import { reviewPageHead } from './review/pageHead';
 import type { Services } from './services';
 
-/** Registers a step of stopping; the last one registered runs first. */
-export type OnStop = (step: () => Promise<unknown>) => void;
-
 async function startServices(settings: Settings, stopping: AbortSignal, onStop: OnStop): Promise<Services> {
   const log = createLogger(settings);
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  let databaseUrl = settings.DATABASE_URL;
-  if (!databaseUrl) {
-    const cluster = new EmbeddedCluster(settings.DATA_DIR, log);
-    await cluster.runExclusively();
-    onStop(() => cluster.stop());
-    databaseUrl = cluster.url;
-  }
+  const { databaseUrl, scratchDir, storage } = await openStore(settings, log, onStop);
   const secrets = await loadSecrets(settings);
-  const scratchDir = await makeScratchDir(settings.DATA_DIR);
-  onStop(() => rm(scratchDir, { recursive: true, force: true, maxRetries: 3 }));
-  const storage = new DiskStorage(join(settings.DATA_DIR, 'media'), scratchDir);
-
   const { db, close } = connectDatabase(databaseUrl, log);
   onStop(close);
   const signals = new Signals(databaseUrl, log);
@@ -45,6 +28,7 @@ async function startServices(settings: Settings, stopping: AbortSignal, onStop: 
   const jobs = new Jobs(databaseUrl, log);
   onStop(() => jobs.stop());
   await migrateDatabase(databaseUrl, () => jobs.start());
+  await assertSameSecret(db, secrets);
   await signals.listen();
 
   const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;

@@ -36,7 +36,7 @@ export class EmbeddedCluster {
   }
 
   /** Starts the cluster or adopts one that a killed server left running. */
-  async run(): Promise<void> {
+  private async run(): Promise<void> {
     if (!existsSync(this.folder)) await this.initialise();
     const deadline = Date.now() + startLimitMs;
     let postgres;
@@ -123,7 +123,7 @@ export class EmbeddedCluster {
     return postgres;
   }
 
-  private async answers(): Promise<boolean> {
+  async answers(): Promise<boolean> {
     const client = new pg.Client(this.url);
     client.on('error', () => undefined);
     return client.connect().then(

@@ -40,3 +40,8 @@ export const projectFolder = (projectId: string): string => `projects/${projectI
 
 /** What can be made again, and so is left out of backups. */
 export const cacheFolder = (projectId: string): string => `${projectFolder(projectId)}/cache`;
+
+export const isCacheKey = (key: string): boolean =>
+  key.startsWith(`${cacheFolder(key.split('/')[1] ?? '')}/`);
+
+export const topFolders = ['assets', 'projects'];

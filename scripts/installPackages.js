@@ -1,0 +1,29 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { root } from './root.js';
+import { runOrFail } from './run.js';
+
+const packagesIn = (lockFile) =>
+  existsSync(join(root, lockFile)) ? JSON.parse(readFileSync(join(root, lockFile), 'utf8')).packages : {};
+
+/** Installs the npm packages unless those of the lock file are there already. */
+export function installPackages() {
+  const installed = packagesIn('node_modules/.package-lock.json');
+  const isCurrent = Object.entries(packagesIn('package-lock.json')).every(
+    ([path, { version, optional, devOptional }]) =>
+      !path.includes('node_modules/') ||
+      (installed[path] ? installed[path].version === version : optional || devOptional),
+  );
+  if (isCurrent) return;
+  console.log('Installing npm packages…');
+  // Every package brings its binaries along; their scripts would only download builds for graphics cards.
+  runOrFail([
+    'npm',
+    'ci',
+    '--include=dev',
+    '--ignore-scripts',
+    '--loglevel=error',
+    '--no-audit',
+    '--no-fund',
+  ]);
+}

@@ -1,0 +1,10 @@
+#!/usr/bin/env node
+import { programs } from './installPrograms.js';
+import { prepareMachine } from './prepareMachine.js';
+
+const [command] = process.argv.slice(2);
+const needsPostgres = command !== undefined || !process.env.DATABASE_URL;
+await prepareMachine([programs.ffmpeg, programs.espeak, ...(needsPostgres ? [programs.postgres] : [])]);
+
+// In this process, so that Ctrl-C and a service manager's signals reach the server itself.
+await import(new URL('../dist/server/main.js', import.meta.url).href);
