@@ -131,15 +131,30 @@ CREATE TABLE "versions" (
 	CONSTRAINT "versions_projectId_number_unique" UNIQUE("project_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "comment_reads" (
+	"comment_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "comment_reads_comment_id_user_id_pk" PRIMARY KEY("comment_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"project_id" uuid NOT NULL,
 	"version_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"audience_id" uuid,
+	"share_link_id" uuid,
+	"reviewer_id" uuid,
 	"author_name" text NOT NULL,
 	"author_user_id" uuid,
 	"time_ms" integer NOT NULL,
+	"end_ms" integer,
 	"text" text NOT NULL,
+	"annotation" jsonb,
 	"resolved" boolean DEFAULT false NOT NULL,
+	"resolved_in_number" integer,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"edited_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -154,7 +169,11 @@ CREATE TABLE "reviewers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"link_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"token_hash" text NOT NULL,
+	"token_hash" text,
+	"locked_token_hash" text,
+	"language" text NOT NULL,
+	"email" text,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "reviewers_tokenHash_unique" UNIQUE("token_hash")
 );
@@ -163,10 +182,25 @@ CREATE TABLE "share_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"project_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"label" text NOT NULL,
+	"audience_id" uuid NOT NULL,
+	"personal" boolean DEFAULT false NOT NULL,
+	"passcode_hash" text,
+	"allow_download" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"revoked_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "share_links_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "viewings" (
+	"reviewer_id" uuid NOT NULL,
+	"version_id" uuid NOT NULL,
+	"watched_ms" integer DEFAULT 0 NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"opened_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "viewings_reviewer_id_version_id_pk" PRIMARY KEY("reviewer_id","version_id")
 );
 --> statement-breakpoint
 CREATE TABLE "idempotent_requests" (
@@ -215,13 +249,20 @@ ALTER TABLE "project_members" ADD CONSTRAINT "project_members_user_id_users_id_f
 ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_reads" ADD CONSTRAINT "comment_reads_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_reads" ADD CONSTRAINT "comment_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_parent_id_comments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_share_link_id_share_links_id_fk" FOREIGN KEY ("share_link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_user_id_users_id_fk" FOREIGN KEY ("author_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_versions" ADD CONSTRAINT "link_versions_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_versions" ADD CONSTRAINT "link_versions_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviewers" ADD CONSTRAINT "reviewers_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewings" ADD CONSTRAINT "viewings_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewings" ADD CONSTRAINT "viewings_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "approval_history_project_id_id_index" ON "approval_history" USING btree ("project_id","id");--> statement-breakpoint
 CREATE INDEX "approval_history_actor_user_id_index" ON "approval_history" USING btree ("actor_user_id");--> statement-breakpoint
@@ -233,7 +274,17 @@ CREATE INDEX "assets_uploader_id_index" ON "assets" USING btree ("uploader_id");
 CREATE INDEX "project_members_user_id_index" ON "project_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "projects_owner_id_index" ON "projects" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "versions_author_id_index" ON "versions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "comment_reads_user_id_index" ON "comment_reads" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comments_project_id_time_ms_created_at_id_index" ON "comments" USING btree ("project_id","time_ms","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_version_id_index" ON "comments" USING btree ("version_id");--> statement-breakpoint
+CREATE INDEX "comments_parent_id_index" ON "comments" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "comments_audience_id_index" ON "comments" USING btree ("audience_id");--> statement-breakpoint
+CREATE INDEX "comments_share_link_id_index" ON "comments" USING btree ("share_link_id");--> statement-breakpoint
+CREATE INDEX "comments_reviewer_id_index" ON "comments" USING btree ("reviewer_id");--> statement-breakpoint
+CREATE INDEX "comments_author_user_id_index" ON "comments" USING btree ("author_user_id");--> statement-breakpoint
 CREATE INDEX "link_versions_version_id_index" ON "link_versions" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "reviewers_link_id_index" ON "reviewers" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "share_links_project_id_index" ON "share_links" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "share_links_audience_id_index" ON "share_links" USING btree ("audience_id");--> statement-breakpoint
+CREATE INDEX "viewings_version_id_index" ON "viewings" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "rate_limit_hits_key_expires_at_index" ON "rate_limit_hits" USING btree ("key","expires_at");

@@ -68,7 +68,11 @@ const teamRoutes = defineRoutes({
   'PATCH /comments/:id': {
     summary: 'Resolve or reopen a comment, or reword your own',
     access: { member: 'comment' },
-    body: z.object({ resolved: z.boolean().optional(), text: commentText.optional() }),
+    body: z.object({
+      resolved: z.boolean().optional(),
+      inNextVersion: z.boolean().optional().describe('The fix is in edits that are yet to be saved'),
+      text: commentText.optional(),
+    }),
     response: teamCommentSchema,
   },
   'DELETE /comments/:id': { summary: 'Delete your own comment', access: { member: 'comment' } },
@@ -102,7 +106,15 @@ const reviewerRoutes = defineRoutes({
   'POST /review/:token/reviewers': {
     summary: 'Give a name, and get the token for the other calls of this link',
     access: 'link',
-    body: z.object({ name: personName, passcode: typedLine(0, reviewLimits.passcodeLength.max).optional() }),
+    body: z.object({
+      name: personName,
+      passcode: typedLine(0, reviewLimits.passcodeLength.max).optional(),
+      formerToken: z
+        .string()
+        .max(100)
+        .optional()
+        .describe('A token that a new passcode ended; you stay the same reviewer'),
+    }),
     response: z.object({ reviewerToken: z.string() }),
   },
   'PATCH /review/:token/reviewer': {
@@ -176,9 +188,8 @@ const reviewerRoutes = defineRoutes({
     produces: 'text/html',
   },
   'POST /review-mail/:key/stop': {
-    summary: 'Stop the mails, and forget the address (RFC 8058)',
+    summary: "That page's button: stop the mails, and forget the address",
     access: 'public',
-    consumes: 'application/x-www-form-urlencoded',
     produces: 'text/html',
   },
 });

@@ -7,9 +7,9 @@ export const reviewLimits = {
   strokes: 50,
   pointsPerDrawing: 4000,
   strokeWidth: 100,
-  passcodeGuesses: { max: 10, windowMs: 10 * minutes },
+  passcodeGuessesPerAddress: { max: 10, windowMs: 10 * minutes },
+  passcodeGuessesPerLink: { max: 100, windowMs: 10 * minutes },
   newReviewers: { max: 60, windowMs: 10 * minutes },
   commentEdits: { max: 120, windowMs: 10 * minutes },
   confirmationMails: { max: 10, windowMs: 60 * minutes },
-  codeGuesses: { max: 5, windowMs: 10 * minutes },
 } as const;

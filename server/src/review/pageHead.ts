@@ -1,7 +1,28 @@
+import { formatTimecode } from '@core/timeline/timecode';
+import escapeHtml from 'escape-html';
 import { findActiveLink } from '../http/credentials';
+import { posterUrl } from '../render/addresses';
 import type { Services } from '../services';
+import { sentVersions } from './links';
+import { titleOf } from './projectTitle';
 
-/** Link-preview tags for `/r/<token>`, escaped; `undefined` for an inactive link. */
-export async function reviewPageHead({ db }: Services, token: string): Promise<string | undefined> {
-  return (await findActiveLink(db, token)) && '';
+/** Link-preview tags for `/r/<token>`, escaped; `undefined` for an inactive link. It records no visit. */
+export async function reviewPageHead(services: Services, token: string): Promise<string | undefined> {
+  const { db, publicUrl } = services;
+  const link = await findActiveLink(db, token);
+  if (!link) return undefined;
+  if (link.passcodeHash) return '';
+  const [version] = await sentVersions(db, link.id);
+  const tags = {
+    'og:type': 'website',
+    'og:title': await titleOf(db, link.projectId),
+    ...(version && {
+      'og:description': `v${version.number} · ${formatTimecode(version.durationMs)}`,
+      'og:image': posterUrl(services, { kind: 'link', id: link.id, origin: publicUrl }, version),
+      'twitter:card': 'summary_large_image',
+    }),
+  };
+  return Object.entries(tags)
+    .map(([property, content]) => `<meta property="${property}" content="${escapeHtml(content)}">`)
+    .join('');
 }

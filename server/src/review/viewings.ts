@@ -1,0 +1,66 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Database } from '../data/database';
+import type { VersionRow } from '../data/schema/projects';
+import { comments, viewings, type ReviewerRow } from '../data/schema/review';
+import type { Services } from '../services';
+
+/** The team's screens hear of progress in this many steps, and not every few seconds. */
+const progressSteps = 10;
+
+const viewingOf = (reviewer: ReviewerRow, version: VersionRow) =>
+  and(eq(viewings.reviewerId, reviewer.id), eq(viewings.versionId, version.id));
+
+export async function recordViewing(
+  { events }: Services,
+  tx: Database,
+  reviewer: ReviewerRow,
+  version: VersionRow,
+  playedMs = 0,
+) {
+  const watchedMs = Math.min(playedMs, version.durationMs);
+  const [before] = await tx.select().from(viewings).where(viewingOf(reviewer, version));
+  await tx
+    .insert(viewings)
+    .values({ reviewerId: reviewer.id, versionId: version.id, watchedMs })
+    .onConflictDoUpdate({
+      target: [viewings.reviewerId, viewings.versionId],
+      set: { watchedMs: sql`greatest(${viewings.watchedMs}, ${watchedMs})`, lastSeenAt: new Date() },
+    });
+  const step = (ms: number) => Math.floor((ms / version.durationMs) * progressSteps);
+  if (!before || step(watchedMs) > step(before.watchedMs))
+    await events.publish(tx, { type: 'link.updated', projectId: version.projectId, itemId: reviewer.linkId });
+}
+
+/** Tells the team, the first time only. Returns how many comments the reviewer left on the version. */
+export async function finishViewing(
+  services: Services,
+  tx: Database,
+  reviewer: ReviewerRow,
+  version: VersionRow,
+) {
+  await recordViewing(services, tx, reviewer, version);
+  const count = await tx.$count(
+    comments,
+    and(
+      eq(comments.reviewerId, reviewer.id),
+      eq(comments.versionId, version.id),
+      isNull(comments.parentId),
+      eq(comments.deleted, false),
+    ),
+  );
+  const [first] = await tx
+    .update(viewings)
+    .set({ finishedAt: new Date() })
+    .where(and(viewingOf(reviewer, version), isNull(viewings.finishedAt)))
+    .returning();
+  if (first)
+    await services.events.publish(tx, {
+      type: 'review.finished',
+      projectId: version.projectId,
+      versionId: version.id,
+      versionNumber: version.number,
+      actorName: reviewer.name,
+      count,
+    });
+  return count;
+}
