@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@components/Banner';
+import { Button } from '@components/Button';
+import { Dialog } from '@components/Dialog';
+import { Text } from '@components/Text';
+import { TextField } from '@components/TextField';
+import type { Decision } from '@core/approvals/options';
+import type { ApprovalRequest } from '@core/approvals/round.schema';
+import { limits } from '@core/limits';
+import { formatTimecode } from '@core/timeline/timecode';
+import { themedStyles } from '@design/theme';
+import { radius, space } from '@design/tokens';
+import { errorMessage, type ApiError } from '@features/api/ApiError';
+
+export type DecisionAction = Decision | 'withdraw';
+
+interface Props {
+  visible: boolean;
+  action: DecisionAction;
+  request: Pick<ApprovalRequest, 'approverName' | 'versionNumber' | 'hasCommented' | 'openComments'>;
+  busy: boolean;
+  disabled?: boolean;
+  error: ApiError | null;
+  /** The mailed-code step, where the stage has one. */
+  children?: ReactNode;
+  onSubmit: (note: string) => void;
+  onClose: () => void;
+}
+
+const submitVariants = { approve: 'success', request_changes: 'primary', withdraw: 'danger' } as const;
+
+/** Keep it mounted: a note survives Cancel, so that its writer can look at the video again. */
+export function DecisionDialog({
+  visible,
+  action,
+  request,
+  busy,
+  disabled,
+  error,
+  children,
+  onSubmit,
+  onClose,
+}: Props) {
+  const { t } = useTranslation(['decision', 'common']);
+  const styles = useStyles();
+  const [notes, setNotes] = useState({ approve: '', request_changes: '', withdraw: '' });
+  const { approverName, versionNumber: number, hasCommented, openComments } = request;
+  const wantsChanges = action === 'request_changes';
+
+  return (
+    <Dialog
+      visible={visible}
+      keepOpen
+      title={t(`title.${action}`, { number })}
+      message={t('onRecord', { name: approverName })}
+      onClose={onClose}
+      buttons={[
+        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
+        <Button
+          key="submit"
+          variant={submitVariants[action]}
+          label={t(`submit.${action}`, { number })}
+          busy={busy}
+          disabled={disabled}
+          onPress={() => onSubmit(notes[action])}
+          style={styles.submit}
+        />,
+      ]}
+    >
+      {error && !error.field && <Banner tone="danger" message={errorMessage(error)} />}
+      {action === 'approve' && openComments.length > 0 && (
+        <View style={styles.openComments}>
+          <Text variant="label">{t('stillOpen', { count: openComments.length })}</Text>
+          {openComments.map(({ id, timeMs, text }) => (
+            <Text key={id} numberOfLines={2}>
+              {`${formatTimecode(timeMs)}  ${text}`}
+            </Text>
+          ))}
+        </View>
+      )}
+      {action !== 'withdraw' && (
+        <TextField
+          multiline
+          label={t(wantsChanges && !hasCommented ? 'whatToChange' : 'note')}
+          hint={wantsChanges && hasCommented ? t('commentsGoAlong') : undefined}
+          error={error?.field === 'note' ? error.message : undefined}
+          maxLength={limits.noteLength}
+          value={notes[action]}
+          onChangeText={(note) => setNotes({ ...notes, [action]: note })}
+        />
+      )}
+      {children}
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  openComments: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.base,
+    backgroundColor: colors.warningTint,
+  },
+  submit: { paddingHorizontal: space.xs },
+}));
