@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Suspense } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@design/theme';
 import type { Colors } from '@design/tokens';
+import { Glyph } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 interface Props {
   name: IconName;
@@ -16,7 +17,9 @@ export function Icon({ name, size = 23, color = 'text' }: Props) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={colors[color]} />
+      <Suspense>
+        <Glyph name={name} size={size} color={colors[color]} />
+      </Suspense>
     </View>
   );
 }

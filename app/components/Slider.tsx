@@ -12,42 +12,62 @@ interface Props extends SliderTrackProps {
   unit?: string;
 }
 
-/** Reads a number with or without its unit, with a decimal comma, or in full-width digits. */
-const readNumber = (typed: string) =>
-  Number.parseFloat(typed.normalize('NFKC').replace(/[−ー]/, '-').replace(',', '.'));
+/** Reads a number with or without its unit, with a decimal comma, or in full-width digits. Else NaN. */
+function readNumber(typed: string): number {
+  const plain = typed.normalize('NFKC').replace(/[−ー]/, '-').replace(',', '.');
+  return Number(/^\s*([+-]?\d*\.?\d+)\D*$/.exec(plain)?.[1]);
+}
 
 export function Slider({ scale = 1, unit = '', ...track }: Props) {
   const { label, value, min, max, step, onChange, onCommit, disabled } = track;
   const { t } = useTranslation();
   const styles = useStyles();
   const [typed, setTyped] = useState<string>();
-  const shown = `${Number((value * scale).toFixed(2))}${unit}`;
+  // The complaint lasts until the value changes.
+  const [refusedAt, setRefusedAt] = useState<number>();
+  const scaled = (raw: number) => Number((raw * scale).toFixed(2));
+  const show = (raw: number) => `${scaled(raw)}${unit}`;
+  const shown = show(value);
 
   function finishTyping() {
-    const number = readNumber(typed ?? '') / scale;
+    if (typed === undefined) return;
+    const number = readNumber(typed);
+    const valid = number >= scaled(min) && number <= scaled(max);
     setTyped(undefined);
-    if (Number.isNaN(number)) return;
-    const next = Math.min(max, Math.max(min, Number(number.toFixed(Number.isInteger(step) ? 0 : 6))));
+    setRefusedAt(valid ? undefined : value);
+    if (!valid) return;
+    // A limit is shown rounded, so typing it may overshoot a little.
+    const next = Math.min(
+      max,
+      Math.max(min, Number((number / scale).toFixed(Number.isInteger(step) ? 0 : 6))),
+    );
     onChange(next);
     onCommit?.(next);
   }
 
   return (
-    <View style={styles.row}>
-      <Text style={styles.label}>{label}</Text>
-      <SliderTrack {...track} valueText={shown} />
-      <TextInput
-        aria-label={t('exactValue', { label })}
-        value={typed ?? shown}
-        onChangeText={setTyped}
-        onBlur={finishTyping}
-        editable={!disabled}
-        selectTextOnFocus
-        // The decimal pad of iOS has no minus sign.
-        keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
-        returnKeyType="done"
-        style={styles.value}
-      />
+    <View>
+      <View style={styles.row}>
+        <Text style={styles.label}>{label}</Text>
+        <SliderTrack {...track} valueText={shown} />
+        <TextInput
+          aria-label={t('exactValue', { label })}
+          value={typed ?? shown}
+          onChangeText={setTyped}
+          onBlur={finishTyping}
+          editable={!disabled}
+          selectTextOnFocus
+          // The decimal pad of iOS has no minus sign.
+          keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+          returnKeyType="done"
+          style={styles.value}
+        />
+      </View>
+      {refusedAt === value && (
+        <Text role="alert" variant="caption" color="danger">
+          {t('outOfRange', { min: show(min), max: show(max) })}
+        </Text>
+      )}
     </View>
   );
 }

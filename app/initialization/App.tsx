@@ -8,10 +8,13 @@ import { restoreOfflineCache } from '@features/api/offlineCache';
 import { restoreSession, useSession } from '@features/auth/session';
 import { restoreSettings, useSettings } from '@features/settings/settings';
 import { AppNavigation } from '../navigation/AppNavigation';
+import { keepAppOffline } from './keepAppOffline';
 import { Providers } from './Providers';
 import { SignedInServices } from './SignedInServices';
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+// Without it the app still works, only not offline after a reload.
+keepAppOffline().catch(() => undefined);
 
 export default function App() {
   const [restored, setRestored] = useState(false);

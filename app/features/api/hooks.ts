@@ -5,7 +5,7 @@ import {
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { showToast } from '@components/toast';
 import type { Route } from '@core/api/routes';
 import { newId } from '@utils/newId';
@@ -74,13 +74,16 @@ export function useApiList<R extends ListRoute>(
     });
   const canLoadMore = hasNextPage && !isFetching && !error && enabled !== false;
 
-  useEffect(() => {
-    if (canLoadMore && !onDemand) void fetchNextPage();
-  }, [canLoadMore, onDemand, fetchNextPage, data]);
+  // Remembered, since a list's end may be reached while it is being refreshed.
+  const [moreWanted, setMoreWanted] = useState(false);
 
-  const loadMore = () => {
-    if (canLoadMore) void fetchNextPage();
-  };
+  useEffect(() => {
+    if (!canLoadMore || (onDemand && !moreWanted)) return;
+    setMoreWanted(false);
+    void fetchNextPage();
+  }, [canLoadMore, onDemand, moreWanted, fetchNextPage, data]);
+
+  const loadMore = () => setMoreWanted(hasNextPage);
   return { data, error, isFetching, isPending, isPlaceholderData, hasNextPage, loadMore, refetch };
 }
 

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@components/Badge';
+import { IconButton } from '@components/IconButton';
+import { Row } from '@components/Row';
+import { Text } from '@components/Text';
+import { Thumbnail } from '@components/Thumbnail';
+import type { Version } from '@core/api/projects.routes';
+import { formatTimecode } from '@core/timeline/timecode';
+import { space } from '@design/tokens';
+import { formatMoment } from '@utils/dates';
+
+interface Props {
+  version: Version;
+  current: boolean;
+  onOpen: () => void;
+  onActions: () => void;
+}
+
+export function VersionRow({ version, current, onOpen, onActions }: Props) {
+  const { t } = useTranslation(['versions', 'common']);
+  const { number, note, source, authorName, createdAt, durationMs } = version;
+  return (
+    <Row
+      title={t('common:version', { number })}
+      leading={<Thumbnail url={version.thumbnailUrl} />}
+      trailing={
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="muted"
+          label={t('actionsFor', { number })}
+          onPress={onActions}
+        />
+      }
+      onPress={onOpen}
+      onLongPress={onActions}
+    >
+      {!!note && <Text numberOfLines={3}>{note}</Text>}
+      <Text variant="caption" color="muted">
+        {[authorName ?? t('formerMember'), formatMoment(createdAt), formatTimecode(durationMs)].join(' · ')}
+      </Text>
+      <View style={styles.badges}>
+        {current && <Badge tone="info" label={t('current')} />}
+        <Badge label={t(number === 1 ? 'original' : `source.${source}`)} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: 2 },
+});
