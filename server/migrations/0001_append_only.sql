@@ -13,3 +13,6 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER versions_never_change BEFORE UPDATE ON versions
   FOR EACH ROW EXECUTE FUNCTION refuse_change('author_id');
+--> statement-breakpoint
+CREATE TRIGGER approval_history_never_changes BEFORE UPDATE ON approval_history
+  FOR EACH ROW EXECUTE FUNCTION refuse_change('actor_user_id', 'actor_name');

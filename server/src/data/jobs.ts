@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss, type Queue, type SendOptions, type WorkOptions } from 'pg-boss';
+import {
+  fromDrizzle,
+  PgBoss,
+  type JobWithMetadata,
+  type Queue,
+  type SendOptions,
+  type WorkOptions,
+} from 'pg-boss';
 import type { Logger } from '../core/logger';
 import type { Database } from './database';
 
@@ -70,28 +77,31 @@ export class Jobs {
   async work<Data extends object>(
     queue: JobQueue<Data>,
     handler: (data: Data, run: JobRun) => Promise<void>,
-    options: WorkOptions = {},
+    { localConcurrency = 1, ...options }: WorkOptions = {},
   ): Promise<void> {
     // Notifications announce only new jobs; retries and delayed ones are found by polling.
     const polling = { pollingIntervalSeconds: 2, notifyPollingIntervalSeconds: 2 };
     const workOptions = { ...polling, ...options, includeMetadata: true } as const;
-    const workerId: string = await this.boss.work<Data, unknown, typeof workOptions>(
-      queue.name,
-      workOptions,
-      async (jobs) => {
-        // Otherwise the next waiting job would sit out a polling interval.
-        setImmediate(() => this.boss.notifyWorker(workerId));
-        for (const { id, data, signal, retryCount, retryLimit } of jobs) {
-          await handler(data, { id, signal, isLastAttempt: retryCount >= retryLimit }).catch(
-            (error: unknown) => {
-              this.log.warn({ err: error, queue: queue.name, job: id }, 'a job failed');
-              // The queue would store the whole error, credentials included.
-              throw new Error('failed; see the log');
-            },
-          );
-        }
-      },
-    );
+
+    const run = ({ id, data, signal, retryCount, retryLimit }: JobWithMetadata<Data>) =>
+      handler(data, { id, signal, isLastAttempt: retryCount >= retryLimit }).catch((error: unknown) => {
+        this.log.warn({ err: error, queue: queue.name, job: id }, 'a job failed');
+        // The queue would store the whole error, credentials included.
+        throw new Error('failed; see the log');
+      });
+
+    // Started one by one, because waking a worker takes its own id.
+    for (let count = 0; count < localConcurrency; count++) {
+      const workerId: string = await this.boss.work<Data, unknown, typeof workOptions>(
+        queue.name,
+        workOptions,
+        async (jobs) => {
+          // Otherwise the next waiting job would sit out a polling interval.
+          setImmediate(() => this.boss.notifyWorker(workerId));
+          for (const job of jobs) await run(job);
+        },
+      );
+    }
   }
 
   /** Runs `handler` on one of the workers at the times of a cron expression. */

@@ -33,6 +33,8 @@ const inherited = Object.fromEntries(
 /** The built server as a process of its own, with its own database. Models are off unless `env` says otherwise. */
 export class TestServer {
   output = '';
+  /** Keeps the failures that a test causes on purpose out of its output. */
+  expectsFaults = false;
   process;
   url;
   anonymous;
@@ -72,7 +74,10 @@ export class TestServer {
     for (const stream of [this.process.stdout, this.process.stderr])
       stream.on('data', (chunk) => {
         this.output += chunk;
-        if (process.env.SERVER_OUTPUT || /"level":"error"|^Unhandled/.test(String(chunk)))
+        if (
+          process.env.SERVER_OUTPUT ||
+          (/^Unhandled|"msg":"a request failed"/.test(String(chunk)) && !this.expectsFaults)
+        )
           process.stderr.write(chunk);
       });
     const [, address] = await until(() => {
