@@ -9,10 +9,11 @@ const packagesIn = (lockFile) =>
 /** Installs the npm packages unless those of the lock file are there already. */
 export function installPackages() {
   const installed = packagesIn('node_modules/.package-lock.json');
-  const isCurrent = Object.entries(packagesIn('package-lock.json')).every(
-    ([path, { version, optional, devOptional }]) =>
-      !path.includes('node_modules/') ||
-      (installed[path] ? installed[path].version === version : optional || devOptional),
+  const { '': own, ...locked } = packagesIn('package-lock.json');
+  // Our own optional packages are optional only because their install scripts fail on a closed network.
+  const isOwn = (path) => path.replace('node_modules/', '') in own.optionalDependencies;
+  const isCurrent = Object.entries(locked).every(([path, { version, optional, devOptional }]) =>
+    installed[path] ? installed[path].version === version : (optional || devOptional) && !isOwn(path),
   );
   if (isCurrent) return;
   console.log('Installing npm packages…');

@@ -8,6 +8,8 @@ import { packagePath } from '../core/paths';
 /** The pool, or a transaction. Inside a transaction use only that one: waiting for the pool there can deadlock. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
+const naming = { casing: 'snake_case' } as const;
+
 export function connectDatabase(connectionString: string, log: Logger) {
   // Compiling a query takes longer than any of ours runs.
   const pool = new pg.Pool({
@@ -19,7 +21,13 @@ export function connectDatabase(connectionString: string, log: Logger) {
   // A connection that breaks between two queries would otherwise end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log.warn({ err: error }, 'lost a database connection'));
-  const db: Database = drizzle(pool, { casing: 'snake_case' });
+  const db: Database = drizzle(pool, naming);
+  // Drizzle keeps a connection for ever if it breaks at BEGIN, so a database restart could drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const connection: Database = drizzle(client, naming);
+    return connection.transaction(work, config).finally(() => client.release());
+  };
   return { db, close: () => pool.end() };
 }
 

@@ -23,15 +23,16 @@ export async function serveWebApp(app: FastifyInstance, reviewPageHead: ReviewPa
     },
   });
 
-  async function sendPage(reply: FastifyReply, head = '') {
-    const page = await readFile(`${webRoot}/index.html`, 'utf8');
+  async function sendPage(reply: FastifyReply, file: string, head = '') {
+    const page = await readFile(`${webRoot}/${file}`, 'utf8');
     return reply.type('text/html; charset=utf-8').send(page.replace('</head>', () => `${head}</head>`));
   }
 
   app.get('/', hidden, (_request, reply) => reply.redirect('/app'));
-  for (const path of ['/app', '/app/*']) app.get(path, hidden, (_request, reply) => sendPage(reply));
+  for (const path of ['/app', '/app/*'])
+    app.get(path, hidden, (_request, reply) => sendPage(reply, 'index.html'));
   app.get<{ Params: { token: string } }>('/r/:token', hidden, async ({ params }, reply) => {
     const head = await reviewPageHead(params.token);
-    return sendPage(reply.code(head === undefined ? 410 : 200), head);
+    return sendPage(reply.code(head === undefined ? 410 : 200), 'review.html', head);
   });
 }
