@@ -12,7 +12,7 @@ import { readWaveform } from './waveform';
 export function assetRoutes(router: Router, services: Services): void {
   const { db, storage } = services;
 
-  router.handle('GET /projects/:id/media', async ({ projectId, viewer, t }) => {
+  router.handle('GET /projects/:id/media', async ({ projectId, viewer, language }) => {
     const rows = await db
       .select()
       .from(assets)
@@ -24,7 +24,7 @@ export function assetRoutes(router: Router, services: Services): void {
         ),
       )
       .orderBy(assets.createdAt);
-    return { items: rows.map((asset) => presentAsset(services, viewer, t, asset)), nextCursor: null };
+    return { items: rows.map((asset) => presentAsset(services, viewer, language, asset)), nextCursor: null };
   });
 
   router.handle('GET /media/:id/waveform', async ({ params }) =>

@@ -1,6 +1,7 @@
 import type { MediaAsset } from '@core/api/media.routes';
-import type { Translate } from '../core/i18n';
-import type { AssetRow } from '../data/schema/media';
+import type { Language } from '@core/languages';
+import { translator } from '../core/i18n';
+import type { AssetFailure, AssetRow } from '../data/schema/media';
 import { signTicket, type Viewer } from '../http/tickets';
 import type { Services } from '../services';
 import type { AssetFile } from './assetFiles';
@@ -20,10 +21,19 @@ export const servedFiles = {
 
 const originalNames: Record<string, keyof typeof servedFiles> = { mov: 'original.mp4', mp3: 'original.mp3' };
 
+/** A `language` among the values is a code, and is named in the reader's own language. */
+function failureWords({ key, values }: AssetFailure, language: Language): string {
+  const names = new Intl.DisplayNames(language, { type: 'language' });
+  return translator(language)(key, {
+    ...values,
+    language: values.language && names.of(String(values.language)),
+  });
+}
+
 export function presentAsset(
   { secrets }: Services,
   viewer: Viewer,
-  t: Translate,
+  language: Language,
   asset: AssetRow,
 ): MediaAsset {
   const { id, projectId, facts, failure } = asset;
@@ -40,7 +50,7 @@ export function presentAsset(
   const filmstripUrl = url('filmstrip.jpg');
   return {
     ...asset,
-    error: failure && t(failure.key, failure.values),
+    error: failure && failureWords(failure, language),
     chunkBytes,
     width: facts?.picture ? facts.width : null,
     height: facts?.picture ? facts.height : null,

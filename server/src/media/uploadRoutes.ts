@@ -54,29 +54,30 @@ export function uploadRoutes(router: Router, services: Services): void {
     await checkSize(services, body.sizeBytes);
     await consumeRateLimit(tx, `uploads ${user.id}`, uploadsPerUser);
     const id = randomUUID();
-    await tx
-      .insert(assets)
-      .values({
-        ...body,
-        id,
-        uploaderId: user.id,
-        storageKey: assetKey(id, 'original'),
-        status: 'uploading',
-      });
+    await tx.insert(assets).values({
+      ...body,
+      id,
+      uploaderId: user.id,
+      storageKey: assetKey(id, 'original'),
+      status: 'uploading',
+    });
     return { id, chunkBytes };
   });
 
-  router.handle('PUT /media/:id/chunk', async ({ user, params: { id }, query, request, viewer, t }) => {
-    let asset = await receiveChunk(services, await ownUpload(db, user.id, id), query.n, request.raw);
-    if (asset.nextChunk === chunkCount(asset)) {
-      const isSettled = async () => (asset = await ownUpload(db, user.id, id)).status !== 'uploading';
-      await waitForAssets(services, [id], isSettled, AbortSignal.timeout(longestAnswerMs));
-    }
-    return presentAsset(services, viewer, t, asset);
-  });
+  router.handle(
+    'PUT /media/:id/chunk',
+    async ({ user, params: { id }, query, request, viewer, language }) => {
+      let asset = await receiveChunk(services, await ownUpload(db, user.id, id), query.n, request.raw);
+      if (asset.nextChunk === chunkCount(asset)) {
+        const isSettled = async () => (asset = await ownUpload(db, user.id, id)).status !== 'uploading';
+        await waitForAssets(services, [id], isSettled, AbortSignal.timeout(longestAnswerMs));
+      }
+      return presentAsset(services, viewer, language, asset);
+    },
+  );
 
-  router.handle('GET /media/:id', async ({ user, params, viewer, t }) =>
-    presentAsset(services, viewer, t, await visibleAsset(db, user.id, params.id)),
+  router.handle('GET /media/:id', async ({ user, params, viewer, language }) =>
+    presentAsset(services, viewer, language, await visibleAsset(db, user.id, params.id)),
   );
 
   router.transact('DELETE /media/:id', async ({ tx, user, params }) => {

@@ -23,7 +23,7 @@ const japaneseCharacters = new Set(
 const confidentGuess = 0.1;
 
 /** The script that a language is usually written in. */
-export const scriptOf = (language: string): string | undefined => new Intl.Locale(language).maximize().script;
+const scriptOf = (language: string): string | undefined => new Intl.Locale(language).maximize().script;
 
 /** The ISO 639 code of the language that a text is best read in; when in doubt, the commonest of its script. */
 export function languageOfText(text: string): string {
