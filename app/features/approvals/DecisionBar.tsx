@@ -39,7 +39,7 @@ export function DecisionBar({ versionId, onShowVersion, compact, ...link }: Prop
   const [code, setCode] = useState<string>();
   const close = () => setQuestion((asked) => asked && { ...asked, visible: false });
 
-  const answer = useMutation<void, ApiError, Question & { note: string }>({
+  const answer = useMutation<unknown, ApiError, Question & { note: string }>({
     async mutationFn({ action, request, note }) {
       if (request.needsCode && code) {
         await lightApi('POST /review/:token/approval/verify', { ...call, body: { code } });

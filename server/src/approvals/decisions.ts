@@ -1,0 +1,72 @@
+import type { Decision, Identification } from '@core/approvals/options';
+import { reachedStageOf } from '@core/approvals/roundQueries';
+import { and, eq, or } from 'drizzle-orm';
+import { HttpError } from '../core/errors';
+import type { Database } from '../data/database';
+import type { RoundRow } from '../data/schema/approvals';
+import { comments } from '../data/schema/review';
+import type { Approvals, Approver } from './records';
+import type { Change } from './roundEffects';
+import { commandRound } from './rounds';
+
+/** Newest first. An approver knows of no other rounds. */
+export const roundsReaching = ({ rounds }: Approvals, { id }: Approver): RoundRow[] =>
+  rounds.filter((round) => reachedStageOf(round, id));
+
+/** The round that a decision on this version belongs to. A page that shows an older version is told so. */
+export function roundToAnswer(approvals: Approvals, approver: Approver, versionId: string): RoundRow {
+  const [latest, ...earlier] = roundsReaching(approvals, approver);
+  if (latest?.versionId === versionId) return latest;
+  const stale = earlier.find((round) => round.versionId === versionId);
+  throw stale
+    ? new HttpError(409, 'approvals:superseded', { number: stale.versionNumber })
+    : new HttpError(409, 'approvals:notAsked');
+}
+
+export const commentsOnLink = (linkId: string) =>
+  and(eq(comments.shareLinkId, linkId), eq(comments.deleted, false));
+
+export async function hasCommented(
+  db: Database,
+  { linkId, userId }: Approver,
+  versionId: string,
+): Promise<boolean> {
+  const byAccount = userId ? and(eq(comments.authorUserId, userId), eq(comments.deleted, false)) : undefined;
+  return (
+    (await db.$count(
+      comments,
+      and(eq(comments.versionId, versionId), or(commentsOnLink(linkId), byAccount)),
+    )) > 0
+  );
+}
+
+interface Answer {
+  decision: Decision;
+  note: string;
+  identifiedBy: Identification;
+}
+
+export async function decide(
+  change: Change,
+  round: RoundRow,
+  approver: Approver,
+  answer: Answer,
+): Promise<RoundRow> {
+  const { decision, note, identifiedBy } = answer;
+  const isOpen = reachedStageOf(round, approver.id)?.state === 'open';
+  if (
+    isOpen &&
+    decision === 'request_changes' &&
+    !note &&
+    !(await hasCommented(change.tx, approver, round.versionId))
+  ) {
+    throw new HttpError(400, 'approvals:noteNeeded', {}, { field: 'note' });
+  }
+  return commandRound(change, round, {
+    type: 'decide',
+    approverId: approver.id,
+    decision,
+    note,
+    identifiedBy,
+  });
+}
