@@ -1,0 +1,40 @@
+import { sameValue } from '../changes/change';
+import type { Timeline } from '../timeline/timeline.schema';
+import { targetOf, valuesSetBy } from './patch';
+import type { Patch, SetPatch } from './patch.schema';
+import { fold } from './words/terms';
+
+export interface Proposal {
+  patch: Patch;
+  /** The comment gave the value, as in "to the top", and not just a direction. */
+  exact: boolean;
+}
+
+const directionsOf = (timeline: Timeline, patch: SetPatch) =>
+  Object.entries(valuesSetBy(patch)).map(([field, value]) => [
+    field,
+    typeof value === 'number' ? Math.sign(value - Number(targetOf(timeline, patch)?.values[field])) : 0,
+  ]);
+
+const wordsAdded = (patch: Extract<Patch, { op: 'add' }>) =>
+  fold(patch.field === 'texts' ? patch.value.content : patch.value.text);
+
+/** Whether one card satisfies both proposals. */
+export function agree(timeline: Timeline, first: Proposal, second: Proposal): boolean {
+  const [a, b] = [first.patch, second.patch];
+  if (a.op === 'cut' && b.op === 'cut') {
+    const shared = Math.min(a.value.endMs, b.value.endMs) - Math.max(a.value.startMs, b.value.startMs);
+    const lengths = [a, b].map(({ value }) => value.endMs - value.startMs);
+    return shared >= 0.8 * (first.exact && second.exact ? Math.max(...lengths) : Math.min(...lengths));
+  }
+  if (a.op === 'add' && b.op === 'add')
+    return (
+      a.field === b.field &&
+      wordsAdded(a) === wordsAdded(b) &&
+      Math.abs(a.value.startMs - b.value.startMs) < 5000
+    );
+  if (a.op !== b.op || a.targetId !== b.targetId) return false;
+  if (a.op !== 'set' || b.op !== 'set') return true;
+  if (first.exact && second.exact) return a.field === b.field && sameValue(a.value, b.value);
+  return sameValue(directionsOf(timeline, a), directionsOf(timeline, b));
+}

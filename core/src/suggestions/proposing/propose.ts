@@ -1,0 +1,74 @@
+import type { Timeline } from '../../timeline/timeline.schema';
+import type { Proposal } from '../agreement';
+import { carryPatch } from '../carryPatch';
+import type { Intent, IntentAbout } from '../intent';
+import { patchSchema } from '../patch.schema';
+import type { Scene } from '../scene';
+import { findSpeech, findTexts, spokenRange } from '../targets/findTargets';
+import { fold } from '../words/terms';
+import { proposeCut } from './proposeCut';
+import { proposeForMusic, proposeForPicture, proposeForSound, proposeSpeechVolume } from './proposeLevels';
+import { proposeForText, proposeNewText, startOfAddition } from './proposeText';
+import { retime } from './retime';
+import { reword } from './reword';
+
+function proposeForSpeech(intent: IntentAbout<'voiceover'>, scene: Scene, newId: () => string): Proposal[] {
+  const said = fold(intent.said);
+  if (intent.change === 'add') {
+    const voice =
+      scene.timeline.speech.find(({ text }) => /[ぁ-鿿]/.test(text) === /[ぁ-鿿]/.test(intent.new))?.voice ??
+      'default';
+    const value = { id: newId(), text: intent.new, voice, startMs: startOfAddition(said, scene) };
+    return [{ patch: { op: 'add', targetId: value.id, field: 'speech', value }, exact: true }];
+  }
+  return findSpeech(intent, scene).flatMap((item): Proposal[] => {
+    const targetId = item.id;
+    if (intent.change === 'remove')
+      return [{ patch: { op: 'remove', targetId, field: 'speech', value: null }, exact: true }];
+    if (intent.change === 'reword')
+      return [
+        {
+          patch: { op: 'set', targetId, field: 'text', value: reword(item.text, intent.old, intent.new) },
+          exact: true,
+        },
+      ];
+    if (intent.change === 'louder' || intent.change === 'quieter')
+      return proposeSpeechVolume(intent, item, scene.timeline);
+    const { startMs = item.startMs, exact } = retime(intent.change, spokenRange(item), said, scene);
+    return [{ patch: { op: 'set', targetId, field: 'startMs', value: startMs }, exact }];
+  });
+}
+
+function proposeOnScene(intent: Intent, scene: Scene, newest: Timeline, newId: () => string): Proposal[] {
+  switch (intent.about) {
+    case 'footage':
+      return proposeCut(intent, scene);
+    case 'picture':
+      return proposeForPicture(intent, scene);
+    case 'music':
+      return proposeForMusic(intent, scene.timeline);
+    case 'sound':
+      return proposeForSound(intent, scene);
+    case 'voiceover':
+      return proposeForSpeech(intent, scene, newId);
+    case 'text':
+      if (intent.change === 'add') return proposeNewText(intent, scene, newId());
+      return findTexts(intent, scene).flatMap((seen) => {
+        // The comment is about what its author saw, but a correction must keep later corrections.
+        const content = newest.texts.find(({ id }) => id === seen.id)?.content ?? seen.content;
+        return proposeForText(intent, { ...seen, content }, scene, scene.timeline);
+      });
+  }
+}
+
+/** Patches for `newest`. A request that yields no valid one is counted as dropped. */
+export function propose(intents: Intent[], scene: Scene, newest: Timeline, newId: () => string) {
+  const perIntent = intents.map((intent) =>
+    proposeOnScene(intent, scene, newest, newId).flatMap(({ patch, exact }) => {
+      const parsed = patchSchema.safeParse(patch);
+      const { patches } = parsed.success ? carryPatch(parsed.data, scene.timeline, newest) : { patches: [] };
+      return patches.map((carried): Proposal => ({ patch: carried, exact }));
+    }),
+  );
+  return { proposals: perIntent.flat(), droppedCount: perIntent.filter(({ length }) => length === 0).length };
+}

@@ -1,0 +1,91 @@
+import type { Span } from '../../changes/carrySpan';
+import { durationOf } from '../../timeline/placement';
+import type { Proposal } from '../agreement';
+import type { Intent } from '../intent';
+import type { Scene } from '../scene';
+import { findClip } from '../targets/findTargets';
+import { fold, terms } from '../words/terms';
+import { rangeIn, rightHere, theEnd, theStart, timesIn } from '../words/times';
+
+const upTo = terms(
+  '(?:everything|all|anything|part|bit) (?:[a-z]+ )?(?:before|up to|until)|up to|up until|(?:start|begin|open)s?(?: (?:it|the video|things))? (?:right )?(?:here|at|from|on)',
+  'まで|より前|以前|から(?:始|はじ|スタート|開始)',
+);
+const onward = terms(
+  '(?:everything|all|anything|part|bit) (?:[a-z]+ )?(?:after|from|past)|onwards?|the rest|to the end|after this|(?:end|finish|stop)s?(?: (?:it|the video|things))? (?:right )?(?:here|at|on)',
+  '以降|から(?:先|後|最後|ラスト|終わり)|より後|この後|で終',
+);
+const aShot = terms('shot|clip|scene', 'シーン|クリップ|場面|のカット');
+
+function statedRange(words: string, intent: Intent, scene: Scene): Span | undefined {
+  const durationMs = durationOf(scene.timeline);
+  const range = rangeIn(words);
+  if (range) return range;
+  const [time] = timesIn(words);
+  const here = scene.timeMs;
+  const isMoment =
+    time &&
+    (time.clock ||
+      /\b(?:at|after|before|until|to|from)(?: the)? $/.test(words.slice(0, time.start)) ||
+      /^(?:目|地点|あたり)?(?:まで|以降|から|で|より| mark)/.test(words.slice(time.end)));
+
+  if (time && !isMoment) {
+    const clip = aShot.test(words) ? findClip(intent, scene) : undefined;
+    const { startMs, endMs } = clip ?? { startMs: 0, endMs: durationMs };
+    if (theEnd.test(words)) return { startMs: endMs - time.ms, endMs };
+    if (theStart.test(words)) return { startMs, endMs: startMs + time.ms };
+    if (/previous|before|直前|手前/.test(words)) return { startMs: here - time.ms, endMs: here };
+    return clip && !/next|here|ここ/.test(words)
+      ? { startMs: endMs - time.ms, endMs }
+      : { startMs: here, endMs: here + time.ms };
+  }
+  if (
+    time &&
+    rightHere.test(words) &&
+    time.ms > here + 300 &&
+    /\b(?:to|until|till|through)\b|まで/.test(words)
+  )
+    return { startMs: here, endMs: time.ms };
+  if (aShot.test(words) && !/everything|全部/.test(words)) {
+    const clip = findClip(intent, scene);
+    if (clip && onward.test(words)) return { startMs: time?.ms ?? here, endMs: clip.endMs };
+    return clip && upTo.test(words) ? { startMs: clip.startMs, endMs: time?.ms ?? here } : undefined;
+  }
+  if (onward.test(words)) return { startMs: time?.ms ?? here, endMs: durationMs };
+  return upTo.test(words) ? { startMs: 0, endMs: time?.ms ?? here } : undefined;
+}
+
+/** In the times of the version that the comment is on. */
+export function proposeCut(intent: Intent, scene: Scene): Proposal[] {
+  const words = fold(scene.text);
+  const marked = scene.endMs ? { startMs: scene.timeMs, endMs: scene.endMs } : undefined;
+  const stated = statedRange(fold(intent.said), intent, scene) ?? marked ?? statedRange(words, intent, scene);
+  const clip = findClip(intent, scene);
+  const durationMs = durationOf(scene.timeline);
+  const brief =
+    terms(
+      'pause|silence|gap|dead air|u+m+|stumble|cough|breath|blink|moment',
+      '無音|沈黙|言い間違|噛ん|の間',
+    ).test(words) && !aShot.test(words);
+  const tightens = terms(
+    'a (?:little|bit|touch)|slightly|tighten|down|shorter|shorten',
+    '少し|ちょっと|短く',
+  ).test(fold(intent.said));
+  const guess =
+    clip &&
+    (brief
+      ? {
+          startMs: Math.max(clip.startMs, scene.timeMs - 500),
+          endMs: Math.min(clip.endMs, scene.timeMs + 1000),
+        }
+      : tightens
+        ? {
+            startMs: clip.endMs - Math.min(1500, Math.round((clip.endMs - clip.startMs) / 3)),
+            endMs: clip.endMs,
+          }
+        : clip);
+  const span = stated ?? guess;
+  if (!span) return [];
+  const value = { startMs: Math.max(0, span.startMs), endMs: Math.min(durationMs, span.endMs) };
+  return [{ patch: { op: 'cut', targetId: 'clips', field: 'clips', value }, exact: stated !== undefined }];
+}

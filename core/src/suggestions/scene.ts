@@ -1,0 +1,20 @@
+import type { TextItem, Timeline } from '../timeline/timeline.schema';
+
+export type Point = readonly [x: number, y: number];
+
+/** A comment, with the timeline that its author was watching. */
+export interface Scene {
+  timeline: Timeline;
+  text: string;
+  timeMs: number;
+  endMs?: number | null;
+  annotation?: { strokes: { points: Point[] }[] } | null;
+}
+
+/** How long before or after `timeMs` something is on; 0 while it is. */
+export const gapTo = ({ startMs, endMs }: { startMs: number; endMs: number }, timeMs: number): number =>
+  Math.max(0, startMs - timeMs, timeMs - endMs + 1);
+
+/** People pause a moment after they see something, so a text that has just left still counts. */
+export const textsInView = ({ timeline, timeMs }: Scene): TextItem[] =>
+  timeline.texts.filter((text) => gapTo(text, timeMs) <= 1500);

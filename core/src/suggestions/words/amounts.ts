@@ -1,0 +1,41 @@
+import { terms } from './terms';
+
+const slightly = terms(
+  'a (?:little|bit|touch|tad|hair|notch|smidge|fraction)|slightly|little bit|tiny bit|somewhat',
+  '少し|すこし|ちょっと|ちょい|やや|若干|気持ち|わずか|少々|(?:一|ひと)(?:回|まわ)り',
+);
+const greatly = terms(
+  'way|much|a lot|lots|far|significantly|massively',
+  'かなり|だいぶ|ずっと|大幅|思い切|ぐっと|全然',
+);
+
+/** How many ordinary steps the words ask for. */
+export const stepsIn = (folded: string): number =>
+  slightly.test(folded) ? 0.6 : greatly.test(folded) ? 1.6 : 1;
+
+/** "twice", "half", "1.5倍" as a factor. */
+export function factorIn(folded: string): number | undefined {
+  const times = /(\d+(?:\.\d+)?) ?(?:x(?![a-z])|times|倍)/.exec(folded);
+  if (times) return Number(times[1]);
+  if (terms('twice|double', '倍').test(folded)) return 2;
+  return terms('half(?! a sec)|halve', '半分').test(folded) ? 0.5 : undefined;
+}
+
+/** A percentage as a share, and whether it is the level to reach ("to 30%") or the size of the change. */
+export function percentIn(folded: string): { share: number; level: boolean } | undefined {
+  const match = /(\d+(?:\.\d+)?) ?(%|percent|パーセント|割)/.exec(folded);
+  if (!match) return undefined;
+  const [before, after] = [folded.slice(0, match.index), folded.slice(match.index + match[0].length)];
+  return {
+    share: Number(match[1]) / (match[2] === '割' ? 10 : 100),
+    level:
+      /\b(?:to|at|be) (?:about |around |like |maybe |roughly )?$/.test(before) ||
+      /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after),
+  };
+}
+
+export function pointSizeIn(folded: string): number | undefined {
+  const match =
+    /(\d{2,3}) ?(?:pt|px|points?|ポイント)|(?:size (?:to |of )?|サイズ[をは])(\d{2,3})(?![\d%])/.exec(folded);
+  return match ? Number(match[1] ?? match[2]) : undefined;
+}
