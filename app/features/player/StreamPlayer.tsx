@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { themedStyles } from '@design/theme';
+import { DeckView } from './deck/DeckView';
+import { Stage } from './Stage';
+import { useBrowserFullScreen } from './stream/browserFullScreen';
+import { Poster } from './stream/Poster';
+import { PlayInvitation, StreamNotice } from './stream/StreamNotice';
+import { useStreamDeck, type Stream } from './stream/useStreamDeck';
+import type { ScrubberMarks } from './transport/marks';
+import { TransportBar } from './transport/TransportBar';
+import type { Playback } from './usePlayback';
+
+interface Props extends ScrubberMarks {
+  playback: Playback;
+  /** `ratio` is the canvas's width over its height. */
+  source: Stream & { ratio: number; posterUrl?: string | null };
+  /** False leaves only the picture: no bar, no keys, no tap. */
+  controls?: boolean;
+  /** Lies exactly over the picture. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A saved version, as the server renders it. */
+export function StreamPlayer({ playback, source, controls = true, children, style, ...marks }: Props) {
+  const { t } = useTranslation('player');
+  const styles = useStyles();
+  const { deck, retry } = useStreamDeck(playback, source);
+  const [fullScreen, setFullScreen] = useState(false);
+  const leaveFullScreen = () => setFullScreen(false);
+  useBrowserFullScreen(fullScreen, leaveFullScreen);
+
+  const picture = (
+    <>
+      {deck && <DeckView deck={deck} fit="fill" />}
+      {source.posterUrl && <Poster key={source.streamUrl} playback={playback} url={source.posterUrl} />}
+      {controls && (
+        // The bar's Play button is the same command for keyboards and screen readers.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={playback.toggle}
+          style={[StyleSheet.absoluteFill, styles.tapArea]}
+        >
+          <PlayInvitation playback={playback} />
+        </Pressable>
+      )}
+    </>
+  );
+  const player = (
+    <>
+      <Stage
+        ratio={source.ratio}
+        picture={picture}
+        notice={<StreamNotice playback={playback} onRetry={retry} />}
+      >
+        {children}
+      </Stage>
+      {controls && (
+        <TransportBar
+          {...marks}
+          playback={playback}
+          ratio={source.ratio}
+          fullScreen={fullScreen}
+          onFullScreen={() => setFullScreen(!fullScreen)}
+        />
+      )}
+    </>
+  );
+
+  // Not the system's full screen, which would drop the drawings and the pins.
+  return (
+    <View role="group" aria-label={t('player')} style={[styles.player, !style && styles.filling, style]}>
+      {fullScreen ? (
+        <Modal
+          aria-label={t('player')}
+          onRequestClose={leaveFullScreen}
+          supportedOrientations={['portrait', 'landscape']}
+        >
+          <SafeAreaView style={[styles.player, styles.filling]}>{player}</SafeAreaView>
+        </Modal>
+      ) : (
+        player
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  player: { backgroundColor: colors.stage },
+  filling: { flex: 1 },
+  tapArea: { alignItems: 'center', justifyContent: 'center', outlineWidth: 0 },
+}));

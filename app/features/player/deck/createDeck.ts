@@ -1,0 +1,92 @@
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import type { Deck, DeckOptions } from './deck.types';
+
+export type PlatformDeck = Deck & { player: VideoPlayer };
+
+/** expo-video does not say when a seek is over, and reports the old time until then. */
+const arrival = { withinSeconds: 0.2, atLatestMs: 2000 };
+
+export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): PlatformDeck {
+  const player = createVideoPlayer(null);
+  player.preservesPitch = true;
+  const set = { running: false, rate: 1, gain: 1 };
+  let seeking: { seconds: number; at: number } | undefined;
+  let replacing: Promise<void> | undefined;
+  let [ended, refused] = [false, false];
+
+  const listeners = [
+    player.addListener('statusChange', onChange),
+    player.addListener('playToEnd', () => {
+      ended = true;
+      onChange();
+    }),
+    player.addListener('playingChange', () => {
+      const midway = player.currentTime < player.duration - arrival.withinSeconds;
+      if (set.running && !player.playing && midway && status() === 'ready') onInterrupted();
+    }),
+  ];
+
+  function status() {
+    if (replacing) return 'loading';
+    if (refused || player.status === 'error') return 'failed';
+    if (player.status !== 'readyToPlay' && !ended) return 'loading';
+    if (seeking) {
+      const arrived = Math.abs(player.currentTime - seeking.seconds) < arrival.withinSeconds;
+      if (!arrived && Date.now() - seeking.at < arrival.atLatestMs) return 'loading';
+      seeking = undefined;
+    }
+    return 'ready';
+  }
+
+  function seek(seconds: number) {
+    ended = false;
+    seeking = { seconds, at: Date.now() };
+    if (!replacing) player.currentTime = seconds;
+  }
+
+  function setRunning(running: boolean) {
+    if (running === set.running || (running && replacing)) return;
+    set.running = running;
+    if (running) player.play();
+    else player.pause();
+  }
+
+  return {
+    player,
+    status,
+    seek,
+    setRunning,
+    load(uri) {
+      setRunning(false);
+      [ended, refused, seeking] = [false, false, undefined];
+      const replacement = player
+        .replaceAsync({ uri, contentType: kind === 'stream' ? 'hls' : 'auto' })
+        .then(
+          () => false,
+          () => true,
+        )
+        .then((failed) => {
+          if (replacing !== replacement) return;
+          [replacing, refused] = [undefined, failed];
+          if (seeking) seek(seeking.seconds);
+          onChange();
+        });
+      replacing = replacement;
+    },
+    setRate(rate) {
+      if (rate !== set.rate) player.playbackRate = set.rate = rate;
+    },
+    // A phone's player cannot amplify.
+    setGain(gain) {
+      if (gain !== set.gain) player.volume = Math.min(1, (set.gain = gain));
+    },
+    unlock() {},
+    seconds: () => seeking?.seconds ?? player.currentTime,
+    ended: () => ended,
+    release() {
+      replacing = undefined;
+      for (const listener of listeners) listener.remove();
+      player.release();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { ColorAdjustment, Timeline } from '@core/timeline/timeline.schema';
+import { DeckView } from '../deck/DeckView';
+import { colorOfClip } from './clipColor';
+import type { PreviewEngine } from './previewEngine';
+
+interface Props {
+  engine: PreviewEngine;
+  timeline: Pick<Timeline, 'canvas' | 'clips' | 'color'>;
+  /** False shows the decks' pictures as they are. */
+  colored: boolean;
+}
+
+const filterOf = ({ brightness, contrast, saturation }: ColorAdjustment) =>
+  brightness || contrast || saturation
+    ? `brightness(${1 + brightness}) contrast(${1 + contrast}) saturate(${1 + saturation})`
+    : undefined;
+
+/** Both decks stay mounted, so a cut only changes which is opaque. It re-renders at cuts, not at frames. */
+export function FootagePicture({ engine, timeline: { canvas, clips, color }, colored }: Props) {
+  const { shown, clipIndex } = useStore(engine.view);
+  const filter = colored ? filterOf(colorOfClip(color, clips[clipIndex])) : undefined;
+  return engine.pictureDecks.map((deck, index) => (
+    <View
+      key={index}
+      testID={deck === shown ? 'shown-footage' : undefined}
+      style={[StyleSheet.absoluteFill, { filter, opacity: deck === shown ? 1 : 0 }]}
+    >
+      <DeckView deck={deck} fit={canvas.fit === 'fill' ? 'cover' : 'contain'} />
+    </View>
+  ));
+}

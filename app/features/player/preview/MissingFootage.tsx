@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@components/Button';
+import { Icon } from '@components/Icon';
+import { Text } from '@components/Text';
+import type { Clip } from '@core/timeline/timeline.schema';
+import { useOnline } from '@data/connectivity';
+import { palettes, space } from '@design/tokens';
+import type { PreviewEngine } from './previewEngine';
+import type { Playables } from './reel';
+
+interface Props {
+  engine: PreviewEngine;
+  clips: Clip[];
+  media: Playables;
+}
+
+const icons = {
+  offline: 'cloud-offline-outline',
+  preparing: 'hourglass-outline',
+  failed: 'alert-circle-outline',
+} as const;
+
+/** A grey ground in place of the footage, so that the canvas's edges and the titles on it stay visible. */
+export function MissingFootage({ engine, clips, media }: Props) {
+  const { t } = useTranslation('player');
+  const online = useOnline();
+  const assetId = useStore(
+    engine.view,
+    ({ unavailable, clipIndex }) => unavailable && clips[clipIndex]?.assetId,
+  );
+  if (!assetId) return null;
+
+  const cause = !online ? 'offline' : media[assetId]?.url ? 'failed' : 'preparing';
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.ground]}>
+      <Icon name={icons[cause]} color="onStage" />
+      <Text role="status" variant="caption" color="onStage" center>
+        {t(`footage.${cause}`)}
+      </Text>
+      {cause === 'failed' && <Button label={t('retry')} onPress={engine.retry} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { alignItems: 'center', gap: space.xs, padding: space.md, backgroundColor: palettes.dark.divider },
+});

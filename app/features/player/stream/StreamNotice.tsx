@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@components/Button';
+import { Icon } from '@components/Icon';
+import { Text } from '@components/Text';
+import { useOnline } from '@data/connectivity';
+import { themedStyles } from '@design/theme';
+import { radius, space } from '@design/tokens';
+import { BufferingSign } from '../BufferingSign';
+import { usePlaybackValue, type Playback } from '../usePlayback';
+
+interface Props {
+  playback: Playback;
+  onRetry: () => void;
+}
+
+/** What stands over a stream that is waiting or has failed. */
+export function StreamNotice({ playback, onRetry }: Props) {
+  const { t } = useTranslation('player');
+  const styles = useStyles();
+  const online = useOnline();
+  const failed = usePlaybackValue(playback, ({ status }) => status === 'failed');
+  // An iPhone loads nothing before the first tap, and a spinner would tell the viewer to wait for ever.
+  const untouched = usePlaybackValue(playback, ({ playing, frame }) => !playing && frame === 0);
+
+  if (!failed) return untouched ? null : <BufferingSign playback={playback} />;
+  return (
+    <View role="alert" style={styles.card}>
+      <Text color="onStage" center>
+        {t(online ? 'failed' : 'failedOffline')}
+      </Text>
+      <Button label={t('retry')} icon="refresh" onPress={onRetry} />
+    </View>
+  );
+}
+
+/** Says that the still is a video. It lies under the caller's overlay, and the picture takes the tap. */
+export function PlayInvitation({ playback }: { playback: Playback }) {
+  const styles = useStyles();
+  const shown = usePlaybackValue(
+    playback,
+    ({ playing, frame, status }) => !playing && frame === 0 && status !== 'failed',
+  );
+  if (!shown) return null;
+  return (
+    <View style={styles.disc}>
+      <Icon name="play" size={32} color="onStage" />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    maxWidth: 300,
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.base,
+    backgroundColor: colors.stage,
+  },
+  disc: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.overlay,
+  },
+}));
