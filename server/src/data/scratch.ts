@@ -1,4 +1,5 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
+import { hostname } from 'node:os';
 import { join } from 'node:path';
 
 function isRunning(pid: number): boolean {
@@ -11,7 +12,8 @@ function isRunning(pid: number): boolean {
 
 /** This process's folder for unfinished files. Those that killed processes left behind are removed. */
 export async function makeScratchDir(dataDir: string): Promise<string> {
-  const parent = join(dataDir, 'scratch');
+  // Containers that share a volume have process ids in common.
+  const parent = join(dataDir, 'scratch', hostname());
   await mkdir(parent, { recursive: true, mode: 0o700 });
   for (const name of await readdir(parent))
     if (!isRunning(Number(name)))

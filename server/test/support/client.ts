@@ -28,6 +28,11 @@ export class Client {
     };
   }
 
+  /** A client of the same kind and server, for another token or none. */
+  as(token?) {
+    return new this.constructor(this.url, token);
+  }
+
   async ok(method, path, body?, headers?) {
     const answer = await this.call(method, path, body, headers);
     if (answer.status >= 300)

@@ -97,5 +97,5 @@ export async function exportVersion(client, version, resolution = '720p') {
     if (current.status === 'failed') throw new Error(`The export failed: ${current.error}`);
     return current.status === 'done' && current;
   }, 'the export');
-  return { job, bytes: Buffer.from(await (await fetch(job.downloadUrl)).arrayBuffer()) };
+  return { job, bytes: await client.get(job.downloadUrl) };
 }
