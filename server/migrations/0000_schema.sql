@@ -76,6 +76,16 @@ CREATE TABLE "approvers" (
 	CONSTRAINT "approvers_linkId_unique" UNIQUE("link_id")
 );
 --> statement-breakpoint
+CREATE TABLE "drafts" (
+	"project_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"base_version_id" uuid,
+	"timeline" jsonb,
+	"playhead_ms" integer,
+	CONSTRAINT "drafts_project_id_user_id_pk" PRIMARY KEY("project_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"project_id" uuid,
@@ -242,6 +252,8 @@ ALTER TABLE "approval_rounds" ADD CONSTRAINT "approval_rounds_requested_by_id_us
 ALTER TABLE "approvers" ADD CONSTRAINT "approvers_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvers" ADD CONSTRAINT "approvers_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvers" ADD CONSTRAINT "approvers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_base_version_id_versions_id_fk" FOREIGN KEY ("base_version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_member_fk" FOREIGN KEY ("project_id","user_id") REFERENCES "public"."project_members"("project_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_members" ADD CONSTRAINT "project_members_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +281,7 @@ CREATE INDEX "approval_history_actor_user_id_index" ON "approval_history" USING 
 CREATE INDEX "approval_rounds_version_id_index" ON "approval_rounds" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "approvers_project_id_index" ON "approvers" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "approvers_user_id_index" ON "approvers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "drafts_base_version_id_index" ON "drafts" USING btree ("base_version_id");--> statement-breakpoint
 CREATE INDEX "assets_project_id_index" ON "assets" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "assets_uploader_id_index" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "project_members_user_id_index" ON "project_members" USING btree ("user_id");--> statement-breakpoint

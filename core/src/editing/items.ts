@@ -71,6 +71,7 @@ export function trimText(timeline: Timeline, id: string, edge: Edge, timeMs: num
   });
 }
 
+export const titleSizePt = 88;
 const titleMs = 3000;
 const titleHeights = [0.5, 0.3, 0.7, 0.18, 0.82];
 
@@ -79,7 +80,7 @@ export function addTitle(timeline: Timeline, id: string, content: string, atMs: 
   if (timeline.texts.length >= limits.texts) return timeline;
   const shown = timeline.texts.filter((text) => text.startMs < atMs + titleMs && text.endMs > atMs);
   const y = titleHeights.find((height) => shown.every((text) => Math.abs(text.y - height) > 0.08)) ?? 0.5;
-  const title = { id, content, startMs: 0, endMs: titleMs, x: 0.5, y, sizePt: 88, color: '#FFFFFF' };
+  const title = { id, content, startMs: 0, endMs: titleMs, x: 0.5, y, sizePt: titleSizePt, color: '#FFFFFF' };
   return moveItem({ ...timeline, texts: [...timeline.texts, title] }, id, atMs);
 }
 
