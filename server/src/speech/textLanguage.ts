@@ -1,3 +1,4 @@
+import { francAll } from 'franc-min';
 import { detectAll } from 'tinyld/light';
 
 /** The living scripts other than Latin and those of Japanese, by their ISO 15924 codes. */
@@ -19,8 +20,13 @@ const japaneseCharacters = new Set(
   ),
 );
 
-/** Below this, guesses about slogans and product names are mostly wrong. */
 const confidentGuess = 0.1;
+
+/** One detector alone takes about one short English phrase in fourteen for another language. */
+function mayBeEnglish(text: string): boolean {
+  const englishScore = francAll(text).find(([language]) => language === 'eng')?.[1] ?? 1;
+  return englishScore > 0.75 || (text.match(/\p{L}+/gu) ?? []).length < 4;
+}
 
 /** The script that a language is usually written in. */
 const scriptOf = (language: string): string | undefined => new Intl.Locale(language).maximize().script;
@@ -35,6 +41,7 @@ export function languageOfText(text: string): string {
   // A lone π or Ω does not make a text Greek, but a brand name does not make a Greek text English either.
   const latinCount = lettersOf(text, 'Latn').length;
   const script = otherScripts.find((code) => lettersOf(text, code).length > latinCount / 4) ?? 'Latn';
+  if (script === 'Latn' && mayBeEnglish(text)) return 'en';
   const usual = new Intl.Locale(`und-${script}`).maximize().language;
   const [guess] = detectAll(text);
   return guess && guess.accuracy >= confidentGuess && scriptOf(guess.lang) === script ? guess.lang : usual;

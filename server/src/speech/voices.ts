@@ -6,7 +6,7 @@ import { readModelStates } from '../data/modelStates';
 import type { Services } from '../services';
 import type { VoiceEntry } from './engines/engine';
 import { espeakVoiceFor, espeakVoices } from './engines/espeak';
-import { kokoroVoices } from './engines/kokoro';
+import { kokoroVoices, obstacleTo } from './engines/kokoro';
 import { findOpenJtalk, openJtalkVoice } from './engines/openJtalk';
 import { languageOfText } from './textLanguage';
 
@@ -45,7 +45,7 @@ function sampleText({ language, name }: VoiceEntry): string {
 export async function listVoices({ db, settings }: Services, language: Language): Promise<Voice[]> {
   const t = translator(language);
   const model = (await readModelStates(db)).speech;
-  const naturalHelp = settings.SPEECH_MODEL === 'off' ? 'speech:natural_off' : 'speech:natural_missing';
+  const naturalHelp = obstacleTo(settings) ?? 'speech:natural_missing';
 
   return (await knownVoices()).map((voice) => {
     const natural = isNatural(voice.id);

@@ -1,5 +1,6 @@
 import { execaNode } from 'execa';
 import { childScript } from '../../core/paths';
+import type { Settings } from '../../core/settings';
 import { setModelState } from '../../data/modelStates';
 import type { Services } from '../../services';
 import { SpeechRefusal, type Speak, type VoiceEntry } from './engine';
@@ -17,6 +18,18 @@ export const kokoroVoices: VoiceEntry[] =
 /** The model takes 700 MB, and only a second or two to load again. */
 const idleMs = 5 * 60_000;
 const downloadAgainMs = 15 * 60_000;
+
+/** The words for why no download could make the neural voices work, if that is so. */
+export function obstacleTo({ SPEECH_MODEL }: Settings) {
+  if (SPEECH_MODEL === 'off') return 'speech:natural_off';
+  try {
+    import.meta.resolve('kokoro-js');
+    return undefined;
+  } catch {
+    // The package is optional: npm leaves it out where its install script cannot reach the network.
+    return 'speech:natural_package';
+  }
+}
 
 const startChild = (folder: string) =>
   execaNode(childScript('kokoro'), [folder], {
@@ -37,14 +50,11 @@ export class Kokoro {
 
   constructor(private readonly services: Services) {}
 
-  private get isOff(): boolean {
-    return this.services.settings.SPEECH_MODEL === 'off';
-  }
-
   /** Returns at once. */
   async start(): Promise<void> {
-    await setModelState(this.services.db, 'speech', this.isOff ? 'unavailable' : 'loading');
-    if (!this.isOff) this.install().catch(() => undefined);
+    const obstacle = obstacleTo(this.services.settings);
+    await setModelState(this.services.db, 'speech', obstacle ? 'unavailable' : 'loading');
+    if (!obstacle) this.install().catch(() => undefined);
   }
 
   stop(): void {
@@ -54,7 +64,8 @@ export class Kokoro {
   }
 
   speak: Speak = async ({ signal, ...utterance }) => {
-    if (this.isOff) throw new SpeechRefusal('speech:natural_off');
+    const obstacle = obstacleTo(this.services.settings);
+    if (obstacle) throw new SpeechRefusal(obstacle);
     const folder = await this.install();
     signal.throwIfAborted();
     clearTimeout(this.timer);
