@@ -6,6 +6,7 @@ import { annotationSchema } from './annotation.schema';
 export const commentText = typedText(1, limits.commentLength);
 
 export const newCommentSchema = z.object({
+  id: uuid.optional().describe('Posting an id of yours again updates that comment, and adds none'),
   timeMs: timeMs.optional().describe("Required, except in a reply, which takes its thread's time"),
   endMs: timeMs.nullish().describe('Makes it a comment on a range; the end is excluded'),
   text: commentText,
