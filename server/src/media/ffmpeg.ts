@@ -24,6 +24,8 @@ export interface RunOptions {
   files?: Record<string, Buffer | string>;
   /** Nobody waits for the result, so it gets only the processor time that is left over. */
   background?: boolean;
+  /** Someone is looking at a spinner, so it goes before exports and proxies. */
+  urgent?: boolean;
   /** Receives the end of the log of a run that succeeded. */
   onLog?: (log: string) => void;
 }
@@ -39,8 +41,8 @@ export class FfmpegFailure extends Error {
 
 const defaultTimeLimitMs = 10 * 60_000;
 const keptLogLength = 16_000;
-/** Both are below the server's own priority, which keeps requests quick while every core encodes. */
-const niceness = { waitedFor: 10, background: 19 };
+/** All are below the server's own priority, which keeps requests quick while every core encodes. */
+const nicenessOf = ({ urgent, background }: RunOptions) => (urgent ? 3 : background ? 19 : 10);
 
 async function* run(program: string, args: string[], options: RunOptions): AsyncGenerator<Buffer> {
   const { timeLimitMs = defaultTimeLimitMs, signal, input, files = {} } = options;
@@ -60,7 +62,7 @@ async function* run(program: string, args: string[], options: RunOptions): Async
     });
     let log = '';
     child.stderr.on('data', (chunk: Buffer) => (log = (log + chunk.toString()).slice(-keptLogLength)));
-    if (child.pid) lowerPriority(child.pid, options.background ? niceness.background : niceness.waitedFor);
+    if (child.pid) lowerPriority(child.pid, nicenessOf(options));
     let readToEnd = false;
     try {
       yield* child.stdout;

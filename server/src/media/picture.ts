@@ -13,6 +13,8 @@ export interface PictureRequest {
   frameCount: number;
   /** Scales more quickly and less sharply. */
   quick?: boolean;
+  /** Filters for the picture alone, which leave the bars around it black. */
+  adjustments?: string[];
 }
 
 export interface PictureReading {
@@ -80,7 +82,7 @@ export function readPicture(path: string, facts: MediaFacts, request: PictureReq
 
 function shapeAndColor(
   { color }: PictureFacts,
-  { size: { width, height }, fit, quick }: PictureRequest,
+  { size: { width, height }, fit, quick, adjustments = [] }: PictureRequest,
   mapsGamut: boolean,
 ): string[] {
   // How much wider than the canvas the picture is. ffmpeg works it out, as the size can change within a file.
@@ -97,6 +99,7 @@ function shapeAndColor(
   return [
     ...(fit === 'fill' ? [`crop='min(iw,ceil(iw/${wider}))':'min(ih,ceil(ih*${wider}))'`] : []),
     mapsGamut ? `${scale},format=gbrp10le,lut3d=sdr.cube,scale=${flags}:${toBt709}` : `${scale}:${toBt709}`,
+    ...adjustments,
     ...(fit === 'fit' ? [`pad=${width}:${height}:-1:-1`] : []),
   ];
 }
