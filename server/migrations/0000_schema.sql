@@ -141,6 +141,40 @@ CREATE TABLE "versions" (
 	CONSTRAINT "versions_projectId_number_unique" UNIQUE("project_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "export_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"version_id" uuid NOT NULL,
+	"resolution" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"waiting_for_speech" boolean DEFAULT false NOT NULL,
+	"run_id" uuid,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"error" jsonb,
+	"asset_id" uuid,
+	"size_bytes" bigint,
+	"sha256" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "render_cache" (
+	"key" text PRIMARY KEY NOT NULL,
+	"project_id" uuid NOT NULL,
+	"size_bytes" integer,
+	"crc32" bigint,
+	"maker" uuid NOT NULL,
+	"claimed_until" timestamp (3) with time zone,
+	"used_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "render_previews" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"project_id" uuid NOT NULL,
+	"timeline" jsonb NOT NULL,
+	"used_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "comment_reads" (
 	"comment_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -261,6 +295,11 @@ ALTER TABLE "project_members" ADD CONSTRAINT "project_members_user_id_users_id_f
 ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "render_cache" ADD CONSTRAINT "render_cache_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "render_previews" ADD CONSTRAINT "render_previews_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comment_reads" ADD CONSTRAINT "comment_reads_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comment_reads" ADD CONSTRAINT "comment_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -287,6 +326,12 @@ CREATE INDEX "assets_uploader_id_index" ON "assets" USING btree ("uploader_id");
 CREATE INDEX "project_members_user_id_index" ON "project_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "projects_owner_id_index" ON "projects" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "versions_author_id_index" ON "versions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "export_jobs_project_id_created_at_index" ON "export_jobs" USING btree ("project_id","created_at");--> statement-breakpoint
+CREATE INDEX "export_jobs_version_id_index" ON "export_jobs" USING btree ("version_id");--> statement-breakpoint
+CREATE INDEX "export_jobs_asset_id_index" ON "export_jobs" USING btree ("asset_id");--> statement-breakpoint
+CREATE INDEX "export_jobs_running_index" ON "export_jobs" USING btree ("project_id") WHERE "export_jobs"."status" = 'rendering';--> statement-breakpoint
+CREATE INDEX "render_cache_project_id_index" ON "render_cache" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "render_previews_project_id_index" ON "render_previews" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "comment_reads_user_id_index" ON "comment_reads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_project_id_time_ms_created_at_id_index" ON "comments" USING btree ("project_id","time_ms","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_version_id_index" ON "comments" USING btree ("version_id");--> statement-breakpoint

@@ -30,7 +30,16 @@ export interface PictureReading {
 
 /** Output arguments for what a `PictureReading` gives: its tags, and nothing of the source's metadata. */
 export const pictureOutput = (fps: FrameRate, frameCount: number): string[] => [
-  ...['-r', rateOf(fps), '-fps_mode', 'cfr', '-frames:v', String(frameCount)],
+  // The filters already give a constant rate. This only drops the frames that they repeat when they restart
+  // at a change of picture size, where `cfr` would let some through and put the picture behind the sound.
+  ...[
+    '-fps_mode',
+    'vfr',
+    '-enc_time_base:v',
+    rateOf(fps).split('/').reverse().join('/'),
+    '-frames:v',
+    String(frameCount),
+  ],
   ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv'],
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
   // A damaged stretch shows as a player would show it, and does not fail the whole video.

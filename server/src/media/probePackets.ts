@@ -13,10 +13,13 @@ export async function scanPackets(path: string, options: RunOptions) {
   const tracks = new Map<number, Track>();
   let log = '';
   const entries = 'packet=stream_index,pts_time,dts_time,duration_time,flags';
-  const output = streamFfprobe(['-show_entries', entries, '-of', 'csv=p=0', ...guardedInput(path)], {
-    ...options,
-    onLog: (text) => (log = text),
-  });
+  const output = streamFfprobe(
+    ['-fflags', '+genpts', '-show_entries', entries, '-of', 'csv=p=0', ...guardedInput(path)],
+    {
+      ...options,
+      onLog: (text) => (log = text),
+    },
+  );
 
   let unfinished = '';
   for await (const chunk of output) {

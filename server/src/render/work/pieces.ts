@@ -59,7 +59,7 @@ export class PieceSupply {
     await this.waitFor(piece, signal, async () => (await this.cache.sizesOf([piece.key])).get(piece.key));
   }
 
-  async order({ queue, order, priority }: Piece): Promise<void> {
+  async order({ queue, order, priority = 0 }: Piece): Promise<void> {
     await this.services.jobs.enqueue(this.services.db, queue, order, { singletonKey: order.key, priority });
   }
 
