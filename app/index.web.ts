@@ -1,6 +1,8 @@
+// Expo's runtime is what loads lazy chunks.
 import 'expo';
+import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { page } from './initialization/page';
+import App from './initialization/App';
 
 const container = document.getElementById('root');
-if (container) void page.then((element) => createRoot(container).render(element));
+if (container) createRoot(container).render(createElement(App));

@@ -35,3 +35,8 @@ export async function readStored<Value>(key: string): Promise<Value | undefined>
 }
 
 export const writeStored = (key: string, value: unknown) => deviceStorage.setItem(key, JSON.stringify(value));
+
+export async function removeStoredUnder(prefix: string): Promise<void> {
+  const keys = [...unsaved.keys(), ...(await AsyncStorage.getAllKeys().catch(() => []))];
+  await Promise.all(keys.filter((key) => key.startsWith(prefix)).map(deviceStorage.removeItem));
+}

@@ -15,7 +15,7 @@ const screenOptions = {
   ...(Platform.OS !== 'web' && TransitionPresets.SlideFromRightIOS),
 };
 
-// Screens load on first use through require(), not import(): see index.web.ts.
+// A screen is evaluated on first use, but ships in the one script, so that every screen opens offline.
 export function AppStack() {
   const signedIn = useSession((session) => !!session.token);
   return (

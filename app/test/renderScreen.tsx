@@ -34,13 +34,14 @@ export const unreachable = () => {
 export function answerWith(answers) {
   const requests = [];
   async function answer(method, address, data) {
-    const { pathname, searchParams } = new URL(address);
+    const { origin, pathname, searchParams } = new URL(address);
     const call = `${method.toUpperCase()} ${pathname}`;
     const route = Object.keys(answers).find((name) =>
       new RegExp(`^${name.replace(/:\w+/g, '[^/]+')}$`).test(call),
     );
     const request = {
       route,
+      origin,
       call,
       query: Object.fromEntries(searchParams),
       body: data ? JSON.parse(data) : undefined,

@@ -3,7 +3,8 @@ import { cleanup, configure } from '@testing-library/react-native';
 import { setOnline } from '@data/connectivity';
 import { queryClient } from '@features/api/queryClient';
 
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, modules are compiled in the middle of a test.
+configure({ asyncUtilTimeout: 60_000 });
 
 afterEach(() => {
   cleanup();

@@ -3,9 +3,18 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 import Constants from 'expo-constants';
 import { deviceStorage } from '@data/deviceStorage';
 import { queryClient } from './queryClient';
+import type { LooseArgs } from './request';
 
 // Browsers give a site about 5 MB and Android 2 MB a row, and drafts must always find room.
 const largestCache = 1_200_000;
+
+type StoredQuery = { queryKey: readonly unknown[]; state: { dataUpdatedAt: number } };
+
+// Home's own list is the way to everything else, so it is the last to be dropped.
+function worth({ queryKey: [route, args], state }: StoredQuery): number {
+  const { search, status } = (args as LooseArgs | undefined)?.query ?? {};
+  return route === 'GET /projects' && !search && !status ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+}
 
 /** Keeps the most recently fetched answers that fit, without the errors of failed refreshes. */
 function serialize({ clientState, ...client }: PersistedClient): string {
@@ -15,7 +24,7 @@ function serialize({ clientState, ...client }: PersistedClient): string {
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
     }))
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => worth(b) - worth(a))
     .filter((query) => {
       const { length } = JSON.stringify(query);
       if (length > room) return false;

@@ -6,13 +6,15 @@ import { refreshQueries } from './queryClient';
 
 const probeEveryMs = 3000;
 
+/** Any request tells whether we are online; this one is only for that. */
+export function probeServer(): void {
+  if (endpoint.origin) lightApi('GET /health').catch(() => undefined);
+}
+
 /** Keeps `useOnline` true to life, and refreshes every screen when the server is back. Returns its stop. */
 export function watchServer(): () => void {
-  const probe = () => {
-    if (endpoint.origin) lightApi('GET /health').catch(() => undefined);
-  };
-  const timer = setInterval(() => isOnline() || probe(), probeEveryMs);
-  const stops = [onNetworkChange(probe), onOnlineChange((online) => online && refreshQueries())];
+  const timer = setInterval(() => isOnline() || probeServer(), probeEveryMs);
+  const stops = [onNetworkChange(probeServer), onOnlineChange((online) => online && refreshQueries())];
   return () => {
     clearInterval(timer);
     stops.forEach((stop) => stop());

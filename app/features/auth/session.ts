@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { User } from '@core/api/accounts.routes';
-import { deviceStorage, readStored, writeStored } from '@data/deviceStorage';
+import { deviceStorage, readStored, removeStoredUnder, writeStored } from '@data/deviceStorage';
 import { api } from '@features/api/api';
 import { ApiError } from '@features/api/ApiError';
 import { endpoint } from '@features/api/endpoint';
@@ -61,7 +61,7 @@ export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
   api('POST /auth/sign-out', { token }).catch(() => undefined);
   await Promise.allSettled([...signOutListeners].map(async (listener) => listener()));
-  await forgetSession(false);
+  await Promise.all([removeStoredUnder('upload:'), forgetSession(false)]);
 }
 
 // A 401 may be about a mistyped password or code, so only the server's word on the session itself ends it.

@@ -1,5 +1,6 @@
 import { socketCloseCodes, type SocketHello, type SocketMessage } from '@core/api/events';
 import { onOnlineChange } from '@data/connectivity';
+import { probeServer } from '@features/api/watchServer';
 
 interface Options {
   origin: string;
@@ -48,6 +49,7 @@ export function openSocket({ origin, hello, onMessage, onEnded }: Options): () =
         return;
       }
       drop();
+      probeServer();
       // The jitter keeps clients from returning all at once after a restart.
       retry = setTimeout(connect, Math.min(longestWaitMs, 500 * 2 ** failures++) * (0.5 + Math.random() / 2));
     };

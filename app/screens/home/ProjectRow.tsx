@@ -7,6 +7,7 @@ import { Thumbnail } from '@components/Thumbnail';
 import type { Project } from '@core/api/projects.routes';
 import { formatTimecode } from '@core/timeline/timecode';
 import { useOnline } from '@data/connectivity';
+import { ProjectStatusLine } from '@features/approvals/ProjectStatusLine';
 import { useAppNavigation } from '@features/routing/routes';
 import { timeAgo } from '@utils/dates';
 
@@ -43,6 +44,8 @@ export const ProjectRow = memo(function ProjectRow({ project, onActions }: Props
       }
       onPress={() => navigation.navigate('Project', { projectId: id })}
       onLongPress={online ? () => onActions(project) : undefined}
-    ></Row>
+    >
+      <ProjectStatusLine project={project} />
+    </Row>
   );
 });

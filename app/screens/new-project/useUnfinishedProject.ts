@@ -3,11 +3,11 @@ import { deviceStorage, readStored, writeStored } from '@data/deviceStorage';
 import { useSession } from '@features/auth/session';
 import type { PickedFile } from '@features/uploads/pickedFile';
 
-export type UnfinishedProject = Omit<PickedFile, 'read'> & { title: string };
+type UnfinishedProject = Omit<PickedFile, 'read'> & { title: string };
 
 /** Notes the file and title on the device, and gives back what an earlier visit left. */
 export function useUnfinishedProject(file: PickedFile | undefined, title: string) {
-  const key = `unfinishedProject:${useSession((session) => session.user?.id)}`;
+  const key = `upload:unfinished:${useSession((session) => session.user?.id)}`;
   const [earlier, setEarlier] = useState<UnfinishedProject>();
 
   useEffect(() => void readStored<UnfinishedProject>(key).then(setEarlier), [key]);

@@ -8,6 +8,7 @@ import { Thumbnail } from '@components/Thumbnail';
 import type { Version } from '@core/api/projects.routes';
 import { formatTimecode } from '@core/timeline/timecode';
 import { space } from '@design/tokens';
+import { ApprovalBadge } from '@features/approvals/ApprovalBadge';
 import { formatMoment } from '@utils/dates';
 
 interface Props {
@@ -42,6 +43,7 @@ export function VersionRow({ version, current, onOpen, onActions }: Props) {
       <View style={styles.badges}>
         {current && <Badge tone="info" label={t('current')} />}
         <Badge label={t(number === 1 ? 'original' : `source.${source}`)} />
+        <ApprovalBadge projectId={version.projectId} versionId={version.id} />
       </View>
     </Row>
   );

@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { listOf, renderScreen } from '../../test/renderScreen';
+import VersionsScreen from './VersionsScreen';
+
+const version = (number, fields) => ({
+  id: `v${number}`,
+  projectId: 'autumn',
+  number,
+  note: '',
+  source: 'manual',
+  authorName: 'Mei',
+  durationMs: 30_000,
+  thumbnailUrl: 'https://server.test/thumbnail',
+  createdAt: '2026-10-01T12:00:00.000Z',
+  ...fields,
+});
+
+test('versions show their note, author and source, and open read-only', async () => {
+  const versions = [
+    version(2, { source: 'ai_apply', note: 'Brighter opening' }),
+    version(1, { authorName: null }),
+  ];
+  const { navigations } = renderScreen(VersionsScreen, {
+    params: { projectId: 'autumn' },
+    answers: { 'GET /projects/:id/versions': listOf(versions) },
+  });
+  expect(await screen.findByRole('button', { name: /^Version 2/ })).toHaveTextContent(
+    /Brighter opening.*Mei.*Current.*Suggestions applied/,
+  );
+  fireEvent.press(screen.getByText(/Former member/));
+  expect(navigations).toMatchObject([
+    { payload: { name: 'Editor', params: { projectId: 'autumn', versionId: 'v1' } } },
+  ]);
+});
