@@ -55,10 +55,6 @@ export function AppStack() {
           />
           <Stack.Screen name="Share" getComponent={() => require('../screens/share/ShareScreen').default} />
           <Stack.Screen
-            name="Approval"
-            getComponent={() => require('../screens/approval/ApprovalScreen').default}
-          />
-          <Stack.Screen
             name="ApprovalRequest"
             getComponent={() => require('../screens/approval-request/ApprovalRequestScreen').default}
           />

@@ -14,7 +14,6 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     Feedback: `${project}/feedback`,
     Suggestions: `${project}/suggestions`,
     Share: `${project}/share`,
-    Approval: `${project}/approval`,
     ApprovalRequest: `${project}/approval/request`,
     ApprovalHistory: `${project}/approval/history`,
     Export: `${project}/export`,

@@ -12,7 +12,7 @@ interface Props {
   errorOf: (field: 'name' | 'email') => string | undefined;
   autoFocus?: boolean;
   onChange: (approver: DraftApprover) => void;
-  onSubmit: () => void;
+  onSubmit?: () => void;
 }
 
 /** A guest's name and address, or a team member as they are. */

@@ -16,7 +16,6 @@ export type StackRoutes = {
   Feedback: InProject<{ commentId?: string }>;
   Suggestions: InProject;
   Share: InProject;
-  Approval: InProject;
   ApprovalRequest: InProject;
   ApprovalHistory: InProject;
   Export: InProject<{ versionId?: string }>;

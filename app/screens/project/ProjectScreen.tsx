@@ -1,10 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button } from '@components/Button';
+import { QueryState } from '@components/QueryState';
 import { Screen } from '@components/Screen';
+import { themedStyles } from '@design/theme';
+import { space } from '@design/tokens';
+import { useIsWide } from '@design/useIsWide';
+import { useApi } from '@features/api/hooks';
+import { useProjectApproval } from '@features/approvals/useProjectApproval';
 import type { ScreenProps } from '@features/routing/routes';
+import { timeAgo } from '@utils/dates';
+import { ApprovalPanel } from './components/ApprovalPanel';
+import { NextStepButton } from './components/NextStepButton';
+import { ProjectLinks } from './components/ProjectLinks';
+import { ProjectPlayer } from './components/ProjectPlayer';
 
-export default function ProjectScreen({ navigation }: ScreenProps<'Project'>) {
+export default function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
+  const { t } = useTranslation(['project', 'common']);
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { height } = useWindowDimensions();
+  const { projectId } = route.params;
+  const projectQuery = useApi('GET /projects/:id', { params: { id: projectId } });
+  const approvalQuery = useProjectApproval(projectId);
+  const work = useApi('GET /projects/:id/open-work', { params: { id: projectId } }).data;
+  const project = projectQuery.error?.status === 404 ? undefined : projectQuery.data;
+
+  if (!project) {
+    return (
+      <Screen title={t('title')} onBack={navigation.goBack}>
+        <QueryState query={projectQuery}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const frame = {
+    title: project.title,
+    subtitle: t('subtitle', { number: project.currentVersionNumber, time: timeAgo(project.updatedAt) }),
+    onBack: navigation.goBack,
+    actions: <Button variant="plain" icon="cut-outline" label={t('common:edit')} onPress={() => navigation.navigate('Editor', { projectId })} />,
+  };
+  const approval = <QueryState query={approvalQuery}>{(data) => <ApprovalPanel project={project} approval={data} />}</QueryState>;
+  const nextStep = approvalQuery.data && work && <NextStepButton project={project} approval={approvalQuery.data} work={work} />;
+  const links = <ProjectLinks project={project} work={work} />;
+
+  if (!wide) {
+    return (
+      <Screen {...frame} padded={false} footer={nextStep}>
+        <ProjectPlayer project={project} maxHeight={height * 0.42} />
+        {approval}
+        {links}
+      </Screen>
+    );
+  }
+  const side = (
+    <ScrollView>
+      {nextStep && <View style={styles.nextStep}>{nextStep}</View>}
+      {approval}
+    </ScrollView>
+  );
   return (
-    <Screen title="Project" onBack={navigation.goBack}>
-      {null}
+    <Screen {...frame} fullWidth scroll={false} side={side}>
+      <ProjectPlayer project={project} />
+      {links}
     </Screen>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  nextStep: { padding: space.lg, borderBottomWidth: 1, borderBottomColor: colors.divider },
+}));

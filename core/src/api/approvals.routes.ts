@@ -37,6 +37,15 @@ const projectApproval = z.object({
 });
 export type ProjectApproval = z.input<typeof projectApproval>;
 
+const openWork = z.object({
+      openComments: z.int(),
+      proposedSuggestions: z.int(),
+      approvedSuggestions: z.int(),
+      activeLinks: z.int(),
+      linksBehind: z.int(),
+    });
+export type OpenWork = z.input<typeof openWork>;
+
 const planSources = z.object({
   members: z.array(z.object({ userId: uuid, name: z.string(), email: z.string() })),
   earlierPlans: z.array(
@@ -58,13 +67,7 @@ export const approvalRoutes = defineRoutes({
   'GET /projects/:id/open-work': {
     summary: 'The counts that decide the next step',
     access: { member: 'project' },
-    response: z.object({
-      openComments: z.int(),
-      proposedSuggestions: z.int(),
-      approvedSuggestions: z.int(),
-      activeLinks: z.int(),
-      linksBehind: z.int(),
-    }),
+    response: openWork,
   },
   'GET /projects/:id/approval-plan/sources': {
     summary: 'What a plan can be made from: the team, and the plans of your other projects',
@@ -181,5 +184,10 @@ export const approvalRoutes = defineRoutes({
     summary: 'The approved file, made if it is missing. Ask again until it has an address',
     access: 'reviewer',
     response: z.object({ progress: z.number(), downloadUrl: z.string().nullable() }),
+  },
+  'GET /approved-file/:ticket': {
+    summary: 'The approved MP4, for as long as the editor allows it',
+    access: { ticket: 'document' },
+    produces: 'video/mp4',
   },
 });

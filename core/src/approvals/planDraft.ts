@@ -16,7 +16,7 @@ export interface DraftStage extends Omit<StoredStage, 'id' | 'approvers'> {
 
 export const blankApprover: DraftApprover = { name: '', email: '', userId: null };
 
-const isBlankApprover = ({ name, email }: DraftApprover): boolean => !name.trim() && !email.trim();
+export const isBlankApprover = ({ name, email }: DraftApprover): boolean => !name.trim() && !email.trim();
 
 export const blankStage = (name: string): DraftStage => ({
   name,

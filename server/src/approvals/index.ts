@@ -1,4 +1,5 @@
 import type { Capability } from '../capability';
+import { approvedFileRoutes } from './approvedFile';
 import { approverMailQueue, sendApproverMail } from './approverMail';
 import { approverRoutes } from './approverRoutes';
 import { planRoutes } from './planRoutes';
@@ -11,6 +12,7 @@ export const approvals: Capability = (services) => ({
     planRoutes(services, router);
     roundRoutes(services, router);
     approverRoutes(services, router);
+    approvedFileRoutes(services, router);
     recordRoutes(services, router);
   },
   async workers() {

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { found, HttpError } from '../core/errors';
 import { approvalRounds, type RoundRow } from '../data/schema/approvals';
 import type { VersionRow } from '../data/schema/projects';
+import { requireSpeechNotFailed } from '../speech/readiness';
 import { lastRoundOn, openRoundOf, peopleAmong, type Approvals } from './records';
 import { carryOut, type Change } from './roundEffects';
 
@@ -53,7 +54,7 @@ export async function commandRound(
 
 /** Asking again for the version that is already up for approval changes nothing. */
 export async function beginRound(change: Change, version: VersionRow): Promise<RoundRow> {
-  const { tx, approvals, actor } = change;
+  const { services, tx, approvals, actor } = change;
   const [latest] = approvals.rounds;
   const previous = lastRoundOn(approvals, version.id);
   if (previous?.status === 'pending') return previous;
@@ -66,6 +67,8 @@ export async function beginRound(change: Change, version: VersionRow): Promise<R
   if (!approvals.plan) throw new HttpError(409, 'approvals:noPlan');
   const empty = approvals.plan.stages.find(({ approverIds }) => approverIds.length === 0);
   if (empty) throw new HttpError(409, 'approvals:emptyStage', { stage: empty.name });
+
+  await requireSpeechNotFailed(services, tx, version.projectId, version.timeline);
 
   const open = openRoundOf(approvals);
   if (open) await commandRound(change, open, { type: 'stop', status: 'superseded' });
