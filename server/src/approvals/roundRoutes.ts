@@ -7,6 +7,7 @@ import { loadVersion } from '../projects/versionLog';
 import type { Services } from '../services';
 import { decide, roundToAnswer } from './decisions';
 import { memberChange } from './memberChange';
+import { openWork } from './openWork';
 import { presentPlan, presentRound } from './present';
 import { lastRoundOn, loadApprovals, peopleAmong, type Approvals } from './records';
 import { nudge } from './reminders';
@@ -50,6 +51,8 @@ export function roundRoutes(services: Services, router: Router): void {
         .map(({ versionId, versionNumber, status }) => ({ id: versionId, number: versionNumber, status })),
     };
   });
+
+  router.handle('GET /projects/:id/open-work', ({ projectId }) => openWork(services.db, projectId));
 
   router.handle('GET /versions/:id/approval', async ({ projectId, params, t }) => {
     const approvals = await loadApprovals(services.db, projectId);
