@@ -4,16 +4,19 @@ import { canvasRatio } from '@core/timeline/canvas';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { onOnlineChange } from '@data/connectivity';
 import { BufferingSign } from './BufferingSign';
+import { ColorPending } from './preview/ColorPending';
 import { FootagePicture } from './preview/FootagePicture';
 import { MissingFootage } from './preview/MissingFootage';
 import { startPreviewEngine, type PreviewEngine } from './preview/previewEngine';
 import { reelOf, type Playables } from './preview/reel';
+import { useServerPicture } from './preview/useServerPicture';
 import { Stage } from './Stage';
 import { TitleLayer } from './titles/TitleLayer';
 import type { Playback } from './usePlayback';
 
 interface Props {
   playback: Playback;
+  projectId: string;
   timeline: Timeline;
   /** Videos and music, by asset id. */
   media: Playables;
@@ -45,6 +48,7 @@ function usePreviewEngine(playback: Playback): PreviewEngine | undefined {
 /** An unsaved timeline, played on the device over the proxies. */
 export function PreviewPlayer({
   playback,
+  projectId,
   timeline,
   media,
   speech: voices,
@@ -54,17 +58,20 @@ export function PreviewPlayer({
 }: Props) {
   const { canvas, clips, music, speech, texts } = timeline;
   const engine = usePreviewEngine(playback);
+  const serverPicture = useServerPicture(projectId, timeline);
+  const renderedUrl = showOriginalColor ? undefined : serverPicture.url;
   const reel = useMemo(
-    () => reelOf({ canvas, clips, music, speech }, media, voices),
-    [canvas, clips, music, speech, media, voices],
+    () => reelOf({ canvas, clips, music, speech }, media, voices, renderedUrl),
+    [canvas, clips, music, speech, media, voices, renderedUrl],
   );
   useLayoutEffect(() => engine?.load(reel), [engine, reel]);
 
   const picture = engine && (
     <>
-      <FootagePicture engine={engine} timeline={timeline} colored={!showOriginalColor} />
+      <FootagePicture engine={engine} timeline={timeline} colored={!showOriginalColor && !renderedUrl} />
       <MissingFootage engine={engine} clips={clips} media={media} />
       <TitleLayer playback={playback} texts={texts} canvas={canvas} />
+      {serverPicture.awaited && <ColorPending />}
     </>
   );
   return (

@@ -93,7 +93,11 @@ export function TitleFrame({ text, canvas, selected, grab, onType, onSnap }: Pro
     gesture.change(nudgeTitle(text, { x: nudge[0] * stride, y: nudge[1] * stride }));
     gesture.end();
   }
-  const webProps: object = { onKeyDown, 'aria-pressed': selected };
+  const webProps: object = {
+    onKeyDown,
+    'aria-pressed': selected,
+    dataSet: { drag: true, takesArrows: selected || undefined },
+  };
 
   const frame = { width: width + 2 * frameGap, height: height + 2 * frameGap };
   const target = { width: Math.max(size.target, frame.width), height: Math.max(size.target, frame.height) };

@@ -13,18 +13,17 @@ export interface TextBox {
   height: number;
 }
 
-/** Against the average letter. */
-const relativeWidth = (grapheme: string) =>
-  /[ .,:;!'|ijlI]/.test(grapheme) ? 0.5 : /[A-Z\dmw%@&]/.test(grapheme) ? 1.3 : 1.1;
+const kindOf = (grapheme: string) =>
+  /[ .,:;!'|ijlI]/.test(grapheme) ? 'thin' : /[\p{Lu}%@&]/u.test(grapheme) ? 'capital' : 'small';
 
 /** Where a title lies, by the real wrapping rules but from average letter widths, so it needs no font file. */
 export function estimateTextBox(text: TextItem, canvas: Canvas): TextBox {
   const lettering = letteringOf(text, canvas);
   const padding = paddingOf(lettering);
-  const { averageAdvance } = families[lettering.font];
+  const { ems } = families[lettering.font];
   const widthOf = (letters: string) =>
     Array.from(splitGraphemes(letters)).reduce(
-      (sum, grapheme) => sum + (isFullWidth(grapheme) ? 1 : averageAdvance * relativeWidth(grapheme)),
+      (sum, grapheme) => sum + (isFullWidth(grapheme) ? 1 : ems[kindOf(grapheme)]),
       0,
     ) * text.sizePt;
 

@@ -22,14 +22,14 @@ export const faceFiles = {
 } as const;
 export type FaceId = keyof typeof faceFiles;
 
-/** `averageAdvance` is the width of a letter of English text, in ems, for estimates made without the files. */
+/** `ems` are the average widths of letters in English text, for estimates made without the files. */
 export const families = {
-  sans: { latin: 'inter', japanese: 'notoJapanese', averageAdvance: 0.52 },
-  serif: { latin: 'playfair', japanese: 'zenMincho', averageAdvance: 0.48 },
-  display: { latin: 'anton', japanese: 'delaGothic', averageAdvance: 0.42 },
-  rounded: { latin: 'nunito', japanese: 'zenMaru', averageAdvance: 0.5 },
-  handwriting: { latin: 'caveat', japanese: 'yusei', averageAdvance: 0.46 },
-} as const satisfies Record<Lettering['font'], { latin: FaceId; japanese: FaceId; averageAdvance: number }>;
+  sans: { latin: 'inter', japanese: 'notoJapanese', ems: { thin: 0.29, small: 0.58, capital: 0.71 } },
+  serif: { latin: 'playfair', japanese: 'zenMincho', ems: { thin: 0.28, small: 0.54, capital: 0.7 } },
+  display: { latin: 'anton', japanese: 'delaGothic', ems: { thin: 0.24, small: 0.48, capital: 0.48 } },
+  rounded: { latin: 'nunito', japanese: 'zenMaru', ems: { thin: 0.28, small: 0.56, capital: 0.71 } },
+  handwriting: { latin: 'caveat', japanese: 'yusei', ems: { thin: 0.26, small: 0.51, capital: 0.68 } },
+} as const satisfies Record<Lettering['font'], { latin: FaceId; japanese: FaceId; ems: object }>;
 
 /** Caveat is drawn small for its em; this keeps a title's size when its font changes. */
 export const faceZoom = (face: FaceId): number => (face === 'caveat' ? 1.3 : 1);

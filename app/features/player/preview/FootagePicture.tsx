@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { combinedColor } from '@core/render/colorMath';
 import type { ColorAdjustment, Timeline } from '@core/timeline/timeline.schema';
 import { DeckView } from '../deck/DeckView';
-import { colorOfClip } from './clipColor';
 import type { PreviewEngine } from './previewEngine';
 
 interface Props {
@@ -20,7 +20,7 @@ const filterOf = ({ brightness, contrast, saturation }: ColorAdjustment) =>
 /** Both decks stay mounted, so a cut only changes which is opaque. It re-renders at cuts, not at frames. */
 export function FootagePicture({ engine, timeline: { canvas, clips, color }, colored }: Props) {
   const { shown, clipIndex } = useStore(engine.view);
-  const filter = colored ? filterOf(colorOfClip(color, clips[clipIndex])) : undefined;
+  const filter = colored ? filterOf(combinedColor(color, clips[clipIndex]?.color)) : undefined;
   return engine.pictureDecks.map((deck, index) => (
     <View
       key={index}

@@ -80,9 +80,10 @@ function soundsOf({ music, speech }: Playing, videoMs: number, media: Playables,
   return [track, ...spoken];
 }
 
-/** `media` is by asset, and `voices` by speech item. */
-export function reelOf(timeline: Playing, media: Playables, voices: Playables): Reel {
+/** `media` is by asset, and `voices` by speech item. `renderedUrl` holds all the footage, already cut. */
+export function reelOf(timeline: Playing, media: Playables, voices: Playables, renderedUrl?: string): Reel {
   const clips = placeClips(timeline);
   const sounds = soundsOf(timeline, clips.at(-1)?.endMs ?? 0, media, voices);
-  return { fps: timeline.canvas.fps, clips, takes: takesOf(clips, media), sounds };
+  const whole = { url: renderedUrl, sourceFrame: 0, startFrame: 0, endFrame: clips.at(-1)?.endFrame ?? 0 };
+  return { fps: timeline.canvas.fps, clips, takes: renderedUrl ? [whole] : takesOf(clips, media), sounds };
 }
