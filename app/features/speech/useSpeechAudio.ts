@@ -18,7 +18,6 @@ export const speechQuery = (projectId: string, { text, voice }: Script) =>
     refetchInterval: ({ state }) => state.data?.status === 'pending' && askAgainMs,
     // Audio in a named voice never changes, but `default` moves on once a better voice is installed.
     staleTime: ({ state }) => (state.data?.status === 'ready' && voice !== 'default' ? 'static' : 0),
-    gcTime: 5 * 60_000,
   });
 
 export async function retrySpeech(projectId: string, { text, voice }: Script): Promise<void> {

@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@components/Text';
+import type { Version } from '@core/api/projects.routes';
+import { formatTimecode } from '@core/timeline/timecode';
+import { themedStyles } from '@design/theme';
+import { radius, space } from '@design/tokens';
+import { useIsWide } from '@design/useIsWide';
+
+export function VersionSummary({ version }: { version: Version }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      <Image
+        source={version.thumbnailUrl}
+        contentFit="contain"
+        alt=""
+        style={[styles.poster, useIsWide() && styles.widePoster]}
+      />
+      <View>
+        <Text variant="subtitle" tabular>
+          {t('version', { number: version.number })} · {formatTimecode(version.durationMs)}
+        </Text>
+        {!!version.note && (
+          <Text color="muted" numberOfLines={2}>
+            {version.note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  summary: { gap: space.md },
+  poster: { height: 200, borderRadius: radius.base, backgroundColor: colors.stage },
+  widePoster: { height: 360 },
+}));
