@@ -17,6 +17,8 @@ export interface PictureFacts {
   pixelFormat: string;
   /** Pictures a second as stored, which need not be a standard rate or a steady one. */
   rate: number;
+  /** The source time, in microseconds, of the first picture. Sound may begin before it. */
+  startUs: number;
   interlaced: boolean;
   transparent: boolean;
   color: SourceColor;

@@ -30,16 +30,7 @@ export interface PictureReading {
 
 /** Output arguments for what a `PictureReading` gives: its tags, and nothing of the source's metadata. */
 export const pictureOutput = (fps: FrameRate, frameCount: number): string[] => [
-  // The filters already give a constant rate. This only drops the frames that they repeat when they restart
-  // at a change of picture size, where `cfr` would let some through and put the picture behind the sound.
-  ...[
-    '-fps_mode',
-    'vfr',
-    '-enc_time_base:v',
-    rateOf(fps).split('/').reverse().join('/'),
-    '-frames:v',
-    String(frameCount),
-  ],
+  ...['-r', rateOf(fps), '-fps_mode', 'cfr', '-frames:v', String(frameCount)],
   ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv'],
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
   // A damaged stretch shows as a player would show it, and does not fail the whole video.
@@ -73,8 +64,10 @@ export function readPicture(path: string, facts: MediaFacts, request: PictureReq
     ...shapeAndColor(picture, request, mapsGamut),
     'sidedata=delete,setsar=1',
     'setparams=field_mode=prog:range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709',
-    // Holds the first picture where it starts late.
-    `fps=${rateOf(fps)}:start_time=0,trim=end_pts=${frameCount}`,
+    // Holds a first picture that starts late. Only then, because the filters restart where the picture's size
+    // changes, and this one would fill in all the time before that again.
+    ...(picture.startUs > startUs ? [`fps=${rateOf(fps)}:start_time=0`] : []),
+    `trim=end_pts=${frameCount}`,
   ];
   return {
     input: [

@@ -94,6 +94,7 @@ export async function probeMedia(
       codec: video.codec_name,
       pixelFormat: video.pix_fmt,
       rate,
+      startUs: microseconds(first.seconds - zero),
       interlaced: first.interlaced,
       transparent: container !== 'gif' && /^yuva|^gbrap|rgba|bgra|argb|abgr/.test(video.pix_fmt),
       color: colorOf(video),

@@ -190,7 +190,7 @@ describe('time', () => {
     );
     const facts = await probeMedia(path, 'video');
     const frames = await framesOf(path, facts, 45, 10);
-    // ffmpeg restarts its filters there, and loses the two pictures that they held.
-    expect(frames.toSpliced(3, 2)).toEqual([45, 46, 47, 50, 51, 52, 53, 54]);
+    // ffmpeg restarts its filters there, and loses the one picture that they held.
+    expect(frames.toSpliced(4, 1)).toEqual([45, 46, 47, 48, 50, 51, 52, 53, 54]);
   });
 });

@@ -25,6 +25,7 @@ export async function shotGraph({ shot, canvas, rendition, source }: ShotRequest
     adjustments: colorFilters(shot.color),
   });
 
+  const before = (frame: number) => secondsOfFrame(frame - 0.5, fps).toFixed(6);
   const files = { ...reading.files };
   let graph = `[${reading.stream}]${reading.filter}`;
   for (const [index, title] of shot.titles.entries()) {
@@ -35,7 +36,7 @@ export async function shotGraph({ shot, canvas, rendition, source }: ShotRequest
     graph +=
       `[under${index}];movie=title${index}.png,scale=out_color_matrix=bt709:out_range=limited,format=yuva420p` +
       `${fades(title, fps)}[title${index}];[under${index}][title${index}]overlay=${drawn.left}:${drawn.top}` +
-      `:enable='between(n,${title.startFrame},${title.endFrame - 1})'`;
+      `:enable='between(t,${before(title.startFrame)},${before(title.endFrame)})'`;
   }
   return { input: reading.input, graph, files };
 }
@@ -44,13 +45,15 @@ function fades({ startFrame, endFrame, fadeInFrames, fadeOutFrames }: ShotTitle,
   if (fadeInFrames + fadeOutFrames === 0) return '';
   const { frames, seconds } = exactRate(fps);
   const time = (frame: number) => secondsOfFrame(frame, fps).toFixed(6);
-  const length = endFrame - startFrame;
+  // The filter knows no negative times, so the title gets a clock of its own that starts with its first fade.
+  const origin = Math.min(startFrame, endFrame - fadeOutFrames);
+  const length = endFrame - origin;
   return [
-    `,loop=${length - 1}:1,settb=${seconds}/${frames},setpts=N,trim=start_pts=${Math.max(0, -startFrame)}`,
+    `,loop=${length - 1}:1,settb=${seconds}/${frames},setpts=N,trim=start_pts=${Math.max(0, -origin)}`,
     ...(fadeInFrames ? [`fade=in:alpha=1:d=${time(fadeInFrames)}`] : []),
     ...(fadeOutFrames
       ? [`fade=out:alpha=1:st=${time(length - fadeOutFrames)}:d=${time(fadeOutFrames)}`]
       : []),
-    `setpts=PTS+(${startFrame})`,
+    `setpts=PTS+(${origin})`,
   ].join(',');
 }

@@ -58,6 +58,7 @@ export async function makeSegments(
         for await (const packets of encodeSegments(request, lengths, options)) {
           const segment = run.segments.shift();
           if (segment) await cache.store(projectId, segment.key, packPackets(packets));
+          services.log.debug({ key: segment?.key, rendition }, 'encoded a segment');
         }
       }
     },
