@@ -10,8 +10,11 @@ const project = (platform) => {
       '^@core/(.*)$': '<rootDir>/../core/src/$1',
       '^@(components|design|data|features|i18n|utils)/(.*)$': '<rootDir>/$1/$2',
     },
-    // uuid ships only ES modules.
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(uuid|')),
+    transform: { '\\.woff2$': require.resolve('jest-expo/src/preset/assetFileTransformer.js') },
+    // These ship ES modules.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(uuid|fontkit|linebreak|unicode-|dfa|brotli|@exodus|'),
+    ),
   };
 };
 

@@ -3,6 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [...config.watchFolders, path.join(__dirname, '../core')];
+config.resolver.assetExts.push('woff2');
 
 // The Review page is exported on its own, where `x.review.ts` stands in for `x.ts`. In one export with the
 // app, Metro would load all that the two share (player, drawing, icons) before the name prompt.

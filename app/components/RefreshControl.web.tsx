@@ -6,7 +6,7 @@ import { useTheme } from '@design/theme';
 const releaseHeight = 56;
 
 /** react-native-web's own does nothing. As on Android, the scroll view arrives as the child. */
-export function RefreshControl({ refreshing, onRefresh, children, style }: RefreshControlProps) {
+export function RefreshControl({ refreshing, onRefresh, children }: RefreshControlProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const startY = useRef<number>(undefined);
@@ -29,7 +29,7 @@ export function RefreshControl({ refreshing, onRefresh, children, style }: Refre
   const height = refreshing ? releaseHeight : pulled;
 
   return (
-    <View style={style} {...(touches as object)}>
+    <View style={{ flex: 1 }} {...(touches as object)}>
       {height > 0 && (
         <ActivityIndicator
           aria-label={t('loading')}
