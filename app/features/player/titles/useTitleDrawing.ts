@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Lettering } from '@core/text/textLook';
 import type { TitleDrawing } from '@core/text/typeset';
-import { useOnline } from '@data/connectivity';
+import { isOnline, useOnline } from '@data/connectivity';
 import { loadTypesetter, readFace } from './fontAccess';
 import type { Typesetter } from './typesetter';
 
@@ -13,7 +13,8 @@ export async function prepareTitle(words: Pick<Lettering, 'content' | 'font'>): 
     const { createTypesetter } = await loadTypesetter();
     await (typesetter ??= createTypesetter(readFace)).prepare(words);
     return true;
-  } catch {
+  } catch (error) {
+    if (isOnline()) console.warn('A title font did not load', error);
     return false;
   }
 }
