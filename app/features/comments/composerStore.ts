@@ -1,4 +1,4 @@
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import type { Stroke } from '@core/review/annotation.schema';
 import { deviceStorage } from '@data/deviceStorage';
@@ -53,7 +53,7 @@ export const createComposerStore = (name: string) =>
       }),
       {
         name,
-        storage: createJSONStorage(() => deviceStorage),
+        storage: createJSONStorage((): StateStorage => deviceStorage),
         partialize: ({ comment, reply, pen }) => ({ comment, reply, pen }),
       },
     ),

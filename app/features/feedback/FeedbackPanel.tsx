@@ -55,7 +55,7 @@ export function FeedbackPanel({
   const { t } = useTranslation('feedback');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { query, version, comments } = useComments(versionId, draft);
+  const { query, version, saved, comments } = useComments(versionId, draft);
   const versionNumber = version?.number ?? 0;
   const composer = useNoteComposer(projectId, playback, { id: versionId, number: versionNumber });
   const bar = useRef<{ focus: () => void }>(null);
@@ -92,9 +92,10 @@ export function FeedbackPanel({
     const { timeMs, endMs = null } = comment;
     const onSaved =
       draft &&
-      version?.id === id &&
+      saved &&
+      id === versionId &&
       timeMs !== undefined &&
-      commentPlacer(draft, version.timeline)({ timeMs, endMs });
+      commentPlacer(draft, saved)({ timeMs, endMs });
     await api('POST /versions/:id/comments', { params: { id }, body: { ...comment, ...onSaved } });
     void refreshQueries();
   }

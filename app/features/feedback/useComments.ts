@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { commentPlacer } from '@core/review/commentPlacer';
 import { threadsOf } from '@core/review/threads';
 import type { Footage } from '@core/timeline/placement';
+import { timelineSchema } from '@core/timeline/timeline.schema';
 import { useApi, useApiList } from '@features/api/hooks';
 
 export const commentsRoute = 'GET /versions/:id/comments';
@@ -11,7 +12,8 @@ export function useComments(versionId: string, draft?: Footage) {
   const params = { id: versionId };
   const query = useApiList(commentsRoute, { params, query: { include: 'earlier', limit: 1000 } });
   const version = useApi('GET /versions/:id', { params }, { staleTime: Infinity }).data;
-  const [saved, clips, canvas] = [version?.timeline, draft?.clips, draft?.canvas];
+  const saved = useMemo(() => version && timelineSchema.parse(version.timeline), [version]);
+  const { clips, canvas } = draft ?? {};
 
   const comments = useMemo(() => {
     if (!saved || !clips || !canvas) return query.data ?? [];
@@ -23,5 +25,5 @@ export function useComments(versionId: string, draft?: Footage) {
   }, [query.data, saved, clips, canvas]);
   const threads = useMemo(() => threadsOf(comments), [comments]);
 
-  return { query, version, comments, threads };
+  return { query, version, saved, comments, threads };
 }

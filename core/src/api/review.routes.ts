@@ -168,8 +168,17 @@ const reviewerRoutes = defineRoutes({
   'POST /review/:token/download': {
     summary: 'Ask for the MP4 of a version, where the link allows it; repeat until `url` is set',
     access: 'reviewer',
-    body: oneVersion,
-    response: z.object({ progress: z.number(), url: z.string().nullable() }),
+    body: oneVersion.extend({
+      exportId: uuid
+        .optional()
+        .describe('From the first answer; a repeat then reports a failure, and starts nothing'),
+    }),
+    response: z.object({ exportId: uuid, progress: z.number(), url: z.string().nullable() }),
+  },
+  'GET /review-files/:ticket': {
+    summary: 'That MP4, for as long as the link allows downloads',
+    access: { ticket: 'document' },
+    produces: 'video/mp4',
   },
   'PUT /review/:token/mail': {
     summary: 'Ask to hear of replies and new versions; a code is mailed to the address',

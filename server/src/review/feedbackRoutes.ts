@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { presentToTeam } from './presentComments';
 import { pageOfComments, upToVersion } from './readComments';
 import { reopenComment, resolveComments } from './resolution';
-import { addComment, deleteComment, lockComment, rewordComment } from './writeComments';
+import { addComment, deleteComment, lockComment, repostedComment, rewordComment } from './writeComments';
 
 /** A fix cannot be in the version that was commented on, so it is in the newest later one, or in the next. */
 async function numberOfFix(tx: Database, comment: CommentRow, inNextVersion = false): Promise<number> {
@@ -54,7 +54,9 @@ export function feedbackRoutes(router: Router, services: Services): void {
       : undefined;
     const audienceId = body.teamOnly ? null : (parent?.audienceId ?? null);
     const author = { authorName: user.displayName, authorUserId: user.id };
-    const comment = await addComment(services, tx, { version, parent, audienceId, author, body });
+    const posting = { version, parent, audienceId, author, body };
+    const comment =
+      (await repostedComment(services, tx, posting)) ?? (await addComment(services, tx, posting));
     return found(await presentToTeam(services, tx, call, [comment], version));
   });
 

@@ -1,5 +1,6 @@
 import type { Capability } from '../capability';
 import { commentFileRoutes } from './commentFileRoutes';
+import { downloadRoutes } from './downloadRoutes';
 import { feedbackRoutes } from './feedbackRoutes';
 import { mailRoutes } from './mailRoutes';
 import { reviewerCommentRoutes } from './reviewerCommentRoutes';
@@ -15,6 +16,7 @@ export const review: Capability = (services) => ({
     reviewerRoutes(router, services);
     reviewerCommentRoutes(router, services);
     sentVersionRoutes(router, services);
+    downloadRoutes(router, services);
     mailRoutes(router, services);
   },
 });

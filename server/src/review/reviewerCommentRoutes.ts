@@ -11,12 +11,15 @@ import { requireSentVersion } from './links';
 import { presentToReviewer } from './presentComments';
 import { pageOfComments, upToVersion } from './readComments';
 import { visibleOn } from './visibility';
-import { addComment, deleteComment, lockComment, rewordComment } from './writeComments';
+import { addComment, deleteComment, lockComment, repostedComment, rewordComment } from './writeComments';
+
+const countEdit = (tx: Database, linkId: string) =>
+  consumeRateLimit(tx, `edits ${linkId}`, reviewLimits.commentEdits);
 
 async function lockOwnComment(tx: Database, { link, reviewer }: CallerOf<'reviewer'>, id: string) {
   const comment = await lockComment(tx, id, visibleOn(link));
   if (comment.reviewerId !== reviewer.id) throw new HttpError(403, 'review:not_your_comment');
-  await consumeRateLimit(tx, `edits ${link.id}`, reviewLimits.commentEdits);
+  await countEdit(tx, link.id);
   return comment;
 }
 
@@ -35,17 +38,15 @@ export function reviewerCommentRoutes(router: Router, services: Services): void 
   router.transact('POST /review/:token/comments', async (call) => {
     const { tx, link, reviewer, body } = call;
     const version = await requireSentVersion(tx, link.id, body.versionId);
-    // A comment that is refused below rolls this back, and so costs nothing.
-    await consumeRateLimit(tx, `comments ${link.id}`, limits.commentsPerLink, 'review:too_many_comments');
     const parent = body.parentId ? await lockComment(tx, body.parentId, visibleOn(link)) : undefined;
     const author = { authorName: reviewer.name, reviewerId: reviewer.id, shareLinkId: link.id };
-    const comment = await addComment(services, tx, {
-      version,
-      parent,
-      audienceId: link.audienceId,
-      author,
-      body,
-    });
+    const posting = { version, parent, audienceId: link.audienceId, author, body };
+    const reposted = await repostedComment(services, tx, posting);
+    // A comment that is refused after this rolls the count back.
+    if (reposted) await countEdit(tx, link.id);
+    else
+      await consumeRateLimit(tx, `comments ${link.id}`, limits.commentsPerLink, 'review:too_many_comments');
+    const comment = reposted ?? (await addComment(services, tx, posting));
     return found(await presentToReviewer(services, tx, call, [comment], version));
   });
 

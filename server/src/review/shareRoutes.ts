@@ -11,6 +11,7 @@ import { shareLinks, type ShareLinkRow } from '../data/schema/review';
 import type { Router } from '../http/router';
 import { loadVersion } from '../projects/versionLog';
 import type { Services } from '../services';
+import { requireSpeechNotFailed } from '../speech/readiness';
 import { announceLinkChange, createLink, putVersionOnLink, revokeLink } from './links';
 import { setPasscode } from './passcode';
 import { presentLinks } from './presentLinks';
@@ -53,6 +54,7 @@ export function shareRoutes(router: Router, services: Services): void {
     confirmed = false,
   ) {
     const { projectId, id: versionId } = version;
+    await requireSpeechNotFailed(services, tx, projectId, version.timeline);
     for (const link of links) {
       await guardEarlyShare(tx, { projectId, versionId, user, confirmed, linkLabel: link.label });
       await putVersionOnLink(services, tx, link.id, versionId);

@@ -54,7 +54,7 @@ function momentIn({ durationMs }: VersionRow, { timeMs, endMs }: NewComment) {
   if (timeMs > durationMs) throw refusal('time_past_end', 'timeMs');
   if (endMs != null && endMs > durationMs) throw refusal('time_past_end', 'endMs');
   if (endMs != null && endMs <= timeMs) throw refusal('range_backwards', 'endMs');
-  return { timeMs, endMs };
+  return { timeMs, endMs: endMs ?? null };
 }
 
 interface Posting {
@@ -63,29 +63,69 @@ interface Posting {
   parent: CommentRow | undefined;
   audienceId: string | null;
   author: Author;
-  body: NewComment;
+  body: NewComment & { teamOnly?: boolean };
+}
+
+const contentOf = ({ text, annotation }: NewComment) => ({
+  text,
+  annotation: annotation?.strokes.length ? annotation : null,
+});
+
+/** After a lost answer, the author sends the same id again, perhaps having gone on writing. */
+export async function repostedComment(services: Services, tx: Database, posting: Posting) {
+  const { version, audienceId, author, body } = posting;
+  if (!body.id) return undefined;
+  const isOwn = author.reviewerId
+    ? eq(comments.reviewerId, author.reviewerId)
+    : eq(comments.authorUserId, author.authorUserId ?? '');
+  const [before] = await tx
+    .select()
+    .from(comments)
+    .where(
+      and(
+        eq(comments.id, body.id),
+        eq(comments.projectId, version.projectId),
+        isOwn,
+        eq(comments.deleted, false),
+      ),
+    )
+    .for('update');
+  if (!before) return undefined;
+  const moved = !before.parentId && before.versionId === version.id && momentIn(version, body);
+  const changes = { ...contentOf(body), ...moved, ...(body.teamOnly && before.parentId && { audienceId }) };
+  const isReworded = body.text !== before.text;
+  const comment = found(
+    await tx
+      .update(comments)
+      .set({ ...changes, ...(isReworded && { editedAt: new Date() }) })
+      .where(eq(comments.id, before.id))
+      .returning(),
+  );
+  await announceCommentChange(services, tx, [before]);
+  return comment;
 }
 
 export async function addComment(services: Services, tx: Database, posting: Posting): Promise<CommentRow> {
   const { parent, audienceId, author, body } = posting;
   const { projectId } = posting.version;
   const version = parent ? await loadVersion(tx, projectId, parent.versionId) : posting.version;
-  const comment = found(
-    await tx
-      .insert(comments)
-      .values({
-        ...author,
-        ...(parent
-          ? { timeMs: parent.timeMs, parentId: parent.parentId ?? parent.id }
-          : momentIn(version, body)),
-        projectId,
-        versionId: version.id,
-        audienceId,
-        text: body.text,
-        annotation: body.annotation?.strokes.length ? body.annotation : null,
-      })
-      .returning(),
-  );
+  const place = parent
+    ? { timeMs: parent.timeMs, parentId: parent.parentId ?? parent.id }
+    : momentIn(version, body);
+  const [comment] = await tx
+    .insert(comments)
+    .values({
+      id: body.id,
+      projectId,
+      versionId: version.id,
+      audienceId,
+      ...author,
+      ...place,
+      ...contentOf(body),
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!comment) throw new HttpError(409, 'common:changed_meanwhile');
   await services.events.publish(tx, {
     type: 'comment.created',
     projectId,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { saveVersion } from '../support/projects';
 import { useServer } from '../support/useServer';
@@ -101,6 +102,18 @@ it('posts a retried comment once', async () => {
   const answers = await Promise.all([post(), post(), post()]);
   expect(new Set(answers.map(({ id }) => id)).size).toBe(1);
   expect(await rin.read()).toHaveLength(1);
+});
+
+it('takes a comment that is sent again under its id as a correction, even at the limit', async () => {
+  const { link, rin } = await inReview(server);
+  const id = randomUUID();
+  await rin.say('bright', { id });
+  await expect((await join(server, link, 'Aoi')).say('mine now', { id })).rejects.toThrow('409');
+  for (let n = 1; n < 30; n++) await rin.say('more', { timeMs: 1000 });
+  await rin.say('brighter here', { id, timeMs: 750, annotation: aDrawing });
+  const listed = await rin.read();
+  expect(listed).toHaveLength(30);
+  expect(listed[0]).toMatchObject({ id, text: 'brighter here', timeMs: 750, annotation: aDrawing });
 });
 
 it('pages through comments in the order of their times', async () => {

@@ -1,0 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import type { Review } from '@core/review/link.schema';
+import { readStored, writeStored } from '@data/deviceStorage';
+import type { ApiError } from '@features/api/ApiError';
+import { endpoint } from '@features/api/endpoint';
+import { lightApi } from '@features/api/lightApi';
+import { queryClient } from '@features/api/queryClient';
+import { openSocket } from '@features/realtime/openSocket';
+
+/** Spread it into a `lightApi` call. */
+export interface LinkCall {
+  params: { token: string };
+  token: string | undefined;
+  origin: string | undefined;
+}
+
+export const rememberedNameKey = 'reviewer-name';
+export const unsentKey = (token: string) => `unsent:${token}`;
+
+/** Every query of a link has a key that begins so, and is asked again when the server says that something changed. */
+export const refreshReview = (token: string) =>
+  queryClient.invalidateQueries({ queryKey: ['review', token] });
+
+/** What a link shows, kept current, and who this device is on it. */
+export function useReviewLink(token: string, server: string | undefined) {
+  // With the server in the key, a link that names another server is never given this one's token.
+  const identityKey = `reviewer:${server ?? ''}:${token}`;
+  const [ended, setEnded] = useState(false);
+
+  const query = useQuery<Review & { reviewerToken?: string }, ApiError>({
+    queryKey: ['review', token, 'link', server],
+    async queryFn({ signal }) {
+      const reviewerToken = await readStored<string>(identityKey);
+      const review = await lightApi('GET /review/:token', {
+        params: { token },
+        token: reviewerToken,
+        origin: server,
+        signal,
+      });
+      return { ...review, reviewerToken };
+    },
+  });
+  const reviewerToken = query.data?.reviewerToken;
+  const call = useMemo<LinkCall>(
+    () => ({ params: { token }, token: reviewerToken, origin: server }),
+    [token, reviewerToken, server],
+  );
+  const inactive = ended || query.error?.status === 410;
+
+  const opened = query.data !== undefined;
+  useEffect(() => {
+    if (!opened) return;
+    return openSocket({
+      origin: server ?? endpoint.origin,
+      hello: { linkToken: token },
+      onMessage: () => void refreshReview(token),
+      onEnded: () => setEnded(true),
+    });
+  }, [opened, token, server]);
+
+  async function join(name: string, passcode?: string) {
+    const joined = await lightApi('POST /review/:token/reviewers', {
+      ...call,
+      body: { name, passcode, formerToken: reviewerToken },
+    });
+    await Promise.all([writeStored(identityKey, joined.reviewerToken), writeStored(rememberedNameKey, name)]);
+    await query.refetch();
+  }
+
+  return { query, call, inactive, join };
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { size } from '@design/tokens';
+
+const narrowestSideBySide = 560;
+/** Below this the keyboard is open, and only the stage and the input bar fit. */
+const crampedHeight = 440;
+/** The header, the transport bar and the input bar. */
+const barsHeight = 200;
+const usefulListHeight = 220;
+
+/** Arranges the page by the room that it really has, and by the shape of the video. */
+export function useRoomLayout(ratio: number) {
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<number>();
+  const height = measured ?? window.height;
+  const sideBySide =
+    window.width >= size.wide || (window.width >= narrowestSideBySide && window.width > window.height);
+  const spareHeight = height - barsHeight - window.width / ratio;
+  return {
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => setMeasured(nativeEvent.layout.height),
+    sideBySide,
+    /** A phone on its side: the stage takes the whole height, and the header moves over the list. */
+    low: sideBySide && height < crampedHeight + 60,
+    cramped: !sideBySide && height < crampedHeight,
+    sideWidth: Math.min(size.sidePanel, Math.max(320, window.width * 0.4)),
+    /** A wide video leaves room for the list without shrinking. */
+    listFits: spareHeight >= usefulListHeight,
+    listHeight: Math.max(spareHeight, height * 0.38),
+  };
+}
