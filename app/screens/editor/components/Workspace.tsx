@@ -1,0 +1,150 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@components/EmptyState';
+import { PullUpPanel } from '@components/PullUpPanel';
+import { Text } from '@components/Text';
+import type { BaseVersion } from '@core/drafts/draft';
+import { themedStyles } from '@design/theme';
+import { size, space } from '@design/tokens';
+import { useIsWide } from '@design/useIsWide';
+import { FeedbackPanel } from '@features/feedback/FeedbackPanel';
+import { useDroppedFile } from '@features/uploads/useDroppedFile';
+import { useEditor, useEditorSession } from '../editorContext';
+import type { Importer } from '../hooks/useImporter';
+import { usePins } from '../hooks/usePins';
+import type { Panel } from '../stores/editorStore';
+import { rulerHeight } from '../timeline/layout';
+import { TimelineView } from '../timeline/TimelineView';
+import { ColorTool } from '../tools/ColorTool';
+import { CutTool } from '../tools/CutTool';
+import { MusicTool } from '../tools/MusicTool';
+import { SpeechTool } from '../tools/SpeechTool';
+import { TextTool } from '../tools/TextTool';
+import { EditorStage } from './EditorStage';
+import { ToolBar } from './ToolBar';
+import { TransportBar } from './TransportBar';
+
+interface Props {
+  base: BaseVersion;
+  importer: Importer;
+}
+
+const allLanes = rulerHeight + 200;
+const roomyLanes = allLanes + 44;
+const clipLane = rulerHeight + 66;
+const oneRow = rulerHeight + 44;
+
+/** What a phone has room for. With a keyboard up or on a small screen, the stage and the open tool come first. */
+function phoneTimelineHeight(room: number, panel: Panel | undefined) {
+  if (!panel) return room > 520 ? allLanes : clipLane;
+  if (room < 620) return 0;
+  return panel === 'cut' || panel === 'color' || panel === 'feedback' ? clipLane : oneRow;
+}
+
+/** The stage, the timeline and the tools, arranged for a phone or for a wide window. */
+export function Workspace({ base, importer }: Props) {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { projectId, store, playback, readOnly } = useEditorSession();
+  const panel = useEditor((state) => state.panel);
+  const { pins, selectedId, selected, onSelect, onPinPress, draft } = usePins(base);
+  const [room, setRoom] = useState(700);
+  const dropping = useDroppedFile(
+    (file, kind) => importer.take(file, kind === 'audio' ? 'music' : 'add'),
+    !readOnly,
+  );
+  const { showPanel } = store.getState();
+
+  useEffect(() => {
+    if (wide && !panel) showPanel(readOnly ? 'feedback' : 'cut');
+  }, [wide, panel, readOnly, showPanel]);
+
+  const panels: Record<Panel, ReactNode> = {
+    cut: <CutTool importer={importer} />,
+    text: <TextTool />,
+    music: <MusicTool importer={importer} />,
+    color: <ColorTool />,
+    speech: <SpeechTool />,
+    feedback: (
+      <FeedbackPanel
+        projectId={projectId}
+        versionId={base.id}
+        playback={playback}
+        selectedId={selectedId}
+        onSelect={onSelect}
+        draft={draft}
+      />
+    ),
+  };
+  const timelineHeight = wide ? (room > 760 ? roomyLanes : allLanes) : phoneTimelineHeight(room, panel);
+  const cramped = !wide && !!panel && room < 480;
+  const toolBar = <ToolBar wide={wide} openComments={pins.length} />;
+
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout.height)}
+    >
+      <View style={styles.upper}>
+        {wide && toolBar}
+        <EditorStage pin={selected} />
+        {wide && panel && (
+          <View role="region" aria-label={t(`tool.${panel}`)} style={styles.sidePanel}>
+            <Text role="heading" aria-level={2} variant="subtitle" style={styles.sideTitle}>
+              {t(`tool.${panel}`)}
+            </Text>
+            {panels[panel]}
+          </View>
+        )}
+      </View>
+      {!cramped && <TransportBar wide={wide} />}
+      {timelineHeight > 0 && (
+        <TimelineView
+          centred={!wide}
+          height={timelineHeight}
+          pins={pins}
+          selectedId={selectedId}
+          onPinPress={onPinPress}
+        />
+      )}
+      {!wide && panel && (
+        <PullUpPanel
+          title={t(`tool.${panel}`)}
+          scroll={false}
+          initialHeight={304}
+          onClose={() => showPanel(undefined)}
+        >
+          {panels[panel]}
+        </PullUpPanel>
+      )}
+      {!wide && !panel && toolBar}
+      {dropping && (
+        <View style={[StyleSheet.absoluteFill, styles.drop]}>
+          <EmptyState icon="cloud-upload-outline" title={t('import.drop')} message={t('import.dropHint')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  upper: { flex: 1, minHeight: 120, flexDirection: 'row' },
+  sidePanel: { width: size.sidePanel, borderLeftWidth: 1, borderColor: colors.divider },
+  sideTitle: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  drop: {
+    pointerEvents: 'none',
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+    opacity: 0.94,
+  },
+}));

@@ -1,0 +1,77 @@
+import { memo, useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MediaAsset } from '@core/api/media.routes';
+import type { SpeechAudio } from '@core/api/speech.routes';
+import { gainAt, musicCurves, musicPositionMs, type Span } from '@core/sound/gain';
+import type { Music, SpeechItem, TextItem } from '@core/timeline/timeline.schema';
+import { BarFrame, BarLabel, labelledWidth, type BarPlace, type BarWindow } from './BarFrame';
+import { laneLooks } from './laneLooks';
+import { useWaveform } from './useWaveform';
+import { WaveformStrip } from './WaveformStrip';
+
+const oneLine = (words: string) => words.replace(/\s+/g, ' ');
+
+export const TextBar = memo(function TextBar({ text, ...place }: BarPlace & { text: TextItem }) {
+  const { t } = useTranslation('editor');
+  const words = oneLine(text.content);
+  return (
+    <BarFrame kind="text" id={text.id} label={t('timeline.text', { words })} {...place}>
+      {place.width >= labelledWidth && <BarLabel text={words} />}
+    </BarFrame>
+  );
+});
+
+const speechIcons = {
+  pending: 'hourglass-outline',
+  ready: laneLooks.speech.icon,
+  failed: 'alert-circle',
+  overrun: 'warning',
+} as const;
+
+interface SpeechProps extends BarPlace {
+  item: SpeechItem;
+  status: SpeechAudio['status'] | 'overrun';
+}
+
+export const SpeechBar = memo(function SpeechBar({ item, status, ...place }: SpeechProps) {
+  const { t } = useTranslation('editor');
+  const words = oneLine(item.text);
+  const shown = status === 'failed' ? t('timeline.speechFailed', { words }) : words;
+  return (
+    <BarFrame kind="speech" id={item.id} label={t('timeline.speech', { words: shown })} {...place}>
+      {place.width >= labelledWidth && <BarLabel icon={speechIcons[status]} text={shown} />}
+    </BarFrame>
+  );
+});
+
+interface MusicProps extends BarPlace, BarWindow {
+  music: Music;
+  asset: MediaAsset | undefined;
+  videoMs: number;
+  speech: Span[];
+}
+
+/** Its waveform is drawn as it will sound: looped, faded, and lowered under speech. */
+export function MusicBar({ music, asset, videoMs, speech, from, to, scale, ...place }: MusicProps) {
+  const { t } = useTranslation('editor');
+  const waveform = useWaveform(asset);
+  const trackMs = asset?.durationMs ?? 0;
+  const curves = useMemo(
+    () => musicCurves(music, trackMs, videoMs, speech),
+    [music, trackMs, videoMs, speech],
+  );
+  const soundAt = useCallback(
+    (timeMs: number) => ({
+      sourceMs: musicPositionMs(music, trackMs, timeMs) ?? trackMs,
+      gain: gainAt(curves, timeMs),
+    }),
+    [music, trackMs, curves],
+  );
+  const name = asset?.fileName ?? t('tool.music');
+  return (
+    <BarFrame kind="music" id="music" label={t('timeline.music', { name })} {...place}>
+      {waveform && <WaveformStrip {...{ waveform, from, to, scale, soundAt }} height={place.height - 2} />}
+      {place.width >= labelledWidth && <BarLabel plate icon={laneLooks.music.icon} text={name} />}
+    </BarFrame>
+  );
+}

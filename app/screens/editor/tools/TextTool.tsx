@@ -1,0 +1,96 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@components/Button';
+import { Text } from '@components/Text';
+import { changeText } from '@core/editing/items';
+import { textSchema, type TextItem } from '@core/timeline/timeline.schema';
+import { IconTile } from '../components/IconTile';
+import { useEditor, useEditorSession } from '../editorContext';
+import { ItemList } from './ItemList';
+import { Sections } from './Sections';
+import { TextColors, TextFont, TextPlace, TextTiming } from './TextControls';
+import { WordsField } from './WordsField';
+
+function TextWords({ text }: { text: TextItem }) {
+  const { t } = useTranslation(['editor', 'common']);
+  const { store, commands } = useEditorSession();
+  const [fresh] = useState(store.getState().typeInto === text.id);
+  useEffect(() => store.setState({ typeInto: undefined }), [store]);
+  return (
+    <>
+      <WordsField
+        hideLabel
+        label={t('text.words')}
+        schema={textSchema.shape.content}
+        value={text.content}
+        autoFocus={fresh}
+        selectTextOnFocus={text.content === t('text.placeholder')}
+        onChange={(content) =>
+          store.getState().edit((timeline) => changeText(timeline, text.id, { content }), `words:${text.id}`)
+        }
+      />
+      <View style={styles.actions}>
+        <IconTile
+          style={styles.action}
+          icon="add-circle-outline"
+          label={t('text.add')}
+          onPress={commands.addText}
+        />
+        <IconTile
+          style={styles.action}
+          icon="copy-outline"
+          label={t('duplicate')}
+          onPress={commands.duplicate}
+        />
+        <IconTile
+          style={styles.action}
+          icon="trash-outline"
+          label={t('common:delete')}
+          onPress={commands.remove}
+        />
+      </View>
+    </>
+  );
+}
+
+function AllTexts() {
+  const { t } = useTranslation('editor');
+  const { store, commands } = useEditorSession();
+  const texts = useEditor(({ settled }) => settled.texts);
+  return (
+    <>
+      <Button icon="add" label={t('text.add')} onPress={commands.addText} />
+      {texts.length === 0 && <Text color="muted">{t('text.empty')}</Text>}
+      <ItemList
+        items={texts.map(({ id, content, startMs }) => ({ id, startMs, words: content }))}
+        onPress={(id) => {
+          store.getState().select({ kind: 'text', id });
+          commands.showText(id);
+        }}
+      />
+    </>
+  );
+}
+
+export function TextTool() {
+  const { t } = useTranslation('editor');
+  const text = useEditor(({ timeline, selection }) => timeline.texts.find(({ id }) => id === selection?.id));
+  if (!text) return <Sections key="all" sections={[{ title: t('tool.text'), content: <AllTexts /> }]} />;
+  return (
+    <Sections
+      sections={[
+        { title: t('text.words'), content: <TextWords key={text.id} text={text} /> },
+        { title: t('text.font'), content: <TextFont text={text} /> },
+        { title: t('text.style'), content: <TextColors key={text.id} text={text} /> },
+        { title: t('text.place'), content: <TextPlace text={text} /> },
+        { title: t('text.timing'), content: <TextTiming key={text.id} text={text} /> },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  action: { flex: 1 },
+});
