@@ -205,3 +205,44 @@ test('an old version is restored as the next one, and Back from a direct address
   await button(page, 'Back').click();
   await expect(page).toHaveURL(`${server.url}/app/projects/${project.id}`);
 });
+
+test('a list of 1,000 projects scrolls to its end with few rows drawn, and a pull refreshes it', async ({
+  page,
+  editor,
+}) => {
+  await createProject(editor);
+  const [project] = (await editor.get('/projects')).items;
+  // The server's paging has its own tests; 1,000 real uploads would take minutes.
+  await page.context().route('**/projects?*', (route) => {
+    const query = new URL(route.request().url()).searchParams;
+    const [from, limit] = [Number(query.get('cursor')), Number(query.get('limit'))];
+    const items = Array.from({ length: limit }, (_, n) => ({
+      ...project,
+      id: `p${from + n}`,
+      title: `Clip ${from + n}`,
+    }));
+    return route.fulfill({ json: { items, nextCursor: from + limit < 1000 ? String(from + limit) : null } });
+  });
+  await page.reload();
+  await row(page, 'Clip 0').waitFor();
+
+  const touch = await page.context().newCDPSession(page);
+  const refreshed = page.waitForRequest('**/projects?*');
+  for (const [type, y] of [
+    ['touchStart', 250],
+    ['touchMove', 300],
+    ['touchMove', 450],
+  ]) {
+    await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 200, y }] });
+  }
+  await page.getByRole('progressbar').first().waitFor();
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await refreshed;
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    expect(await page.getByText('Clip 999').count()).toBe(1);
+  }).toPass({ intervals: [50] });
+  expect(await page.getByText(/^Clip \d+$/).count()).toBeLessThan(150);
+});

@@ -1,6 +1,7 @@
 import { Pressable, ScrollView, View } from 'react-native';
 import { themedStyles } from '@design/theme';
 import { opacity, radius, size, space } from '@design/tokens';
+import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -36,6 +37,7 @@ export function OptionChips<Value>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
+            {...(!disabled && pressOnSpace(() => onChange(option.value)))}
             style={({ pressed }) => [styles.target, (pressed || disabled) && styles.dimmed]}
           >
             <View style={[styles.chip, chosen && styles.chosen]}>

@@ -61,6 +61,7 @@ const useStyles = themedStyles(({ colors, type }) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.input,
+    outlineColor: colors.accent,
   },
   multiline: { minHeight: size.target * 2, paddingTop: space.md, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },

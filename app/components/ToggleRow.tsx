@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { themedStyles } from '@design/theme';
 import { opacity, radius, size, space } from '@design/tokens';
+import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 
 interface Props {
@@ -22,6 +23,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
       accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
+      {...(!disabled && pressOnSpace(() => onChange(!value)))}
       style={({ pressed }) => [styles.row, (pressed || disabled) && styles.dimmed]}
     >
       <View style={styles.words}>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Icon } from '@components/Icon';
 import { useTheme } from '@design/theme';
 import { radius } from '@design/tokens';
@@ -24,7 +25,11 @@ export function MainTabs() {
         tabBarActiveBackgroundColor: wide ? colors.accentTint : undefined,
         tabBarStyle: wide && { minWidth: 220, width: 220 },
         tabBarItemStyle: wide && { borderRadius: radius.base },
-        tabBarLabelStyle: { fontSize: 14, fontWeight: '600' },
+        tabBarLabelStyle: {
+          fontFamily: Platform.OS === 'android' ? undefined : 'System',
+          fontSize: 14,
+          fontWeight: '600',
+        },
         tabBarIcon: ({ focused }) => <Icon name={icons[route.name]} color={focused ? 'accent' : 'muted'} />,
       })}
     >

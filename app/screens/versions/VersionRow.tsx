@@ -6,7 +6,6 @@ import { Row } from '@components/Row';
 import { Text } from '@components/Text';
 import { Thumbnail } from '@components/Thumbnail';
 import type { Version } from '@core/api/projects.routes';
-import { formatTimecode } from '@core/timeline/timecode';
 import { space } from '@design/tokens';
 import { ApprovalBadge } from '@features/approvals/ApprovalBadge';
 import { formatMoment } from '@utils/dates';
@@ -14,13 +13,14 @@ import { formatMoment } from '@utils/dates';
 interface Props {
   version: Version;
   current: boolean;
-  onOpen: () => void;
+  selected: boolean;
+  onPress: () => void;
   onActions: () => void;
 }
 
-export function VersionRow({ version, current, onOpen, onActions }: Props) {
+export function VersionRow({ version, current, selected, onPress, onActions }: Props) {
   const { t } = useTranslation(['versions', 'common']);
-  const { number, note, source, authorName, createdAt, durationMs } = version;
+  const { number, note, source, authorName, createdAt } = version;
   return (
     <Row
       title={t('common:version', { number })}
@@ -33,12 +33,13 @@ export function VersionRow({ version, current, onOpen, onActions }: Props) {
           onPress={onActions}
         />
       }
-      onPress={onOpen}
+      selected={selected}
+      onPress={onPress}
       onLongPress={onActions}
     >
       {!!note && <Text numberOfLines={3}>{note}</Text>}
       <Text variant="caption" color="muted">
-        {[authorName ?? t('formerMember'), formatMoment(createdAt), formatTimecode(durationMs)].join(' · ')}
+        {[authorName ?? t('formerMember'), formatMoment(createdAt)].join(' · ')}
       </Text>
       <View style={styles.badges}>
         {current && <Badge tone="info" label={t('current')} />}

@@ -1,14 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionList } from '@components/ActionList';
+import { Button } from '@components/Button';
 import { confirm } from '@components/confirm';
 import { PagedList } from '@components/PagedList';
 import { Screen } from '@components/Screen';
 import { showToast } from '@components/toast';
 import type { Version } from '@core/api/projects.routes';
 import { useOnline } from '@data/connectivity';
+import { themedStyles } from '@design/theme';
+import { useIsWide } from '@design/useIsWide';
 import { useApi, useApiList, useApiMutation } from '@features/api/hooks';
 import type { ScreenProps } from '@features/routing/routes';
+import { VersionPreview } from './VersionPreview';
 import { VersionRow } from './VersionRow';
 
 export default function VersionsScreen({ route, navigation }: ScreenProps<'Versions'>) {
@@ -22,9 +28,19 @@ export default function VersionsScreen({ route, navigation }: ScreenProps<'Versi
     { onDemand: true },
   );
   const restore = useApiMutation('POST /versions/:id/restore', {
-    onSuccess: ({ number }) => showToast(t('restored', { number })),
+    onSuccess({ id, number }) {
+      setChosenId(id);
+      showToast(t('restored', { number }));
+    },
   });
   const [menu, setMenu] = useState<{ version: Version; visible: boolean }>();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const inFront = useIsFocused();
+  const [chosenId, setChosenId] = useState<string>();
+  const previewed = wide
+    ? (versions.data?.find(({ id }) => id === chosenId) ?? versions.data?.[0])
+    : undefined;
 
   const isCurrent = ({ id }: Version) => id === versions.data?.[0]?.id;
   const open = ({ id }: Version) => navigation.push('Editor', { projectId, versionId: id });
@@ -39,18 +55,49 @@ export default function VersionsScreen({ route, navigation }: ScreenProps<'Versi
   }
 
   return (
-    <Screen title={t('title')} subtitle={project.data?.title} onBack={navigation.goBack} scroll={false}>
-      <PagedList
-        list={versions}
-        renderItem={({ item }) => (
-          <VersionRow
-            version={item}
-            current={isCurrent(item)}
-            onOpen={() => open(item)}
-            onActions={() => setMenu({ version: item, visible: true })}
+    <Screen
+      title={t('title')}
+      subtitle={project.data?.title}
+      onBack={navigation.goBack}
+      scroll={false}
+      fullWidth={!!previewed}
+    >
+      <View style={styles.panes}>
+        <View style={previewed ? styles.narrowList : styles.fill}>
+          <PagedList
+            list={versions}
+            renderItem={({ item }) => (
+              <VersionRow
+                version={item}
+                current={isCurrent(item)}
+                selected={item === previewed}
+                onPress={() => (wide ? setChosenId(item.id) : open(item))}
+                onActions={() => setMenu({ version: item, visible: true })}
+              />
+            )}
+          />
+        </View>
+        {previewed && inFront && (
+          <VersionPreview
+            key={previewed.id}
+            version={previewed}
+            previous={versions.data?.find(({ number }) => number === previewed.number - 1)}
+            buttons={
+              <>
+                <Button variant="secondary" label={t('open')} onPress={() => open(previewed)} />
+                {!isCurrent(previewed) && (
+                  <Button
+                    label={t('restore')}
+                    disabled={!online}
+                    busy={restore.isPending}
+                    onPress={() => askToRestore(previewed)}
+                  />
+                )}
+              </>
+            }
           />
         )}
-      />
+      </View>
       {menu && (
         <ActionList
           visible={menu.visible}
@@ -77,3 +124,9 @@ export default function VersionsScreen({ route, navigation }: ScreenProps<'Versi
     </Screen>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  narrowList: { width: 440, borderRightWidth: 1, borderRightColor: colors.divider },
+}));
