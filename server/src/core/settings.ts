@@ -38,6 +38,7 @@ const environmentSchema = z
     LANGUAGE_MODEL: z.string().optional(),
     LANGUAGE_SERVER_URL: z.url().optional(),
     LANGUAGE_SERVER_KEY: z.string().optional(),
+    LANGUAGE_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(120),
     SPEECH_MODEL: z.string().optional(),
     ALLOWED_SIGN_UPS: commaList.default([]),
     CHAT_ALLOWED_HOSTS: commaList.default([]),

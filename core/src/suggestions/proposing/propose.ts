@@ -1,3 +1,5 @@
+import { spanCarrier } from '../../changes/carrySpan';
+import { sameValue } from '../../changes/change';
 import type { Timeline } from '../../timeline/timeline.schema';
 import type { Proposal } from '../agreement';
 import { carryPatch } from '../carryPatch';
@@ -39,7 +41,7 @@ function proposeForSpeech(intent: IntentAbout<'voiceover'>, scene: Scene, newId:
   });
 }
 
-function proposeOnScene(intent: Intent, scene: Scene, newest: Timeline, newId: () => string): Proposal[] {
+function proposeOnScene(intent: Intent, seen: Scene, scene: Scene, newId: () => string): Proposal[] {
   switch (intent.about) {
     case 'footage':
       return proposeCut(intent, scene);
@@ -53,18 +55,29 @@ function proposeOnScene(intent: Intent, scene: Scene, newest: Timeline, newId: (
       return proposeForSpeech(intent, scene, newId);
     case 'text':
       if (intent.change === 'add') return proposeNewText(intent, scene, newId());
-      return findTexts(intent, scene).flatMap((seen) => {
-        // The comment is about what its author saw, but a correction must keep later corrections.
-        const content = newest.texts.find(({ id }) => id === seen.id)?.content ?? seen.content;
-        return proposeForText(intent, { ...seen, content }, scene, scene.timeline);
-      });
+      return findTexts(intent, seen).flatMap(({ id }) => scene.timeline.texts.filter((text) => text.id === id)).flatMap((text) => proposeForText(intent, text, scene, scene.timeline));
   }
 }
 
+/** The footage that the comment's author saw, with today's values, so that "bigger" means bigger than it is now. */
+function withNewestValues(seen: Timeline, newest: Timeline): Timeline {
+  if (sameValue(seen.clips, newest.clips)) return { ...newest, canvas: seen.canvas };
+  const back = spanCarrier(newest, seen);
+  const byId = <Item extends { id: string }>(items: Item[], { id }: Item) => items.find((item) => item.id === id);
+  return {
+    ...newest,
+    canvas: seen.canvas,
+    clips: seen.clips.map((clip) => ({ ...(byId(newest.clips, clip) ?? clip), assetId: clip.assetId, inMs: clip.inMs, outMs: clip.outMs })),
+    texts: newest.texts.map((text) => ({ ...text, ...back(text) })),
+    speech: newest.speech.map((item) => ({ ...item, startMs: back(spokenRange(item)).startMs })),
+  };
+}
+
 /** Patches for `newest`. A request that yields no valid one is counted as dropped. */
-export function propose(intents: Intent[], scene: Scene, newest: Timeline, newId: () => string) {
+export function propose(intents: Intent[], seen: Scene, newest: Timeline, newId: () => string) {
+  const scene = { ...seen, timeline: withNewestValues(seen.timeline, newest) };
   const perIntent = intents.map((intent) =>
-    proposeOnScene(intent, scene, newest, newId).flatMap(({ patch, exact }) => {
+    proposeOnScene(intent, seen, scene, newId).flatMap(({ patch, exact }) => {
       const parsed = patchSchema.safeParse(patch);
       const { patches } = parsed.success ? carryPatch(parsed.data, scene.timeline, newest) : { patches: [] };
       return patches.map((carried): Proposal => ({ patch: carried, exact }));

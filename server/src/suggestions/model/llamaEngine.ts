@@ -1,5 +1,6 @@
 import { answerJsonSchema } from '@core/suggestions/model/answer.schema';
 import { promptPrefix, type ChatTurn } from '@core/suggestions/model/prompt';
+import type { AnswerToken } from '@core/suggestions/model/readAnswer';
 import {
   getLlama,
   LlamaGrammarEvaluationState,
@@ -9,7 +10,7 @@ import {
   type GbnfJsonSchema,
   type Token,
 } from 'node-llama-cpp';
-import { longestAnswerTokens, type RawAnswer } from './languageModel.types';
+import { longestAnswerTokens } from './languageModel.types';
 
 // Room for the prefix and a comment of 1,000 Japanese characters at three tokens each.
 const contextSize = 5120;
@@ -42,21 +43,24 @@ export async function loadEngine(modelPath: string, threads: number) {
   }
   await sequence.evaluateWithoutGeneratingNewTokens(await unreadTokens(''));
 
-  return async (question: string): Promise<RawAnswer> => {
+  return async (question: string): Promise<AnswerToken[]> => {
     const tokens: Token[] = [];
-    let confidence = 1;
-    const trace: unknown[] = [];
+    const answer: AnswerToken[] = [];
+    let json = '';
     const steps = sequence.evaluateWithMetadata(
       await unreadTokens(question),
       { confidence: true },
       { grammarEvaluationState: new LlamaGrammarEvaluationState({ model, grammar }) },
     );
-    for await (const step of steps) {
-      tokens.push(step.token);
-      confidence *= step.confidence;
-      trace.push([model.detokenize([step.token]), +step.confidence.toFixed(3)]);
-      if (/["}]\s*\]\s*$/.test(model.detokenize(tokens)) || tokens.length >= longestAnswerTokens) break;
+    for await (const { token, confidence } of steps) {
+      tokens.push(token);
+      // A token may hold only part of a character, which then belongs to the next.
+      const whole = model.detokenize(tokens).replace(/\uFFFD+$/, '');
+      answer.push({ text: whole.slice(json.length), probability: confidence });
+      json = whole;
+      // The grammar ends in blank lines, which need not be waited for.
+      if (/["}]\s*\]\s*$/.test(json) || tokens.length >= longestAnswerTokens) break;
     }
-    return { json: model.detokenize(tokens), confidence, trace } as RawAnswer;
+    return answer;
   };
 }
