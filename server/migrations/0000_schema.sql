@@ -247,6 +247,53 @@ CREATE TABLE "viewings" (
 	CONSTRAINT "viewings_reviewer_id_version_id_pk" PRIMARY KEY("reviewer_id","version_id")
 );
 --> statement-breakpoint
+CREATE TABLE "comment_readings" (
+	"run_id" uuid NOT NULL,
+	"comment_id" uuid NOT NULL,
+	"shortfall" text,
+	"read_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "comment_readings_comment_id_run_id_pk" PRIMARY KEY("comment_id","run_id")
+);
+--> statement-breakpoint
+CREATE TABLE "model_answers" (
+	"comment_id" uuid PRIMARY KEY NOT NULL,
+	"prompt_hash" text NOT NULL,
+	"tokens" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suggestion_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"comment_count" integer NOT NULL,
+	"waiting_ids" uuid[] NOT NULL,
+	"dropped_count" integer DEFAULT 0 NOT NULL,
+	"failure" text,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "suggestion_runs_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suggestion_sources" (
+	"suggestion_id" uuid NOT NULL,
+	"comment_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	CONSTRAINT "suggestion_sources_suggestion_id_comment_id_pk" PRIMARY KEY("suggestion_id","comment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "suggestions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"version_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"patch" jsonb NOT NULL,
+	"exact" boolean NOT NULL,
+	"status" text DEFAULT 'proposed' NOT NULL,
+	"approved_on_version_id" uuid,
+	"approved_at" timestamp (3) with time zone,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "suggestions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotent_requests" (
 	"key" text PRIMARY KEY NOT NULL,
 	"body_hash" text NOT NULL,
@@ -314,6 +361,17 @@ ALTER TABLE "reviewers" ADD CONSTRAINT "reviewers_link_id_share_links_id_fk" FOR
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_readings" ADD CONSTRAINT "comment_readings_run_id_suggestion_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."suggestion_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_readings" ADD CONSTRAINT "comment_readings_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_answers" ADD CONSTRAINT "model_answers_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_runs" ADD CONSTRAINT "suggestion_runs_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_sources" ADD CONSTRAINT "suggestion_sources_suggestion_id_suggestions_id_fk" FOREIGN KEY ("suggestion_id") REFERENCES "public"."suggestions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_sources" ADD CONSTRAINT "suggestion_sources_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_sources" ADD CONSTRAINT "suggestion_sources_run_id_suggestion_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."suggestion_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_run_id_suggestion_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."suggestion_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_approved_on_version_id_versions_id_fk" FOREIGN KEY ("approved_on_version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "approval_history_project_id_id_index" ON "approval_history" USING btree ("project_id","id");--> statement-breakpoint
 CREATE INDEX "approval_history_actor_user_id_index" ON "approval_history" USING btree ("actor_user_id");--> statement-breakpoint
@@ -345,4 +403,12 @@ CREATE INDEX "reviewers_link_id_index" ON "reviewers" USING btree ("link_id");--
 CREATE INDEX "share_links_project_id_index" ON "share_links" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "share_links_audience_id_index" ON "share_links" USING btree ("audience_id");--> statement-breakpoint
 CREATE INDEX "viewings_version_id_index" ON "viewings" USING btree ("version_id");--> statement-breakpoint
+CREATE INDEX "comment_readings_run_id_index" ON "comment_readings" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "suggestion_runs_project_id_position_index" ON "suggestion_runs" USING btree ("project_id","position");--> statement-breakpoint
+CREATE INDEX "suggestion_sources_comment_id_index" ON "suggestion_sources" USING btree ("comment_id");--> statement-breakpoint
+CREATE INDEX "suggestion_sources_run_id_index" ON "suggestion_sources" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "suggestions_project_id_status_index" ON "suggestions" USING btree ("project_id","status");--> statement-breakpoint
+CREATE INDEX "suggestions_version_id_index" ON "suggestions" USING btree ("version_id");--> statement-breakpoint
+CREATE INDEX "suggestions_approved_on_version_id_index" ON "suggestions" USING btree ("approved_on_version_id");--> statement-breakpoint
+CREATE INDEX "suggestions_run_id_index" ON "suggestions" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "rate_limit_hits_key_expires_at_index" ON "rate_limit_hits" USING btree ("key","expires_at");

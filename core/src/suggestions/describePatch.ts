@@ -2,27 +2,34 @@ import { excerpt } from '../changes/change';
 import { durationOf, placeClips } from '../timeline/placement';
 import { formatTimecode } from '../timeline/timecode';
 import type { Timeline } from '../timeline/timeline.schema';
-import { targetOf } from './patch';
+import { targetOf, valuesSetBy } from './patch';
 import type { Patch, SetPatch } from './patch.schema';
 import { colorNameOf } from './words/colors';
 
 type Translate = (key: string, values?: Record<string, unknown>) => string;
 
 /** To a tenth of a second, since timing changes are small. */
-const moment = (ms: number) => `${formatTimecode(ms)}${ms % 1000 >= 100 ? `.${Math.floor((ms % 1000) / 100)}` : ''}`;
+const moment = (ms: number) =>
+  `${formatTimecode(ms)}${ms % 1000 >= 100 ? `.${Math.floor((ms % 1000) / 100)}` : ''}`;
 const span = (startMs: unknown, endMs: unknown) => `${moment(Number(startMs))}–${moment(Number(endMs))}`;
-const percent = (share: number, signed: boolean) => `${signed && share > 0 ? '+' : ''}${Math.round(share * 100)}%`;
+const percent = (share: number, signed: boolean) =>
+  `${signed && share > 0 ? '+' : ''}${Math.round(share * 100)}%`;
 
 function placeOf(x: number, y: number, from: { x: number; y: number }): string {
   if (x === 0.5 && from.x !== 0.5 && (y === 0.5 || y === from.y)) return 'center';
   const [dx, dy] = [x - from.x, y - from.y];
-  if (Math.abs(dx) > 0.1 && Math.abs(dy) > 0.1) return `${dy < 0 ? 'up' : 'down'}_${dx < 0 ? 'left' : 'right'}`;
+  if (Math.abs(dx) > 0.1 && Math.abs(dy) > 0.1)
+    return `${dy < 0 ? 'up' : 'down'}_${dx < 0 ? 'left' : 'right'}`;
   if (Math.abs(dx) > Math.abs(dy)) return dx < 0 ? 'left' : 'right';
   if (y === 0.5) return 'center';
   return dy < 0 ? (y <= 0.2 && from.y > 0.3 ? 'top' : 'up') : y >= 0.8 && from.y < 0.7 ? 'bottom' : 'down';
 }
 
-function describeSet(patch: SetPatch, kind: string, old: Partial<Record<string, unknown>>): [key: string, detail: string] {
+function describeSet(
+  patch: SetPatch,
+  kind: string,
+  old: Partial<Record<string, unknown>>,
+): [key: string, detail: string] {
   const was = Number(old[patch.field]);
   const way = (value: number) => (value > was ? 'up' : 'down');
   const from = { x: Number(old.x), y: Number(old.y) };
@@ -30,8 +37,8 @@ function describeSet(patch: SetPatch, kind: string, old: Partial<Record<string, 
     case 'x':
     case 'y':
     case 'position': {
-      const { x, y } = { ...from, ...(patch.field === 'position' ? patch.value : { [patch.field]: patch.value }) };
-      return [`move_${placeOf(x, y, from)}`, ''];
+      const { x = from.x, y = from.y } = valuesSetBy(patch);
+      return [`move_${placeOf(Number(x), Number(y), from)}`, ''];
     }
     case 'sizePt':
       return [`size_${way(patch.value)}`, `${was} → ${patch.value} pt`];
@@ -48,13 +55,20 @@ function describeSet(patch: SetPatch, kind: string, old: Partial<Record<string, 
     default: {
       const signed = patch.field !== 'volume';
       const direction = !signed && patch.value === 0 ? 'off' : way(patch.value);
-      return [`${kind}_${patch.field}_${direction}`, `${percent(was, signed)} → ${percent(patch.value, signed)}`];
+      return [
+        `${kind}_${patch.field}_${direction}`,
+        `${percent(was, signed)} → ${percent(patch.value, signed)}`,
+      ];
     }
   }
 }
 
 /** A patch in plain words, for the timeline that it was made for. */
-export function describePatch(patch: Patch, timeline: Timeline, t: Translate): { summary: string; detail: string } {
+export function describePatch(
+  patch: Patch,
+  timeline: Timeline,
+  t: Translate,
+): { summary: string; detail: string } {
   const say = (key: string, values: Record<string, unknown>) => t(`suggestions:summary.${key}`, values);
   if (patch.op === 'cut') {
     const { startMs, endMs } = patch.value;
@@ -63,8 +77,14 @@ export function describePatch(patch: Patch, timeline: Timeline, t: Translate): {
   }
   if (patch.op === 'add')
     return patch.field === 'texts'
-      ? { summary: say('text_add', { words: excerpt(patch.value.content) }), detail: span(patch.value.startMs, patch.value.endMs) }
-      : { summary: say('speech_add', { words: excerpt(patch.value.text) }), detail: moment(patch.value.startMs) };
+      ? {
+          summary: say('text_add', { words: excerpt(patch.value.content) }),
+          detail: span(patch.value.startMs, patch.value.endMs),
+        }
+      : {
+          summary: say('speech_add', { words: excerpt(patch.value.text) }),
+          detail: moment(patch.value.startMs),
+        };
 
   const { kind = '', values = {} } = targetOf(timeline, patch) ?? {};
   const [key, detail] = patch.op === 'remove' ? [`${kind}_remove`, ''] : describeSet(patch, kind, values);
@@ -73,7 +93,10 @@ export function describePatch(patch: Patch, timeline: Timeline, t: Translate): {
   const summary = say(key, {
     words: excerpt(words),
     range: clip && `${formatTimecode(clip.startMs)}–${formatTimecode(clip.endMs)}`,
-    to: patch.field === 'color' ? t(`suggestions:color.${colorNameOf(patch.value)}`) : typeof patch.value === 'string' && excerpt(patch.value),
+    to:
+      patch.field === 'color'
+        ? t(`suggestions:color.${colorNameOf(patch.value)}`)
+        : typeof patch.value === 'string' && excerpt(patch.value),
   });
   return { summary, detail };
 }
@@ -89,9 +112,11 @@ export function momentOfPatch(patch: Patch, timeline: Timeline, commentedMs: num
   let timeMs = commentedMs;
   if (patch.op === 'cut') timeMs = patch.value.startMs;
   else if (patch.op === 'add') timeMs = patch.field === 'texts' ? within(patch.value) : patch.value.startMs;
-  else if (patch.field === 'timing') timeMs = patch.value.startMs < startMs ? patch.value.startMs : patch.value.endMs - 100;
+  else if (patch.field === 'timing')
+    timeMs = patch.value.startMs < startMs ? patch.value.startMs : patch.value.endMs - 100;
   // Halfway between the old and the new time, one frame has the text and the other has not.
-  else if (patch.field === 'startMs' || patch.field === 'endMs') timeMs = (Number(values[patch.field]) + patch.value) / 2;
+  else if (patch.field === 'startMs' || patch.field === 'endMs')
+    timeMs = (Number(values[patch.field]) + patch.value) / 2;
   else if (clip) timeMs = within(clip);
   else if (startMs >= 0) timeMs = endMs > 0 ? within({ startMs, endMs }) : startMs;
   return Math.max(0, Math.round(Math.min(timeMs, durationOf(timeline) - 50)));

@@ -7,7 +7,6 @@ import {
   LlamaLogLevel,
   resolveChatWrapper,
   type ChatHistoryItem,
-  type GbnfJsonSchema,
   type Token,
 } from 'node-llama-cpp';
 import { longestAnswerTokens } from './languageModel.types';
@@ -28,7 +27,7 @@ export async function loadEngine(modelPath: string, threads: number) {
   });
   const model = await llama.loadModel({ modelPath });
   const sequence = (await model.createContext({ contextSize, threads })).getSequence();
-  const grammar = await llama.createGrammarForJsonSchema(answerJsonSchema as GbnfJsonSchema);
+  const grammar = await llama.createGrammarForJsonSchema(answerJsonSchema as { type: 'array' });
   const chat = resolveChatWrapper(model, { customWrapperSettings: { qwen: { thoughts: 'discourage' } } });
 
   /** Keeps what the model has evaluated of this prompt already, and gives the rest. */
