@@ -8,14 +8,15 @@ export async function readFace(face: FaceId): Promise<Uint8Array> {
   return new File(localUri ?? uri).bytes();
 }
 
+/** fontkit asks for an ASCII decoder. The one that Expo gives Hermes knows only UTF-8, which ASCII is part of. */
+class AsciiTolerantDecoder extends TextDecoder {
+  constructor(label?: string, options?: TextDecoderOptions) {
+    super(label === 'ascii' ? 'utf-8' : label, options);
+  }
+}
+
 /** Not before a title needs it: fontkit unpacks its tables as it loads. */
 export async function loadTypesetter(): Promise<typeof import('./typesetter')> {
-  // fontkit decodes ASCII, and the TextDecoder that Expo gives Hermes knows only UTF-8.
-  const { TextDecoder } = require('@exodus/bytes/encoding-lite.js');
-  Object.defineProperty(globalThis, 'TextDecoder', {
-    value: TextDecoder,
-    configurable: true,
-    writable: true,
-  });
+  Object.defineProperty(globalThis, 'TextDecoder', { value: AsciiTolerantDecoder, configurable: true });
   return require('./typesetter');
 }
