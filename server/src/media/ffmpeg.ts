@@ -22,7 +22,7 @@ export interface RunOptions {
   input?: Readable;
   /** Written to a private folder that is the program's working directory, so filters name them plainly. */
   files?: Record<string, Buffer | string>;
-  /** Nobody waits for the result, so it gets only the processor time that is left over. */
+  /** Nobody waits for the result, so it gets little of the processor while anything else wants it. */
   background?: boolean;
   /** Someone is looking at a spinner, so it goes before exports and proxies. */
   urgent?: boolean;
@@ -41,8 +41,8 @@ export class FfmpegFailure extends Error {
 
 const defaultTimeLimitMs = 10 * 60_000;
 const keptLogLength = 16_000;
-/** All are below the server's own priority, which keeps requests quick while every core encodes. */
-const nicenessOf = ({ urgent, background }: RunOptions) => (urgent ? 3 : background ? 19 : 10);
+/** Long work runs below the server's own priority, yet not so low that any other load on the machine starves it. */
+const nicenessOf = ({ urgent, background }: RunOptions) => (urgent ? 0 : background ? 10 : 4);
 
 async function* run(program: string, args: string[], options: RunOptions): AsyncGenerator<Buffer> {
   const { timeLimitMs = defaultTimeLimitMs, signal, input, files = {} } = options;

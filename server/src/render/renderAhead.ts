@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ProjectEvent } from '@core/api/events';
 import { streamRenditions, type Rendition } from '@core/render/renditions';
 import { and, eq, exists, or } from 'drizzle-orm';
@@ -15,10 +16,9 @@ import { encoderCount } from './work/workers';
 
 /** A job makes one stretch and then queues the next, so that projects take turns. */
 const pictureQueue = defineQueue<{ subject: Subject; rendition: Rendition; from: number }>('render-ahead', {
-  retryLimit: 2,
   deleteAfterSeconds: 60,
 });
-const soundQueue = defineQueue<{ subject: Subject }>('render-sound-ahead', { retryLimit: 2 });
+const soundQueue = defineQueue<{ subject: Subject }>('render-sound-ahead');
 
 const queuePicture = (
   { jobs }: Services,
@@ -60,9 +60,11 @@ export async function startRenderingAhead(renderer: Renderer): Promise<void> {
         const index = keys.findIndex((key, each) => each >= from && !stored.has(key));
         if (index < 0) return;
         next = index;
+        // Whoever is making it may yet be stopped, so it is waited for and not skipped.
+        if (await cache.isClaimed(plan.segmentKey(rendition, index)))
+          return sleep(300, undefined, { signal });
         await makeSegments(renderer, plan, { rendition, index }, { signal, background: true });
-        const { stretch } = plan.segment(index);
-        next = plan.segments.findLastIndex((segment) => segment.stretch === stretch) + 1;
+        next = index + 1;
       });
       if (next !== undefined) await queuePicture(services, db, subject, rendition, next);
     },

@@ -13,13 +13,13 @@ export interface SegmentOrder extends Order {
   index: number;
 }
 
-/** An order is never retried: whoever still waits for its piece orders it again. One order for a key waits at a time. */
-const once = { policy: 'short', retryLimit: 0, deleteAfterSeconds: 60 } as const;
+/** One order for a key waits at a time. Whoever waits for a piece orders it again long before the queue would retry. */
+const ordered = { policy: 'short', retryLimit: 2, deleteAfterSeconds: 60 } as const;
 
 /** Each kind has its own queue and workers, so that a player never queues behind an export. */
 export const orderQueues = {
-  playing: defineQueue<SegmentOrder>('render-playing', once),
-  exporting: defineQueue<SegmentOrder & { exportId: string }>('render-exporting', once),
-  sound: defineQueue<Order>('render-sound', once),
-  still: defineQueue<Order & { frame: number; shortSide: number }>('render-still', once),
+  playing: defineQueue<SegmentOrder>('render-playing', ordered),
+  exporting: defineQueue<SegmentOrder & { exportId: string }>('render-exporting', ordered),
+  sound: defineQueue<Order>('render-sound', ordered),
+  still: defineQueue<Order & { frame: number; shortSide: number }>('render-still', ordered),
 };
