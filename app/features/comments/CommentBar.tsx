@@ -60,11 +60,7 @@ export function CommentBar({ composer, post, kind, canDraw, ref }: Props) {
     (excess > 0 && t('write.tooLong', { count: excess })) ||
     (wordsMissing && length === 0 && hasDrawing && t('write.wordsMissing')) ||
     (error && `${errorMessage(error)} ${t('write.kept')}`);
-  const placeholder = reply
-    ? t('write.reply')
-    : hasDrawing
-      ? t('write.describe')
-      : t(`write.${kind}At`, { time });
+  const prompt = reply ? 'reply' : hasDrawing ? 'describe' : drawing ? 'draw' : (`${kind}At` as const);
 
   return (
     <View style={styles.bar}>
@@ -98,7 +94,7 @@ export function CommentBar({ composer, post, kind, canDraw, ref }: Props) {
           ref={field}
           multiline
           aria-label={t(`write.${reply ? 'reply' : kind}Field`)}
-          placeholder={placeholder}
+          placeholder={t(`write.${prompt}`, { time })}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           value={text}
@@ -140,7 +136,7 @@ const useStyles = themedStyles(({ colors, type }) => ({
   inputs: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: space.xs,
+    gap: 6,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

@@ -12,8 +12,9 @@ type Span = { timeMs: number; endMs?: number | null };
 
 /** A drawing is true only of its own frame, or of its range. */
 function useIsShowing(playback: Playback, span: Span | undefined): boolean {
-  return usePlaybackValue(playback, ({ frame, frameCount, fps }) => {
-    if (!span) return false;
+  return usePlaybackValue(playback, ({ frame, frameCount, fps, status }) => {
+    // While it loads, the player still shows the frame that it came from.
+    if (!span || status !== 'ready') return false;
     const first = Math.min(frameAt(span.timeMs, fps), frameCount - 1);
     return frame === first || (frame > first && frame < frameAt(span.endMs ?? 0, fps));
   });
@@ -40,12 +41,13 @@ export function CommentLayer({ composer, selected, ratio }: Props) {
     composer.playback,
     moment?.versionId === composer.versionId ? moment : undefined,
   );
+  const frameIsThere = usePlaybackValue(composer.playback, ({ status }) => status === 'ready');
   if (!drawing && !(onOwnFrame && strokes.length > 0))
     return <CommentDrawing playback={composer.playback} comment={selected} />;
   return (
     <>
       <DrawingOverlay annotation={{ strokes }} ratio={ratio} />
-      {drawing && (
+      {drawing && frameIsThere && (
         <DrawingSurface
           pen={pen}
           ratio={ratio}

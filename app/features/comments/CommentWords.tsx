@@ -57,7 +57,7 @@ export function CommentWords({ comment, versionNumber, expanded }: Props) {
           !parentId &&
           !comment.resolved &&
           !comment.deleted &&
-          comment.versionNumber < versionNumber && <Badge tone="warning" label={t('thread.stillOpen')} />}
+          comment.versionNumber < versionNumber && <Badge label={t('thread.stillOpen')} />}
       </View>
       <Text color={comment.deleted ? 'muted' : 'text'} numberOfLines={expanded ? undefined : 5}>
         {comment.deleted ? t('thread.deleted') : comment.text}

@@ -37,7 +37,7 @@ export function ReplyRow({ reply, onChange }: { reply: ReplyDraft; onChange: (re
 }
 
 const styles = StyleSheet.create({
-  reply: { paddingLeft: space.lg, paddingRight: space.md, marginBottom: -space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  reply: { paddingLeft: space.lg, paddingRight: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.sm },
   quote: { flex: 1 },
 });

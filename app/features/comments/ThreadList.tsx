@@ -23,7 +23,7 @@ interface Props {
   empty: ReactElement;
 }
 
-const viewabilityConfig = { itemVisiblePercentThreshold: 60 };
+const viewabilityConfig = { itemVisiblePercentThreshold: 98 };
 const remeasureMs = 80;
 const longestSearch = 40;
 

@@ -98,5 +98,16 @@ export function useComposer(
     };
   }, [composer, playback]);
 
+  // After a reload, an unsent comment is shown on its frame again.
+  useEffect(() => {
+    function resume() {
+      const { moment } = composer.store.getState().comment;
+      const { frame, playing } = playback.getState();
+      if (moment?.versionId === composer.versionId && frame === 0 && !playing) playback.seek(moment.timeMs);
+    }
+    resume();
+    return composer.store.persist.onFinishHydration(resume);
+  }, [composer, playback]);
+
   return composer;
 }

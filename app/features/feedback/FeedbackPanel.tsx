@@ -11,6 +11,7 @@ import { threadsOf } from '@core/review/threads';
 import type { Footage } from '@core/timeline/placement';
 import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
+import { useIsWide } from '@design/useIsWide';
 import { api } from '@features/api/api';
 import { refreshQueries } from '@features/api/queryClient';
 import { CommentBar } from '@features/comments/CommentBar';
@@ -20,6 +21,7 @@ import { ThreadList, type ListActions } from '@features/comments/ThreadList';
 import type { Outgoing } from '@features/comments/useSending';
 import type { Playback } from '@features/player/usePlayback';
 import { useAppNavigation } from '@features/routing/routes';
+import { useArrivingComments } from './useArrivingComments';
 import { useComments } from './useComments';
 import { useFeedbackActions } from './useFeedbackActions';
 import { useNewComments } from './useNewComments';
@@ -54,12 +56,14 @@ export function FeedbackPanel({
 }: Props) {
   const { t } = useTranslation('feedback');
   const styles = useStyles();
+  const wide = useIsWide();
   const navigation = useAppNavigation();
-  const { query, version, saved, comments } = useComments(versionId, draft);
+  const { query, versionQuery, version, saved, comments } = useComments(versionId, draft);
   const versionNumber = version?.number ?? 0;
   const composer = useNoteComposer(projectId, playback, { id: versionId, number: versionNumber });
   const bar = useRef<{ focus: () => void }>(null);
 
+  useArrivingComments(projectId, versionId, versionNumber);
   const newIds = useNewComments(projectId, query.data);
   const threads = useMemo(
     () =>
@@ -68,7 +72,7 @@ export function FeedbackPanel({
   );
   const filter = useThreadFilter(threads, versionNumber);
 
-  const changes = useFeedbackActions(draft !== undefined);
+  const changes = useFeedbackActions(versionId, draft !== undefined);
   const select = useCallback(
     (comment: ListedComment) => {
       showComment(playback, comment);
@@ -120,7 +124,7 @@ export function FeedbackPanel({
         {threads.length > 0 && (
           <View style={styles.filters}>
             <OptionChips
-              scroll
+              scroll={!wide}
               hideLabel
               label={t('filter.label')}
               options={filter.options}
@@ -129,11 +133,11 @@ export function FeedbackPanel({
             />
           </View>
         )}
-        <QueryState query={query}>
+        <QueryState<unknown> query={version ? query : versionQuery}>
           {() => (
             <ThreadList
               threads={filter.threads}
-              versionNumber={versionNumber || (comments[0]?.versionNumber ?? 0)}
+              versionNumber={versionNumber}
               selectedId={selectedId}
               actions={actions}
               empty={empty}

@@ -4,14 +4,13 @@ import { threadsOf } from '@core/review/threads';
 import type { Footage } from '@core/timeline/placement';
 import { timelineSchema } from '@core/timeline/timeline.schema';
 import { useApi, useApiList } from '@features/api/hooks';
-
-export const commentsRoute = 'GET /versions/:id/comments';
+import { commentsArgs, commentsRoute } from './commentCache';
 
 /** The comments up to a version. Their `shown` times are on `draft`, an unsaved edit of it, when that is given. */
 export function useComments(versionId: string, draft?: Footage) {
-  const params = { id: versionId };
-  const query = useApiList(commentsRoute, { params, query: { include: 'earlier', limit: 1000 } });
-  const version = useApi('GET /versions/:id', { params }, { staleTime: Infinity }).data;
+  const query = useApiList(commentsRoute, commentsArgs(versionId));
+  const versionQuery = useApi('GET /versions/:id', { params: { id: versionId } }, { staleTime: Infinity });
+  const version = versionQuery.data;
   const saved = useMemo(() => version && timelineSchema.parse(version.timeline), [version]);
   const { clips, canvas } = draft ?? {};
 
@@ -25,5 +24,5 @@ export function useComments(versionId: string, draft?: Footage) {
   }, [query.data, saved, clips, canvas]);
   const threads = useMemo(() => threadsOf(comments), [comments]);
 
-  return { query, version, saved, comments, threads };
+  return { query, versionQuery, version, saved, comments, threads };
 }

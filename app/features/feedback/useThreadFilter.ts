@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { TeamComment } from '@core/review/comment.schema';
 import type { Thread } from '@core/review/threads';
 
+const namesOffered = 8;
+
 type Test = (thread: Thread<TeamComment>) => boolean;
 
 /** Offers only the filters that would show something, and something less than everything. */
@@ -11,7 +13,9 @@ export function useThreadFilter(threads: Thread<TeamComment>[], versionNumber: n
   const [chosen, choose] = useState('all');
 
   return useMemo(() => {
-    const names = [...new Set(threads.map(({ comment }) => comment.authorName))].sort().slice(0, 20);
+    const names = [...new Set(threads.map(({ comment }) => comment.authorName))]
+      .sort()
+      .slice(0, namesOffered);
     const filters: [value: string, name: string, test: Test][] = [
       ['all', t('filter.all'), () => true],
       ['open', t('filter.open'), ({ comment }) => !comment.resolved && !comment.deleted],

@@ -7,6 +7,7 @@ import { InactiveLink } from './components/InactiveLink';
 import { NamePrompt } from './components/NamePrompt';
 import { usePageFrame } from './hooks/usePageFrame';
 import { useReviewLink } from './hooks/useReviewLink';
+import { preloadPlayer } from './preloadPlayer';
 
 // One chunk for all that follows the name prompt, which therefore works early on a slow line.
 const loadRoom = () => import('./components/ReviewRoom');
@@ -26,6 +27,10 @@ export default function ReviewPage({ token, server, onBack }: Props) {
   usePageFrame(review?.title);
   // A failure shows when the room is rendered.
   useEffect(() => void loadRoom().catch(() => undefined), []);
+  const opens = review !== undefined;
+  useEffect(() => {
+    if (opens) preloadPlayer();
+  }, [opens]);
 
   const frame = { title: onBack && (review?.title ?? ''), onBack };
   if (review?.reviewer && review.version)

@@ -7,6 +7,7 @@ import { themedStyles } from '@design/theme';
 import { size } from '@design/tokens';
 import { CommentLayer } from '@features/comments/CommentLayer';
 import { pinsOf, showComment, thumbnailsOf } from '@features/comments/marks';
+import { useSideBySide } from '@features/comments/useSideBySide';
 import { FeedbackPanel } from '@features/feedback/FeedbackPanel';
 import { useComments } from '@features/feedback/useComments';
 import { useNoteComposer } from '@features/feedback/useNoteComposer';
@@ -49,7 +50,7 @@ export function FeedbackRoom({ version, playback, firstCommentId }: Props) {
   });
   useEffect(() => showFirst(), [first?.id]);
 
-  const sideBySide = window.width >= size.wide || (window.width >= 560 && window.width > window.height);
+  const sideBySide = useSideBySide();
   const stageOnly = !sideBySide && (drawing || height < crampedHeight);
   const stageHeight = Math.min(window.width / ratio + transportHeight, height * largestStageShare);
 

@@ -50,7 +50,8 @@ export function ChangeList({ query, sinceNumber: number, playback, comparing, on
         <Button
           variant="plain"
           icon={comparing ? 'close' : 'git-compare-outline'}
-          label={t(comparing ? 'changes.stopComparing' : 'changes.compare')}
+          label={t(comparing ? 'changes.stop' : 'changes.compare')}
+          accessibilityLabel={comparing ? t('changes.stopComparing') : undefined}
           onPress={() => onCompare(!comparing)}
         />
       </View>

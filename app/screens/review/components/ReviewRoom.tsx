@@ -17,6 +17,7 @@ import { useComposer } from '@features/comments/useComposer';
 import type { Outgoing } from '@features/comments/useSending';
 import { usePlayback } from '@features/player/usePlayback';
 import { lastSeenBefore, useChanges } from '../hooks/useChanges';
+import { useCommentKey } from '../hooks/useCommentKey';
 import { useReviewComments } from '../hooks/useReviewComments';
 import { unsentKey, type LinkCall } from '../hooks/useReviewLink';
 import { useRoomLayout } from '../hooks/useRoomLayout';
@@ -57,6 +58,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
   const composer = useComposer(unsentKey(call.params.token), playback, version);
   const drawing = useStore(composer.store, (state) => state.drawing);
   const bar = useRef<{ focus: () => void }>(null);
+  useCommentKey(bar);
   const [listOpen, setListOpen] = useState<boolean>();
   const [selectedId, setSelectedId] = useState<string>();
   const selected = threads.find(({ comment }) => comment.id === selectedId)?.comment;

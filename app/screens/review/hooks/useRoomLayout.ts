@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { size } from '@design/tokens';
+import { useSideBySide } from '@features/comments/useSideBySide';
 
-const narrowestSideBySide = 560;
 /** Below this the keyboard is open, and only the stage and the input bar fit. */
 const crampedHeight = 440;
 /** The header, the transport bar and the input bar. */
@@ -14,8 +14,7 @@ export function useRoomLayout(ratio: number) {
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
   const height = measured ?? window.height;
-  const sideBySide =
-    window.width >= size.wide || (window.width >= narrowestSideBySide && window.width > window.height);
+  const sideBySide = useSideBySide();
   const spareHeight = height - barsHeight - window.width / ratio;
   return {
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => setMeasured(nativeEvent.layout.height),

@@ -6,7 +6,7 @@ import { limits } from '@core/limits';
 import { reviewLimits } from '@core/review/reviewLimits';
 import type { Expiry, useLinkForm } from '../useLinkForm';
 
-const usualDays = [1, 7, 30];
+const usualDays = [7, 30];
 
 export function LinkFields({
   form: { link, values, faults, set },
