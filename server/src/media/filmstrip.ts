@@ -24,7 +24,9 @@ export async function drawFilmstrip(
   const columns = Math.min(count, Math.floor(widestSheet / tileWidth));
   const rows = Math.ceil(count / columns);
   const filters = [
-    `fps=1000/${intervalMs}:round=up:eof_action=pass,tpad=stop=-1:stop_mode=clone`,
+    'tpad=stop=-1:stop_mode=clone',
+    // At 29.97 fps a keyframe comes just after its tile's time.
+    `setpts=PTS-${keyframeMs / 2000}/TB,fps=1000/${intervalMs}:round=up`,
     // JPEG is always full-range BT.601.
     `scale=${tileWidth}:${tileHeight}:in_color_matrix=bt709:in_range=limited:out_color_matrix=bt601:out_range=full`,
     `format=yuvj420p,tile=${columns}x${rows}`,
@@ -32,8 +34,7 @@ export async function drawFilmstrip(
   const jpeg = await runFfmpeg(
     [
       ...['-skip_frame', 'nokey', ...guardedInput(proxyPath), '-an'],
-      // At 29.97 fps a keyframe comes just after its tile's time.
-      ...['-vf', `setpts=PTS-${keyframeMs / 2000}/TB,${filters.join(',')}`],
+      ...['-vf', filters.join(',')],
       ...['-frames:v', '1', '-q:v', '5', '-f', 'mjpeg', 'pipe:1'],
     ],
     { signal },

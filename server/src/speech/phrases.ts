@@ -1,6 +1,6 @@
 /** Engines read out the names of emoji, and eSpeak takes double brackets for phonemes. */
 const unspoken =
-  /\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\p{Variation_Selector}|\u20e3|[\p{Cc}[\]]/gu;
+  /\u200d?\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\p{Variation_Selector}|\u20e3|[\p{Cc}[\]]/gu;
 
 const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
 const words = new Intl.Segmenter('ja', { granularity: 'word' });

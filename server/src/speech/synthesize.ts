@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import type { JobRun } from '../data/jobs';
 import { inScratchFolder } from '../media/assetFiles';
 import { findAsset, serverFailure, settleAsset } from '../media/assetRecords';
-import { guardedInput, runFfmpeg } from '../media/ffmpeg';
 import { probeMedia } from '../media/probe';
 import type { Services } from '../services';
 import { SpeechRefusal, type Speak } from './engines/engine';
 import { espeakVoiceFor } from './engines/espeak';
+import { joinSpeech } from './joinSpeech';
 import { phrasesOf } from './phrases';
 import type { Script } from './speechAssets';
 import { canRead, languageOfText } from './textLanguage';
@@ -30,25 +30,6 @@ async function engineFor(engines: Engines, { text, voice }: Script) {
   return { speak, name };
 }
 
-/** Joins the parts, cuts the engines' silence so that the voice starts on time, and evens out loudness among voices. */
-function finish(parts: string[], output: string, signal: AbortSignal) {
-  const trimStart = (seconds: number) =>
-    `silenceremove=start_periods=1:start_threshold=-55dB:start_silence=${seconds}`;
-  const trimmed = parts.map(
-    (_, n) =>
-      `[${n}]${trimStart(0.03)},areverse,${trimStart(0.08)},areverse${n < parts.length - 1 ? ',apad=pad_dur=0.3' : ''}[p${n}];`,
-  );
-  const joined = `${parts.map((_, n) => `[p${n}]`).join('')}concat=n=${parts.length}:v=0:a=1`;
-  return runFfmpeg(
-    [
-      ...parts.flatMap(guardedInput),
-      ...['-filter_complex', `${trimmed.join('')}${joined},loudnorm=I=-16:TP=-1.5:dual_mono=true`],
-      ...['-ar', '48000', '-ac', '1', '-bitexact', output],
-    ],
-    { signal },
-  );
-}
-
 export async function synthesize(
   services: Services,
   engines: Engines,
@@ -64,9 +45,8 @@ export async function synthesize(
     const { speak, name } = await engineFor(engines, asset.script);
     await inScratchFolder(services, async (folder) => {
       const output = join(folder, 'speech.wav');
-      await finish(await speak({ text, voice: name, folder, signal }), output, signal);
+      await joinSpeech(await speak({ text, voice: name, folder, signal }), output, signal);
       const { size: sizeBytes } = await stat(output);
-      if (sizeBytes < 1000) throw new SpeechRefusal('speech:nothing_to_say');
       const facts = await probeMedia(output, 'audio', signal);
       await storage.moveIn(asset.storageKey, output);
       const { durationMs } = facts;
