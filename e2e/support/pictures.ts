@@ -12,7 +12,7 @@ export const makeNumberedVideo = ({ seconds = 6, rate = '30', first = 0, size = 
     ...['-f', 'lavfi', '-i', `sine=frequency=440:sample_rate=48000:duration=${seconds}`],
     ...[
       '-vf',
-      `geq=lum='16+219*mod(floor((N+${first})/pow(2,X)),2)':cb=128:cr=128,scale=${size}:flags=neighbor`,
+      `geq=lum='16+219*mod(floor((N+${first})/pow(2,X)),2)':cb=128:cr=128,scale=${size}:flags=neighbor,setsar=1`,
     ],
     ...[...bt709, '-pix_fmt', 'yuv420p', '-preset', 'ultrafast', '-g', '30'],
   ]);
