@@ -127,7 +127,10 @@ export function approverRoutes(services: Services, router: Router): void {
   router.transact('POST /review/:token/decisions', async (call) => {
     const { visit, round, change } = await beginAnswer(call);
     const identifiedBy = isVerified(visit, round) ? 'verified_email' : 'personal_link';
-    const decided = await decide(change, round, visit.approver, { ...call.body, identifiedBy });
+    const { link, reviewer } = call;
+    const author = { authorName: reviewer.name, reviewerId: reviewer.id, shareLinkId: link.id };
+    const asComment = { author, audienceId: link.audienceId };
+    const decided = await decide(change, round, visit.approver, { ...call.body, identifiedBy, asComment });
     return presentRequest(call.tx, call.t, visit, decided);
   });
 

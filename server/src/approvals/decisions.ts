@@ -1,10 +1,13 @@
 import type { Decision, Identification } from '@core/approvals/options';
 import { reachedStageOf } from '@core/approvals/roundQueries';
+import { limits } from '@core/limits';
 import { and, eq, or } from 'drizzle-orm';
 import { HttpError } from '../core/errors';
 import type { Database } from '../data/database';
 import type { RoundRow } from '../data/schema/approvals';
 import { comments } from '../data/schema/review';
+import { loadVersion } from '../projects/versionLog';
+import { addComment } from '../review/writeComments';
 import type { Approvals, Approver } from './records';
 import type { Change } from './roundEffects';
 import { commandRound } from './rounds';
@@ -44,6 +47,8 @@ interface Answer {
   decision: Decision;
   note: string;
   identifiedBy: Identification;
+  /** Whose comment the note would be, and who would see it. */
+  asComment: Pick<Parameters<typeof addComment>[2], 'author' | 'audienceId'>;
 }
 
 export async function decide(
@@ -52,15 +57,15 @@ export async function decide(
   approver: Approver,
   answer: Answer,
 ): Promise<RoundRow> {
-  const { decision, note, identifiedBy } = answer;
+  const { services, tx } = change;
+  const { decision, note, identifiedBy, asComment } = answer;
   const isOpen = reachedStageOf(round, approver.id)?.state === 'open';
-  if (
-    isOpen &&
-    decision === 'request_changes' &&
-    !note &&
-    !(await hasCommented(change.tx, approver, round.versionId))
-  ) {
-    throw new HttpError(400, 'approvals:noteNeeded', {}, { field: 'note' });
+  if (isOpen && decision === 'request_changes' && !(await hasCommented(tx, approver, round.versionId))) {
+    if (!note) throw new HttpError(400, 'approvals:noteNeeded', {}, { field: 'note' });
+    // The note is all that they said. As a comment it reaches Feedback and Suggestions, and can be marked as done.
+    const version = await loadVersion(tx, round.projectId, round.versionId);
+    const body = { timeMs: 0, text: [...note].slice(0, limits.commentLength).join('') };
+    await addComment(services, tx, { ...asComment, version, parent: undefined, body });
   }
   return commandRound(change, round, {
     type: 'decide',

@@ -90,11 +90,16 @@ export function roundRoutes(services: Services, router: Router): void {
   router.transact('POST /versions/:id/decisions', async (call) => {
     const change = await memberChange(services, call);
     const { approver, round } = ownSeat(change, call.body.approverId, call.params.id);
-    return versionApproval(
-      change,
-      call.t,
-      await decide(change, round, approver, { ...call.body, identifiedBy: 'account' }),
-    );
+    const asComment = {
+      author: { authorName: call.user.displayName, authorUserId: call.user.id },
+      audienceId: null,
+    };
+    const decided = await decide(change, round, approver, {
+      ...call.body,
+      identifiedBy: 'account',
+      asComment,
+    });
+    return versionApproval(change, call.t, decided);
   });
 
   router.transact('POST /versions/:id/decisions/withdraw', async (call) => {

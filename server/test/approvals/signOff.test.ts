@@ -14,7 +14,11 @@ const read = async (url) => (await server.anonymous.get(url)).toString();
 
 test('the record names decisions, skips and exports, and keeps what people typed as text', async () => {
   const plan = [stage('Supervisor', ['Sam']), stage('Client', ['=Rin()', '<b>Kai</b>'])];
-  const { version, people, plan: { stages } } = await inReview(server, editor, plan, { title: '秋/<i>menu' });
+  const {
+    version,
+    people,
+    plan: { stages },
+  } = await inReview(server, editor, plan, { title: '秋/<i>menu' });
   await editor.post(`/versions/${version.id}/approval/skip`, { stageId: stages[0].id, reason: 'On leave' });
   await people['=Rin()'].approve(version, '＝1+1, "fine"');
   await people['<b>Kai</b>'].approve(version, '<script>go()</script>');
@@ -22,16 +26,28 @@ test('the record names decisions, skips and exports, and keeps what people typed
   const { pageUrl, csvUrl } = await editor.get(`/versions/${version.id}/sign-off?timeZone=Asia/Tokyo`);
 
   const page = await read(pageUrl);
-  for (const part of ['Approved, with 1 stage skipped', 'Reason: On leave', '&lt;b&gt;Kai', 'Personal link', 'GMT+9', sha256(bytes)]) expect(page).toContain(part);
+  for (const part of [
+    'Approved, with 1 stage skipped',
+    'Reason: On leave',
+    '&lt;b&gt;Kai',
+    'Personal link',
+    'GMT+9',
+    sha256(bytes),
+  ])
+    expect(page).toContain(part);
   expect(page).not.toMatch(/<script|<b>|<i>|\/r\//);
 
   const csv = await read(csvUrl);
   expect(csv).toMatch(/^\uFEFF"Time \(UTC\)","Project"/);
-  expect(csv).toContain(`"approved","'=Rin() approved version 1","'=Rin()",,"Personal link","'＝1+1, ""fine"""`);
+  expect(csv).toContain(
+    `"approved","'=Rin() approved version 1","'=Rin()",,"Personal link","'＝1+1, ""fine"""`,
+  );
   expect(csv).toMatch(new RegExp(`"exported","Export, 720p",,,,,"${sha256(bytes)}"\r\n$`));
 
   const second = await saveVersion(editor, version);
-  const unapproved = await read((await editor.get(`/versions/${second.id}/sign-off`, { 'accept-language': 'ja' })).pageUrl);
+  const unapproved = await read(
+    (await editor.get(`/versions/${second.id}/sign-off`, { 'accept-language': 'ja' })).pageUrl,
+  );
   for (const part of ['未承認', '承認済みなのはバージョン1です']) expect(unapproved).toContain(part);
 });
 
@@ -45,12 +61,16 @@ test('the approved file can be downloaded after the last approval, for as long a
   expect(refusalOf(await ask())).toEqual([403, 'downloadNotAllowed']);
 
   await Kai.approve(version);
-  await saveVersion(editor, version, { clips: [{ ...version.timeline.clips[0], outMs: 1000 }] });
+  await saveVersion(editor, version, { clips: [{ ...version.timeline.clips[0], outMs: 250 }] });
   const url = await until(async () => (await ask()).body.downloadUrl);
   const record = await read((await editor.get(`/versions/${version.id}/sign-off`)).pageUrl);
   expect(record).toContain(sha256(await server.anonymous.get(url)));
-  expect((await server.anonymous.call('GET', `${url.replace('approved-file', 'sign-off')}/page`)).status).toBe(404);
-  await until(async () => (await server.mailsTo(email)).some(({ subject }) => subject === 'Approved: Autumn menu (version 1)'));
+  expect(
+    (await server.anonymous.call('GET', `${url.replace('approved-file', 'sign-off')}/page`)).status,
+  ).toBe(404);
+  await until(async () =>
+    (await server.mailsTo(email)).some(({ subject }) => subject === 'Approved: Autumn menu (version 1)'),
+  );
 
   await editor.put(`/projects/${project.id}/approval-plan`, { stages, allowDownload: false });
   expect([(await ask()).status, (await server.anonymous.call('GET', url)).status]).toEqual([403, 403]);

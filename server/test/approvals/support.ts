@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Client } from '../support/client';
 import { createProject } from '../support/projects';
+import { until } from '../support/until';
 
 export const addressOf = (name) => `${name.toLowerCase()}-${randomUUID().slice(0, 8)}@example.com`;
 
@@ -27,7 +28,7 @@ export async function visit(server, approver, name = approver.name) {
     approve: (version, note?) => decide(version, 'approve', note),
     reject: (version, note?) => decide(version, 'request_changes', note),
     withdraw: (version) => client.call('POST', `${path}/decisions/withdraw`, { versionId: version.id }),
-    comment: (version, text) => client.post(`${path}/comments`, { versionId: version.id, timeMs: 500, text }),
+    comment: (version, text) => client.post(`${path}/comments`, { versionId: version.id, timeMs: 250, text }),
     request: async () => (await client.get(`${path}/approval`)).request,
     versionNumbers: async () => (await client.get(path)).versions.map(({ number }) => number),
   };
@@ -35,7 +36,7 @@ export async function visit(server, approver, name = approver.name) {
 
 /** A project with this plan and, unless `start` is off, a round on version 1. Approvers are in `people`, by name. */
 export async function inReview(server, editor, stages, { start = true, title = undefined, ...options } = {}) {
-  const { project, version } = await createProject(editor, { title });
+  const { project, version } = await createProject(editor, { title, seconds: 0.5 });
   const setPlan = (newStages) =>
     editor.put(`/projects/${project.id}/approval-plan`, { stages: newStages, ...options });
   const plan = await setPlan(stages);
@@ -65,3 +66,13 @@ export const addMember = (server, project, { user }) =>
   ]);
 
 export const refusalOf = ({ status, body }) => [status, body.error?.code];
+
+/** Waits for the approval flow's own jobs, and not for rendering. */
+export const mailSettled = (server) =>
+  until(async () => {
+    const busy = await server.sql(
+      `select id from pgboss.job where name in ('approver-mail', 'approval-reminder', 'mail')
+       and (state = 'active' or (state < 'active' and start_after <= now()))`,
+    );
+    return busy.length === 0;
+  }, 'the mail');

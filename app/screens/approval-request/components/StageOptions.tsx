@@ -11,14 +11,17 @@ import { TextField } from '@components/TextField';
 import { ToggleRow } from '@components/ToggleRow';
 import type { DraftStage } from '@core/approvals/planDraft';
 import { space } from '@design/tokens';
+import { useIsWide } from '@design/useIsWide';
 import { formatDay, formatDayAndTime, isOverdue } from '@features/approvals/formatDue';
 
-const daysOffered = 31;
+const daysOffered = 22;
 const endOfWorkHour = 17;
 
 /** The end of work on each coming day, and the chosen date if it is none of those. */
 function dueDates(chosen: string | null): string[] {
-  const coming = Array.from({ length: daysOffered }, (_, day) => setHours(addDays(startOfToday(), day), endOfWorkHour).toISOString());
+  const coming = Array.from({ length: daysOffered }, (_, day) =>
+    setHours(addDays(startOfToday(), day), endOfWorkHour).toISOString(),
+  );
   return [...new Set([...coming.filter((date) => !isOverdue(date)), ...(chosen ? [chosen] : [])])].sort();
 }
 
@@ -31,10 +34,20 @@ interface Props {
 /** Folded away until they are wanted or set. */
 export function StageOptions({ stage, messageError, onChange }: Props) {
   const { t } = useTranslation('approvals');
+  // A mouse cannot scroll sideways.
+  const wide = useIsWide();
   const [isOpen, setOpen] = useState(false);
   const { dueAt, message, requiresCode } = stage;
   if (!isOpen && !dueAt && !message && !requiresCode) {
-    return <Button variant="plain" icon="options-outline" label={t('request.options')} onPress={() => setOpen(true)} style={styles.unfold} />;
+    return (
+      <Button
+        variant="plain"
+        icon="options-outline"
+        label={t('request.options')}
+        onPress={() => setOpen(true)}
+        style={styles.unfold}
+      />
+    );
   }
   function change(fields: Partial<DraftStage>) {
     setOpen(true);
@@ -44,9 +57,12 @@ export function StageOptions({ stage, messageError, onChange }: Props) {
     <View style={styles.options}>
       <View>
         <OptionChips
-          scroll
+          scroll={!wide}
           label={t('request.dueDate')}
-          options={[{ value: null, label: t('request.noDue') }, ...dueDates(dueAt).map((value) => ({ value, label: formatDay(value) }))]}
+          options={[
+            { value: null, label: t('request.noDue') },
+            ...dueDates(dueAt).map((value) => ({ value, label: formatDay(value) })),
+          ]}
           value={dueAt}
           onChange={(date) => change({ dueAt: date })}
         />
@@ -56,8 +72,19 @@ export function StageOptions({ stage, messageError, onChange }: Props) {
           </Text>
         )}
       </View>
-      <TextField multiline label={t('request.message')} value={message} error={messageError} onChangeText={(text) => change({ message: text })} />
-      <ToggleRow label={t('request.requireCode')} hint={t('request.requireCodeHint')} value={requiresCode} onChange={(value) => change({ requiresCode: value })} />
+      <TextField
+        multiline
+        label={t('request.message')}
+        value={message}
+        error={messageError}
+        onChangeText={(text) => change({ message: text })}
+      />
+      <ToggleRow
+        label={t('request.requireCode')}
+        hint={t('request.requireCodeHint')}
+        value={requiresCode}
+        onChange={(value) => change({ requiresCode: value })}
+      />
     </View>
   );
 }

@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Props) {
-  const { t } = useTranslation(['project', 'approvals']);
+  const { t } = useTranslation('project');
   const styles = useStyles();
   const chasing = useChasing();
   const [dialog, setDialog] = useState<'actions' | 'replace'>();
@@ -33,7 +33,7 @@ export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Pro
   const isMe = useSession(({ user }) => user?.id === approver.userId);
 
   function progress() {
-    if (verdict) return `${t(`approver.${verdict.decision}`, { time: timeAgo(verdict.at) })} · ${t(`approvals:identifiedBy.${verdict.identifiedBy}`)}`;
+    if (verdict) return t(`approver.${verdict.decision}`, { time: timeAgo(verdict.at) });
     if (stage.state === 'waiting') return approver.email;
     if (!isAwaited) return t('approver.noDecision');
     const percent = Math.round(approver.watchedFraction * 100);
@@ -41,13 +41,22 @@ export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Pro
     if (approver.hasOpened) return t('approver.opened');
     return t(approver.email ? 'approver.notOpened' : 'approver.notMailed');
   }
-  const status = [progress(), isAwaited && nudgedAt && t('approver.nudged', { time: timeAgo(nudgedAt) }), !url && t('approver.revoked')]
+  const status = [
+    progress(),
+    isAwaited && nudgedAt && t('approver.nudged', { time: timeAgo(nudgedAt) }),
+    !url && t('approver.revoked'),
+  ]
     .filter(Boolean)
     .join(' · ');
 
   async function revoke() {
-    const question = { title: t('approver.revokeTitle', { name }), message: t('approver.revokeHint'), confirmLabel: t('approver.revoke') };
-    if (await confirm({ ...question, destructive: true })) revoking.mutate({ params: { id: projectId, approverId } });
+    const question = {
+      title: t('approver.revokeTitle', { name }),
+      message: t('approver.revokeHint'),
+      confirmLabel: t('approver.revoke'),
+    };
+    if (await confirm({ ...question, destructive: true }))
+      revoking.mutate({ params: { id: projectId, approverId } });
   }
 
   return (
@@ -56,13 +65,30 @@ export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Pro
         <View style={styles.words}>
           <Text numberOfLines={1}>{isMe ? t('approver.you', { name }) : name}</Text>
           {!!status && (
-            <Text variant="caption" color={verdict ? (verdict.decision === 'approve' ? 'success' : 'danger') : 'muted'}>
+            <Text
+              variant="caption"
+              color={verdict ? (verdict.decision === 'approve' ? 'success' : 'danger') : 'muted'}
+            >
               {status}
             </Text>
           )}
         </View>
-        {!!url && <IconButton icon="link-outline" color="muted" label={t('approver.copyLink', { name })} onPress={() => chasing.copyLink(approver)} />}
-        {isInPlan && <IconButton icon="ellipsis-horizontal" color="muted" label={t('approver.actions', { name })} onPress={() => setDialog('actions')} />}
+        {!!url && (
+          <IconButton
+            icon="link-outline"
+            color="muted"
+            label={t('approver.copyLink', { name })}
+            onPress={() => chasing.copyLink(approver)}
+          />
+        )}
+        {isInPlan && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="muted"
+            label={t('approver.actions', { name })}
+            onPress={() => setDialog('actions')}
+          />
+        )}
       </View>
       {!!verdict?.note && (
         <Text selectable style={styles.note}>
@@ -75,17 +101,30 @@ export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Pro
         message={approver.email ?? undefined}
         onClose={() => setDialog(undefined)}
         actions={[
-          canBeNudged(approver) && { label: t('approver.nudge'), icon: 'notifications-outline', onPress: () => chasing.nudge(round.versionId, approverId) },
-          isMe && !!verdict && stage.state === 'open' && {
-            label: t('approver.withdraw'),
-            icon: 'arrow-undo-outline',
-            onPress: () => withdrawing.mutate({ params: { id: round.versionId }, body: { approverId } }),
+          canBeNudged(approver) && {
+            label: t('approver.nudge'),
+            icon: 'notifications-outline',
+            onPress: () => chasing.nudge(round.versionId, approverId),
           },
+          isMe &&
+            !!verdict &&
+            stage.state === 'open' && {
+              label: t('approver.withdraw'),
+              icon: 'arrow-undo-outline',
+              onPress: () => withdrawing.mutate({ params: { id: round.versionId }, body: { approverId } }),
+            },
           { label: t('approver.replace'), icon: 'swap-horizontal', onPress: () => setDialog('replace') },
           { label: t('approver.revoke'), icon: 'person-remove-outline', destructive: true, onPress: revoke },
         ]}
       />
-      {dialog === 'replace' && <ReplaceDialog projectId={projectId} stage={stage} approver={approver} onClose={() => setDialog(undefined)} />}
+      {dialog === 'replace' && (
+        <ReplaceDialog
+          projectId={projectId}
+          stage={stage}
+          approver={approver}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
     </View>
   );
 }
@@ -93,5 +132,11 @@ export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Pro
 const useStyles = themedStyles(({ colors }) => ({
   row: { minHeight: size.target, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingVertical: space.xs },
-  note: { marginBottom: space.xs, marginRight: space.md, paddingLeft: space.sm, borderLeftWidth: 2, borderLeftColor: colors.divider },
+  note: {
+    marginBottom: space.xs,
+    marginRight: space.md,
+    paddingLeft: space.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.divider,
+  },
 }));

@@ -23,11 +23,12 @@ export function ProjectLinks({ project, work }: { project: Project; work: OpenWo
   const { t } = useTranslation('project');
   const navigation = useAppNavigation();
   const wide = useIsWide();
-  const counted = (key: 'Feedback' | 'Suggestions' | 'Versions' | 'Share', count = 0) => (count > 0 ? t(`count.${key}`, { count }) : undefined);
+  const counted = (key: 'Feedback' | 'Suggestions' | 'Versions' | 'Share', count = 0) =>
+    count > 0 ? t(`count.${key}`, { count }) : undefined;
   const subtitles: Partial<Record<(typeof destinations)[number][0], string>> = {
     Feedback: counted('Feedback', work?.openComments),
     Suggestions: counted('Suggestions', work && work.proposedSuggestions + work.approvedSuggestions),
-    Versions: counted('Versions', project.currentVersionNumber),
+    Versions: counted('Versions', project.currentVersionNumber > 1 ? project.currentVersionNumber : 0),
     Share: counted('Share', work?.activeLinks),
   };
   const unread = project.unreadCount;
@@ -39,7 +40,7 @@ export function ProjectLinks({ project, work }: { project: Project; work: OpenWo
             chevron={!wide}
             icon={icon}
             title={t(`links.${screen}`)}
-            subtitle={subtitles[screen]}
+            subtitle={subtitles[screen] ?? t(`hints.${screen}`)}
             onPress={() => navigation.navigate(screen, { projectId: project.id })}
           />
           {screen === 'Feedback' && (
@@ -55,7 +56,13 @@ export function ProjectLinks({ project, work }: { project: Project; work: OpenWo
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  // The rows of one line share its height, and so their rule.
-  cell: { width: '33.33%', justifyContent: 'flex-end' },
-  unread: { position: 'absolute', top: 0, bottom: 0, right: 40, justifyContent: 'center', pointerEvents: 'none' },
+  cell: { width: '33.33%' },
+  unread: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 40,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -4,10 +4,11 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Project } from '@core/api/projects.routes';
 import { canvasRatio } from '@core/timeline/canvas';
 import { useTheme } from '@design/theme';
-import { size } from '@design/tokens';
 import { useApi } from '@features/api/hooks';
 import { StreamPlayer } from '@features/player/StreamPlayer';
 import { usePlayback } from '@features/player/usePlayback';
+
+const transportHeight = 80;
 
 /** The current version. Without `maxHeight` it fills its parent. */
 export function ProjectPlayer({ project, maxHeight }: { project: Project; maxHeight?: number }) {
@@ -18,10 +19,14 @@ export function ProjectPlayer({ project, maxHeight }: { project: Project; maxHei
   useFocusEffect(useCallback(() => () => playback.pause(), [playback]));
 
   const ratio = version ? canvasRatio(version.timeline.canvas) : 1;
-  const box = maxHeight ? { height: Math.min(maxHeight, width / ratio + size.target) } : { flex: 1 };
+  const box = maxHeight ? { height: Math.min(maxHeight, width / ratio + transportHeight) } : { flex: 1 };
   if (!version) return <View style={[box, { backgroundColor: colors.stage }]} />;
   const { streamUrl, thumbnailUrl, durationMs, timeline } = version;
   return (
-    <StreamPlayer playback={playback} source={{ streamUrl, posterUrl: thumbnailUrl, durationMs, fps: timeline.canvas.fps, ratio }} style={box} />
+    <StreamPlayer
+      playback={playback}
+      source={{ streamUrl, posterUrl: thumbnailUrl, durationMs, fps: timeline.canvas.fps, ratio }}
+      style={box}
+    />
   );
 }
