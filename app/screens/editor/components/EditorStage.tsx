@@ -1,31 +1,18 @@
 import { memo, useMemo, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { changeText } from '@core/editing/items';
 import type { TeamComment } from '@core/review/comment.schema';
-import { frameAt } from '@core/timeline/frames';
 import type { TextItem } from '@core/timeline/timeline.schema';
-import { DrawingOverlay } from '@features/drawing/DrawingOverlay';
+import { palettes } from '@design/tokens';
+import { CommentDrawing } from '@features/comments/CommentLayer';
 import { PreviewPlayer } from '@features/player/PreviewPlayer';
-import { usePlaybackValue } from '@features/player/usePlayback';
 import { TitleHandles } from '@features/stage/TitleHandles';
 import { useEditor, useEditorSession, useSources } from '../editorContext';
-import type { Pin } from '../timeline/CommentPins';
 
 // Phones decode HEVC and HDR, so they need not wait for the proxy.
 const playsOriginals = Platform.OS !== 'web';
 
-/** A reviewer's drawing belongs to one frame, and shows only there. */
-function PinnedDrawing({ comment, timeMs }: { comment: TeamComment; timeMs: number }) {
-  const there = usePlaybackValue(
-    useEditorSession().playback,
-    ({ frame, fps, playing }) => !playing && Math.abs(frame - frameAt(timeMs, fps)) <= 1,
-  );
-  return there && comment.annotation ? (
-    <DrawingOverlay annotation={comment.annotation} ratio={comment.frameRatio} />
-  ) : null;
-}
-
-export const EditorStage = memo(function EditorStage({ pin }: { pin: Pin | undefined }) {
+export const EditorStage = memo(function EditorStage({ comment }: { comment: TeamComment | undefined }) {
   const { projectId, store, playback, readOnly } = useEditorSession();
   const timeline = useEditor((state) => state.timeline);
   const selectedId = useEditor(({ selection }) => (selection?.kind === 'text' ? selection.id : undefined));
@@ -78,6 +65,7 @@ export const EditorStage = memo(function EditorStage({ pin }: { pin: Pin | undef
       showOriginalColor={comparingColor}
       style={styles.stage}
     >
+      <View style={styles.canvasEdge} />
       {!readOnly && (
         <TitleHandles
           playback={playback}
@@ -89,9 +77,19 @@ export const EditorStage = memo(function EditorStage({ pin }: { pin: Pin | undef
           onGestureEnd={endGesture}
         />
       )}
-      {pin && <PinnedDrawing {...pin} />}
+      <CommentDrawing playback={playback} comment={comment} />
     </PreviewPlayer>
   );
 });
 
-const styles = StyleSheet.create({ stage: { flex: 1, minHeight: 120 } });
+const styles = StyleSheet.create({
+  stage: { flex: 1, minHeight: 120 },
+  // Without it, black bars inside the canvas could not be told from the stage around it.
+  canvasEdge: {
+    position: 'absolute',
+    inset: -1,
+    borderWidth: 1,
+    borderColor: palettes.dark.divider,
+    pointerEvents: 'none',
+  },
+});

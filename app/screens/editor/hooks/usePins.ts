@@ -37,6 +37,6 @@ export function usePins(base: BaseVersion) {
     [store, playback],
   );
 
-  const selected = all.find(({ comment }) => comment.id === selectedId);
+  const selected = all.find(({ comment }) => comment.id === selectedId)?.comment;
   return { pins, selectedId, selected, onSelect, onPinPress, draft };
 }
