@@ -3,6 +3,7 @@ import { timestamp, uuid } from '../fields';
 import { teamCommentSchema } from '../review/comment.schema';
 import { targetStates } from '../suggestions/carryPatch';
 import { patchSchema } from '../suggestions/patch.schema';
+import { frameRates } from '../timeline/frames';
 import { versionSchema } from './projects.routes';
 import { defineRoutes, listOf } from './routeSpec';
 
@@ -22,6 +23,8 @@ const suggestionSchema = z.object({
     .describe('Against the newest version. Apply passes over a card whose target changed after its approval'),
   overruledBy: uuid.nullable().describe('A conflicting suggestion that was approved later, and so wins'),
   durationMs: z.int().describe("Of the patch's version"),
+  maxVolume: z.number().describe('Of its target'),
+  audible: z.boolean().describe('The change is heard and not seen'),
   preview: z
     .object({
       timeMs: z.int(),
@@ -49,9 +52,16 @@ const runSchema = runSummary.extend({
 
 const boardSchema = listOf(suggestionSchema).extend({
   run: runSummary.nullable().describe('The latest'),
-  versionNumber: z.int(),
-  ratio: z.number(),
-  fps: versionSchema.shape.timeline.shape.canvas.shape.fps,
+  video: z
+    .object({
+      number: z.int(),
+      ratio: z.number(),
+      fps: z.literal(frameRates),
+      durationMs: z.int(),
+      streamUrl: z.string(),
+      posterUrl: z.string(),
+    })
+    .describe('The newest version'),
   openCommentCount: z.int(),
   newCommentCount: z.int().describe('Open comments that no run has read'),
   comments: z.array(teamCommentSchema).describe('The sources of the items, and those that need a person'),

@@ -1,5 +1,7 @@
+import { limits } from '@core/limits';
 import { applyBatch } from '@core/suggestions/batch';
 import { describePatch, momentOfPatch } from '@core/suggestions/describePatch';
+import { targetOf } from '@core/suggestions/patch';
 import { durationOf } from '@core/timeline/placement';
 import { timeMapper } from '@core/timeline/timeMapping';
 import { eq, inArray } from 'drizzle-orm';
@@ -46,12 +48,15 @@ export async function presentCards(
   for (const card of cards) {
     // In the newest version's terms where it can be, so that the words match the frames.
     const [only] = card.patches.length === 1 ? card.patches : [];
+    const kind = targetOf(card.timeline, card.patch)?.kind;
     presented.push({
       ...card,
       ...(only ? describePatch(only, newest.timeline, t) : describePatch(card.patch, card.timeline, t)),
       target: card.state,
       overruledBy: conflicts.find(({ overruledId }) => overruledId === card.id)?.winnerId ?? null,
       durationMs: durationOf(card.timeline),
+      maxVolume: kind?.startsWith('clip') ? limits.clipVolume : 1,
+      audible: kind === 'speech' || ['volume', 'speech', 'music'].includes(card.patch.field),
       preview: await previewOf(card),
     });
   }

@@ -5,6 +5,7 @@ import type { Database } from '../data/database';
 import { comments } from '../data/schema/review';
 import { suggestionRuns, suggestions, suggestionSources } from '../data/schema/suggestions';
 import type { Call, Router } from '../http/router';
+import { posterUrl, streamUrl } from '../render/addresses';
 import { presentToTeam } from '../review/presentComments';
 import type { Services } from '../services';
 import { isPending, loadCards, newestVersion } from './cards';
@@ -32,7 +33,7 @@ export function runRoutes(router: Router, services: Services): void {
   router.handle('GET /suggestion-runs/:id', (call) => presentRun(db, call, call.params.id));
 
   router.handle('GET /projects/:id/suggestions', async (call) => {
-    const { projectId, t } = call;
+    const { projectId, t, viewer } = call;
     const newest = await newestVersion(db, projectId);
     const [run] = await db.select().from(suggestionRuns).where(eq(suggestionRuns.projectId, projectId)).orderBy(desc(suggestionRuns.position)).limit(1);
     const cards = await loadCards(db, newest, isPending);
@@ -44,9 +45,13 @@ export function runRoutes(router: Router, services: Services): void {
       items: await presentCards(services, db, call, newest, cards),
       nextCursor: null,
       run: run ? summarizeRun(run, t) : null,
-      versionNumber: newest.number,
-      ratio: canvasRatio(newest.timeline.canvas),
-      fps: newest.timeline.canvas.fps,
+      video: {
+        ...newest,
+        ratio: canvasRatio(newest.timeline.canvas),
+        fps: newest.timeline.canvas.fps,
+        streamUrl: streamUrl(services, viewer, newest),
+        posterUrl: posterUrl(services, viewer, newest),
+      },
       openCommentCount: open.length,
       newCommentCount: open.filter(({ reading }) => !reading).length,
       comments: await presentToTeam(services, db, call, shown, newest),

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '@components/Text';
+import type { TeamComment } from '@core/review/comment.schema';
+import { themedStyles } from '@design/theme';
+import { opacity, size, space } from '@design/tokens';
+import { CommentFrame } from '@features/comments/CommentFrame';
+import { momentLabel } from '@features/comments/momentLabel';
+
+interface Props {
+  comment: TeamComment;
+  newestNumber: number;
+  /** Why no card answers it. */
+  reason?: string;
+  onPress: (comment: TeamComment) => void;
+}
+
+export function SourceComment({ comment, newestNumber, reason, onPress }: Props) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const { authorName, versionNumber: number } = comment;
+  const byline = [authorName, momentLabel(comment), number !== newestNumber && t('versionShort', { number })];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(comment)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.words}>
+        <Text variant="caption" color="muted">
+          {byline.filter(Boolean).join(' · ')}
+        </Text>
+        <Text>{comment.text}</Text>
+        {!!reason && (
+          <Text variant="caption" color="warning">
+            {reason}
+          </Text>
+        )}
+      </View>
+      {comment.annotation && <CommentFrame comment={comment} size={56} />}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+    paddingLeft: space.md,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.divider,
+  },
+  words: { flex: 1 },
+  pressed: { opacity: opacity.pressed },
+}));
