@@ -17,6 +17,28 @@ const colors = [
   'grey',
 ];
 
+/** Small models echo a complaint where they should invert it, so a fault is a label too. */
+export const remedies: Record<string, string> = {
+  'text too small': 'text bigger',
+  'text too big': 'text smaller',
+  'text too brief': 'text longer',
+  'text too early': 'text later',
+  'text too late': 'text earlier',
+  'text in the way': 'text move away',
+  'text cut off': 'text move inward',
+  'picture too dark': 'picture brighter',
+  'picture too bright': 'picture darker',
+  'picture too flat': 'picture more contrast',
+  'picture too dull': 'picture more color',
+  'picture too colorful': 'picture less color',
+  'music too loud': 'music quieter',
+  'music too quiet': 'music louder',
+  'sound too loud': 'sound quieter',
+  'sound too quiet': 'sound louder',
+  'voiceover too early': 'voiceover later',
+  'voiceover too late': 'voiceover earlier',
+};
+
 /** An answer is a list of labels, because on a CPU every token of it costs as much as ten of the question. */
 export const labelledAsks = new Map<string, Ask | undefined>([
   ...Object.entries(plainChanges).flatMap(([about, changes]) =>
@@ -33,7 +55,7 @@ const words = z.string().max(160);
 export const answerSchema = z
   .array(
     z.xor([
-      z.enum([...labelledAsks.keys()]),
+      z.enum([...labelledAsks.keys(), ...Object.keys(remedies)]),
       z.object({ in: z.enum(['text', 'voiceover']), old: words, new: words }),
     ]),
   )

@@ -1,7 +1,7 @@
 import type { Ask, Intent } from '../intent';
 import type { Scene } from '../scene';
 import { editDistance, fold } from '../words/terms';
-import { answerSchema, labelledAsks, type Answer } from './answer.schema';
+import { answerSchema, labelledAsks, remedies, type Answer } from './answer.schema';
 
 /** A piece of a model's answer, and the probability that the model gave it. */
 export interface AnswerToken {
@@ -35,6 +35,8 @@ function wordedAsk({ in: about, old, new: words }: Exclude<Answer[number], strin
   return exists && (quoted || editDistance(old, words) <= 2) ? { about, change: 'reword', old, new: words } : undefined;
 }
 
+const askOf = (label: string) => labelledAsks.get(remedies[label] ?? label);
+
 function parseAnswer(tokens: AnswerToken[]): Answer | undefined {
   try {
     return answerSchema.parse(JSON.parse(tokens.map(({ text }) => text).join('')));
@@ -49,8 +51,8 @@ export function readAnswer(tokens: AnswerToken[], scene: Scene): { intents: Inte
   if (!answer) return { intents: [], droppedCount: 1 };
   const sureOf = confidences(tokens);
   const asks = answer
-    .filter((entry, index) => (sureOf[index] ?? 1) >= leastConfidence && (typeof entry !== 'string' || labelledAsks.get(entry)))
-    .map((entry) => (typeof entry === 'string' ? labelledAsks.get(entry) : wordedAsk(entry, scene)));
+    .filter((entry, index) => (sureOf[index] ?? 1) >= leastConfidence && (typeof entry !== 'string' || askOf(entry)))
+    .map((entry) => (typeof entry === 'string' ? askOf(entry) : wordedAsk(entry, scene)));
   const intents = asks.flatMap((ask) => (ask ? [{ ...ask, said: scene.text, named: scene.text }] : []));
   return { intents, droppedCount: asks.length - intents.length };
 }
