@@ -89,7 +89,7 @@ for (const [input, device] of Object.entries({ touch: phone, mouse: desktop }))
       await ui.enter('End', '2');
       await ui.closePanel();
 
-      const { height } = await boxOf(page.getByTestId('picture'));
+      const { height } = await boxOf(page.getByTestId('picture').last());
       await ui.hand.drag(await pointOn(page.getByRole('button', { name: /^Title:/ })), 0, -height / 4);
       await ui.hand.drag(await pointOn(ui.bar(/^Text:/)), 1000 * (await ui.scale()));
 

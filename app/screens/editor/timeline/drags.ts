@@ -6,15 +6,15 @@ import { changeMusic, latestMusicStart } from '@core/editing/music';
 import { findSnap, snapTargets } from '@core/editing/snapping';
 import { msOfFrame } from '@core/timeline/frames';
 import { durationOf, placeClips } from '@core/timeline/placement';
-import type { Playback } from '@features/player/usePlayback';
-import type { EditorStore } from '../stores/editorStore';
-import { clipHeight, type Bar, type Hit } from './layout';
-import { clamp, limitScroll, timeAt, type Viewport } from './viewport';
+import type { EditorSession } from '../editorContext';
+import type { PinProps } from './CommentPins';
+import { clipHeight, type Bar, type Hit, type TimelineLayout } from './layout';
+import { clamp, limitScroll, timeAt } from './viewport';
 
-export interface DragContext {
-  store: EditorStore;
-  viewport: Viewport;
-  playback: Playback;
+/** The functions give what is current, which changes between renders. */
+export interface TimelineContext extends Pick<EditorSession, 'store' | 'viewport' | 'playback' | 'readOnly'> {
+  layout: () => TimelineLayout;
+  pins: () => PinProps;
   sourceMs: (assetId: string) => number | undefined;
 }
 
@@ -29,7 +29,7 @@ export interface Drag {
 const snapReach = 9;
 export const carriedTileStep = clipHeight + 4;
 
-function snapper({ viewport }: DragContext, targets: number[]) {
+function snapper({ viewport }: TimelineContext, targets: number[]) {
   return (edgesMs: number[]) => {
     const { snapping, scale } = viewport.getState();
     const snap = snapping ? findSnap(edgesMs, targets, snapReach / scale) : undefined;
@@ -37,7 +37,7 @@ function snapper({ viewport }: DragContext, targets: number[]) {
   };
 }
 
-function dragItem(context: DragContext, bar: Bar, edge: Edge | undefined, fromX: number): Drag {
+function dragItem(context: TimelineContext, bar: Bar, edge: Edge | undefined, fromX: number): Drag {
   const { store, viewport, playback } = context;
   const { scale, scrollX } = viewport.getState();
   const snap = snapper(context, [
@@ -60,7 +60,7 @@ function dragItem(context: DragContext, bar: Bar, edge: Edge | undefined, fromX:
   };
 }
 
-function dragClipEdge(context: DragContext, bar: Bar, edge: Edge, fromX: number): Drag | undefined {
+function dragClipEdge(context: TimelineContext, bar: Bar, edge: Edge, fromX: number): Drag | undefined {
   const { store, viewport, playback, sourceMs } = context;
   const { scale, scrollX } = viewport.getState();
   const before = store.getState().settled;
@@ -97,7 +97,7 @@ function dragClipEdge(context: DragContext, bar: Bar, edge: Edge, fromX: number)
 }
 
 /** Clips shrink to a row of equal tiles while one is carried, so that a long video is reordered in one move. */
-function carryClip({ store, viewport, playback }: DragContext, bar: Bar, fromX: number): Drag {
+function carryClip({ store, viewport, playback }: TimelineContext, bar: Bar, fromX: number): Drag {
   const { clips } = store.getState().settled;
   const startX = fromX - (clips.findIndex(({ id }) => id === bar.id) + 0.5) * carriedTileStep;
   const { width } = viewport.getState();
@@ -123,7 +123,7 @@ function carryClip({ store, viewport, playback }: DragContext, bar: Bar, fromX: 
 }
 
 /** Dragging the music slides the track under the video, which sets its start point. */
-function slipMusic({ store, viewport, sourceMs }: DragContext, fromX: number): Drag {
+function slipMusic({ store, viewport, sourceMs }: TimelineContext, fromX: number): Drag {
   const { scale } = viewport.getState();
   return {
     move: (x) =>
@@ -141,7 +141,7 @@ function slipMusic({ store, viewport, sourceMs }: DragContext, fromX: number): D
   };
 }
 
-export function scrub(context: DragContext): Drag {
+export function scrub(context: TimelineContext): Drag {
   const { store, viewport, playback } = context;
   const { scrollX } = viewport.getState();
   const { settled } = store.getState();
@@ -157,7 +157,7 @@ export function scrub(context: DragContext): Drag {
   };
 }
 
-export function dragOf(context: DragContext, { bar, edge }: Hit, fromX: number): Drag | undefined {
+export function dragOf(context: TimelineContext, { bar, edge }: Hit, fromX: number): Drag | undefined {
   if (bar.kind === 'music') return slipMusic(context, fromX);
   if (bar.kind !== 'clip') return dragItem(context, bar, edge, fromX);
   if (edge) return dragClipEdge(context, bar, edge, fromX);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { Keyboard } from 'react-native';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
-import type { Point, TimelineControl } from './timelineControl';
+import type { Point } from './targets';
+import type { TimelineControl } from './timelineControl';
 
 const pointOf = ({ x, y, pointerType }: { x: number; y: number; pointerType: PointerType }): Point => ({
   x,
@@ -11,26 +11,15 @@ const pointOf = ({ x, y, pointerType }: { x: number; y: number; pointerType: Poi
 
 const slop = 5;
 
+/** The worklets plugin gives each callback its own copy of the variables around it, so `control` holds all state. */
 export const useTimelineGestures = (control: TimelineControl) =>
   useMemo(() => {
-    let down: Point | undefined;
-    let used = false;
-
     const pan = Gesture.Pan()
       .runOnJS(true)
       .minDistance(slop)
       .maxPointers(1)
-      .onBegin((event) => {
-        down = pointOf(event);
-        used = false;
-        Keyboard.dismiss();
-        control.touchDown();
-      })
-      .onStart((event) => {
-        used = true;
-        control.dragStart(down ?? pointOf(event));
-        control.dragMove(pointOf(event));
-      })
+      .onBegin((event) => control.touchDown(pointOf(event)))
+      .onStart(() => control.dragStart())
       .onUpdate((event) => control.dragMove(pointOf(event)))
       .onFinalize(({ velocityX }, completed) => control.dragEnd(completed, completed ? velocityX : 0));
 
@@ -38,25 +27,17 @@ export const useTimelineGestures = (control: TimelineControl) =>
       .runOnJS(true)
       .minDuration(350)
       .maxDistance(slop * 2)
-      .onStart((event) => {
-        const point = pointOf(event);
-        if (!point.mouse && control.longPress(point)) used = true;
-      });
+      .onStart(() => control.longPress());
 
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(slop)
-      .maxDuration(2000)
-      .onEnd((event, completed) => {
-        if (completed && !used) control.tap(pointOf(event));
-      });
+      .maxDuration(5000)
+      .onEnd((_, completed) => completed && control.tap());
 
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onStart(() => {
-        used = true;
-        control.pinchStart();
-      })
+      .onStart(() => control.pinchStart())
       .onUpdate(({ scale, focalX }) => control.pinchMove(scale, focalX))
       .onFinalize(() => control.pinchEnd());
 
