@@ -12,7 +12,7 @@ import { opacity, radius, size, space } from '@design/tokens';
 import { FontSample } from '@features/player/titles/FontSample';
 import { useEditor, useEditorSession } from '../editorContext';
 import { EditSlider, percent, rangeOf, seconds } from './EditSlider';
-import { Swatches } from './Swatches';
+import { Swatches } from '@components/Swatches';
 import { TimeField } from './TimeField';
 
 interface Props {

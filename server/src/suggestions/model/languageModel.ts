@@ -13,7 +13,7 @@ import { localProvider } from './localProvider';
 import { serverProvider } from './serverProvider';
 
 /** In order of merit; the first that can be had is used. Both are under Apache-2.0, and only the first reads Japanese. */
-const defaultModels = 'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf,hf:HuggingFaceTB/SmolLM2-1.7B-Instruct';
+const defaultModels = 'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf';
 
 function providersOf(settings: Settings): Provider[] {
   const { LANGUAGE_MODEL: names, LANGUAGE_SERVER_URL: address, LANGUAGE_SERVER_KEY: key } = settings;

@@ -3,13 +3,17 @@ import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createModelDownloader, resolveModelFile } from 'node-llama-cpp';
 import { lock } from 'proper-lockfile';
-import { convertSmolLm, publishedFiles } from './convertSmolLm';
+import { convertSentenceModel, publishedFiles } from './convertSentenceModel';
 
 type OnProgress = (status: { totalSize: number; downloadedSize: number }) => void;
 
-async function fetchSmolLm(repository: string, directory: string, onProgress: OnProgress): Promise<string> {
+async function fetchSentenceModel(
+  repository: string,
+  directory: string,
+  onProgress: OnProgress,
+): Promise<string> {
   const folder = join(directory, repository.replace('/', '_'));
-  const file = `${folder}.Q8_0.gguf`;
+  const file = `${folder}.gguf`;
   if (existsSync(file)) return file;
   for (const fileName of publishedFiles) {
     const downloader = await createModelDownloader({
@@ -21,13 +25,17 @@ async function fetchSmolLm(repository: string, directory: string, onProgress: On
     });
     await downloader.download();
   }
-  await convertSmolLm(folder, file);
+  await convertSentenceModel(folder, file);
   await rm(folder, { recursive: true });
   return file;
 }
 
 /** The GGUF file for a path, an address, or `hf:publisher/repository/file`, downloaded if need be. */
-export async function modelFile(name: string, directory: string, onShare: (share: number) => void): Promise<string> {
+export async function modelFile(
+  name: string,
+  directory: string,
+  onShare: (share: number) => void,
+): Promise<string> {
   if (!/^(?:hf|https?):/.test(name)) return name;
   const onProgress: OnProgress = ({ totalSize, downloadedSize }) => onShare(downloadedSize / totalSize || 0);
   await mkdir(directory, { recursive: true });
@@ -38,9 +46,9 @@ export async function modelFile(name: string, directory: string, onShare: (share
     retries: { forever: true, factor: 1 },
   });
   try {
-    const repository = /^hf:(HuggingFaceTB\/SmolLM2-\w+(?:\.\w+)?-Instruct)$/.exec(name)?.[1];
+    const repository = /^hf:(sentence-transformers\/[\w.-]+)$/.exec(name)?.[1];
     return await (repository
-      ? fetchSmolLm(repository, directory, onProgress)
+      ? fetchSentenceModel(repository, directory, onProgress)
       : resolveModelFile(name, { directory, cli: false, onProgress }));
   } finally {
     await release();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Button } from '@components/Button';
-import { Text } from '@components/Text';
-import { TextField } from '@components/TextField';
+import { Button } from './Button';
+import { Text } from './Text';
+import { TextField } from './TextField';
 import { hexColor } from '@core/fields';
 import { themedStyles } from '@design/theme';
 import { opacity, radius, size, space } from '@design/tokens';
