@@ -1,5 +1,5 @@
 import { aText, createProject, makeMedia, saveVersion, upload } from '../server/test/support/projects';
-import { makeNumberedVideo, shownNumber } from './support/pictures';
+import { makeNumberedVideo, shownNumber, visible } from './support/pictures';
 import { desktop, expect, phone, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -175,7 +175,7 @@ test.describe('at a PC', () => {
     await expect(page.getByTestId('clock')).toContainText('00:01.9');
 
     await page.unroute('**/*');
-    await page.getByTestId('stage').getByRole('button', { name: 'Try again' }).click();
+    await visible(page, 'stage').getByRole('button', { name: 'Try again' }).click();
     await expect(page.getByTestId('shown-footage')).toBeVisible();
   });
 });

@@ -1,6 +1,7 @@
 import { aText, createProject, saveVersion } from '../server/test/support/projects';
 import { openEditor } from './editor/editorPage';
 import { boxOf, pointOn } from './editor/hands';
+import { visible } from './support/pictures';
 import { desktop, expect, phone, test } from './support/test';
 
 for (const [name, device] of Object.entries({ touch: phone, mouse: desktop }))
@@ -14,11 +15,11 @@ for (const [name, device] of Object.entries({ touch: phone, mouse: desktop }))
       const { project, version } = await createProject(editor, { color: 'teal' });
       await saveVersion(editor, version, { texts: [aText({ x: 0.4, y: 0.3, sizePt: 100 })] });
       const ui = await openEditor(page, editor, project);
-      const stage = page.getByTestId('stage');
+      const stage = visible(page, 'stage');
       const title = stage.getByRole('button', { name: /^Title/ });
       await page.getByTestId('title').waitFor();
       await ui.hand.press(title);
-      const picture = await boxOf(page.getByTestId('picture'));
+      const picture = await boxOf(visible(page, 'picture'));
       const frame = () => boxOf(page.getByTestId('title-frame'));
 
       const from = await pointOn(title);
@@ -59,7 +60,7 @@ test.describe('on a phone', () => {
     const ui = await openEditor(page, editor, project);
     await page.getByTestId('title').waitFor();
     await ui.hand.pinch(
-      await pointOn(page.getByTestId('stage').getByRole('button', { name: /^Title/ })),
+      await pointOn(visible(page, 'stage').getByRole('button', { name: /^Title/ })),
       40,
       60,
     );

@@ -17,9 +17,12 @@ export const makeNumberedVideo = ({ seconds = 6, rate = '30', first = 0, size = 
     ...[...bt709, '-pix_fmt', 'yuv420p', '-preset', 'ultrafast', '-g', '30'],
   ]);
 
+/** Screens beneath the current one stay mounted, with their players. */
+export const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+
 /** The stage's picture, as the screen shows it: `{ width, height, data }` in RGBA. */
 export async function screenPicture(page) {
-  const image = await loadImage(await page.getByTestId('picture').last().screenshot());
+  const image = await loadImage(await visible(page, 'picture').screenshot());
   const pen = createCanvas(image.width, image.height).getContext('2d');
   pen.drawImage(image, 0, 0);
   return pen.getImageData(0, 0, image.width, image.height);

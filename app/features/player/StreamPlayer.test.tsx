@@ -71,6 +71,7 @@ test('shows Play again when the system stops the sound', async () => {
   press('Play');
   await pass(100);
   act(() => (players[0].pause(), players[0].emit('playingChange')));
+  await pass(1000);
   expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
 });
 

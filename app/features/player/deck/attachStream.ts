@@ -34,6 +34,17 @@ function holdBackUnrendered(hls: Hls, { Events }: typeof Hls, element: HTMLMedia
   });
 }
 
+/** A screen beneath the current one is mounted but hidden, and must not make the server render its stream. */
+const onceLaidOut = (element: Element) =>
+  new Promise<void>((resolve) => {
+    const observer = new ResizeObserver(() => {
+      if (element.clientWidth === 0) return;
+      observer.disconnect();
+      resolve();
+    });
+    observer.observe(element);
+  });
+
 /** Plays HLS in a browser's media element. Returns the function that ends it. */
 export function attachStream(element: HTMLMediaElement, url: string, { startSeconds, onFailure }: Options) {
   // iPhones have no MediaSource, and play HLS themselves.
@@ -45,8 +56,8 @@ export function attachStream(element: HTMLMediaElement, url: string, { startSeco
   let hls: Hls | undefined;
   let detached = false;
   // Not the light build: it cannot play sound that comes as a rendition of its own.
-  import('hls.js').then(
-    ({ default: Player }) => {
+  Promise.all([import('hls.js'), onceLaidOut(element)]).then(
+    ([{ default: Player }]) => {
       if (detached) return;
       const { fragLoadPolicy } = Player.DefaultConfig;
       hls = new Player({

@@ -5,6 +5,8 @@ export type PlatformDeck = Deck & { player: VideoPlayer };
 
 /** expo-video does not say when a seek is over, and reports the old time until then. */
 const arrival = { withinSeconds: 0.2, atLatestMs: 2000 };
+/** A player also stands still for a moment around a seek or a start. */
+const interruptedAfterMs = 600;
 
 export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): PlatformDeck {
   const player = createVideoPlayer(null);
@@ -12,6 +14,7 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
   const set = { running: false, rate: 1, gain: 1 };
   let seeking: { seconds: number; at: number } | undefined;
   let replacing: Promise<void> | undefined;
+  let stillCheck: ReturnType<typeof setTimeout> | undefined;
   let [ended, refused] = [false, false];
 
   const listeners = [
@@ -21,8 +24,10 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
       onChange();
     }),
     player.addListener('playingChange', () => {
-      const midway = player.currentTime < player.duration - arrival.withinSeconds;
-      if (set.running && !player.playing && midway && status() === 'ready') onInterrupted();
+      clearTimeout(stillCheck);
+      stillCheck = setTimeout(() => {
+        if (set.running && !player.playing && !ended && status() === 'ready') onInterrupted();
+      }, interruptedAfterMs);
     }),
   ];
 
@@ -47,6 +52,7 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
   function setRunning(running: boolean) {
     if (running === set.running || (running && replacing)) return;
     set.running = running;
+    clearTimeout(stillCheck);
     if (running) player.play();
     else player.pause();
   }
@@ -85,6 +91,7 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
     ended: () => ended,
     release() {
       replacing = undefined;
+      clearTimeout(stillCheck);
       for (const listener of listeners) listener.remove();
       player.release();
     },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@components/Button';
@@ -7,12 +8,15 @@ import { useOnline } from '@data/connectivity';
 import { themedStyles } from '@design/theme';
 import { radius, space } from '@design/tokens';
 import { BufferingSign } from '../BufferingSign';
+import type { PlaybackState } from '../playback';
 import { usePlaybackValue, type Playback } from '../usePlayback';
 
 interface Props {
   playback: Playback;
   onRetry: () => void;
 }
+
+const isAtRest = ({ playing, frame }: PlaybackState) => !playing && frame === 0;
 
 /** What stands over a stream that is waiting or has failed. */
 export function StreamNotice({ playback, onRetry }: Props) {
@@ -21,7 +25,7 @@ export function StreamNotice({ playback, onRetry }: Props) {
   const online = useOnline();
   const failed = usePlaybackValue(playback, ({ status }) => status === 'failed');
   // An iPhone loads nothing before the first tap, and a spinner would tell the viewer to wait for ever.
-  const untouched = usePlaybackValue(playback, ({ playing, frame }) => !playing && frame === 0);
+  const untouched = usePlaybackValue(playback, isAtRest);
 
   if (!failed) return untouched ? null : <BufferingSign playback={playback} />;
   return (
@@ -34,14 +38,14 @@ export function StreamNotice({ playback, onRetry }: Props) {
   );
 }
 
-/** Says that the still is a video. It lies under the caller's overlay, and the picture takes the tap. */
+/** Says, until the player is first used, that the still is a video. It lies under the caller's overlay, and the picture takes the tap. */
 export function PlayInvitation({ playback }: { playback: Playback }) {
   const styles = useStyles();
-  const shown = usePlaybackValue(
-    playback,
-    ({ playing, frame, status }) => !playing && frame === 0 && status !== 'failed',
-  );
-  if (!shown) return null;
+  const failed = usePlaybackValue(playback, ({ status }) => status === 'failed');
+  const atRest = usePlaybackValue(playback, isAtRest);
+  const [used, setUsed] = useState(false);
+  if (!atRest && !used) setUsed(true);
+  if (used || failed) return null;
   return (
     <View style={styles.disc}>
       <Icon name="play" size={32} color="onStage" />

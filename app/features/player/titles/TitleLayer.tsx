@@ -59,6 +59,9 @@ const Title = memo(function Title({
   );
 });
 
+/** Lets typing, and the first picture, go first. */
+const prefetchAfterMs = 500;
+
 /** Fetches the faces of all titles ahead, so that none is late when its turn comes. */
 function usePreparedFaces(texts: TextItem[]) {
   const inUse = useMemo(() => {
@@ -77,9 +80,6 @@ function usePreparedFaces(texts: TextItem[]) {
     return () => clearTimeout(timer);
   }, [inUse]);
 }
-
-/** Lets typing, and the first picture, go first. */
-const prefetchAfterMs = 500;
 
 interface Props {
   playback: Playback;

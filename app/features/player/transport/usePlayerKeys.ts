@@ -41,7 +41,7 @@ export function usePlayerKeys(playback: Playback, bar: RefObject<View | null>, o
     const command = commands[key.toLowerCase()];
     if (!command) return;
     event.preventDefault();
-    command();
+    if (!event.repeat || key.startsWith('Arrow')) command();
   });
 
   useEffect(() => {
