@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ViewToken } from 'react-native';
+import { FlatList } from 'react-native';
+import { Button } from '@components/Button';
 import { confirm } from '@components/confirm';
 import { showToast } from '@components/toast';
 import type { Thread } from '@core/review/threads';
@@ -8,6 +9,7 @@ import { errorMessage } from '@features/api/ApiError';
 import type { ListedComment } from './CommentWords';
 import { RewordDialog } from './RewordDialog';
 import { ThreadRow, type ThreadActions } from './ThreadRow';
+import { useRevealing } from './useRevealing';
 
 export interface ListActions extends Omit<ThreadActions, 'reword' | 'remove'> {
   saveText: (id: string, text: string) => Promise<unknown>;
@@ -23,14 +25,10 @@ interface Props {
   empty: ReactElement;
 }
 
-const viewabilityConfig = { itemVisiblePercentThreshold: 98 };
-const remeasureMs = 80;
-const longestSearch = 40;
-
 /** Only the rows near the screen exist, so thousands scroll like a few. */
 export function ThreadList({ threads, versionNumber, selectedId, actions, header, empty }: Props) {
   const { t } = useTranslation(['review', 'common']);
-  const list = useRef<FlatList<Thread<ListedComment>>>(null);
+  const { skipped, showAll, listKey, listProps } = useRevealing(threads, selectedId);
   const [rewording, setRewording] = useState<ListedComment>();
 
   const rowActions = useMemo<ThreadActions>(
@@ -51,35 +49,13 @@ export function ThreadList({ threads, versionNumber, selectedId, actions, header
     [actions, t],
   );
 
-  const inView = useRef(new Set<string>());
-  const [noteViewable] = useState(() => ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    inView.current = new Set(viewableItems.map(({ key }) => key));
-  });
-  const missed = useRef(false);
-  const selectedIndex = threads.findIndex(({ comment }) => comment.id === selectedId);
-  const isListed = selectedIndex >= 0;
-  const reveal = useEffectEvent(() => {
-    missed.current = false;
-    if (isListed && !inView.current.has(selectedId ?? ''))
-      list.current?.scrollToIndex({ index: selectedIndex, animated: false });
-    return missed.current;
-  });
-  // A far row has no place until those before it are measured, so the list approaches it in steps.
-  useEffect(() => {
-    let tries = 0;
-    const timer = setInterval(
-      () => (!reveal() || ++tries > longestSearch) && clearInterval(timer),
-      remeasureMs,
-    );
-    return () => clearInterval(timer);
-  }, [selectedId, isListed]);
-
   return (
     <>
       <FlatList
-        ref={list}
+        key={listKey}
+        {...listProps}
         testID="threads"
-        data={threads}
+
         extraData={selectedId}
         keyExtractor={({ comment }) => comment.id}
         renderItem={({ item }) => (
@@ -90,18 +66,22 @@ export function ThreadList({ threads, versionNumber, selectedId, actions, header
             actions={rowActions}
           />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          skipped > 0 ? (
+            <Button
+              variant="plain"
+              icon="arrow-up"
+              label={t('list.earlier', { count: skipped })}
+              onPress={showAll}
+            />
+          ) : (
+            header
+          )
+        }
         ListEmptyComponent={empty}
         contentContainerStyle={{ flexGrow: 1 }}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={15}
         windowSize={7}
-        viewabilityConfig={viewabilityConfig}
-        onViewableItemsChanged={noteViewable}
-        onScrollToIndexFailed={({ index, averageItemLength }) => {
-          missed.current = true;
-          list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        }}
       />
       {rewording && (
         <RewordDialog

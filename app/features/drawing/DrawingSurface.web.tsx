@@ -4,6 +4,13 @@ import type { Point } from '@core/review/strokes';
 import { DrawingOverlay } from './DrawingOverlay';
 import { strokeOf, type DrawingSurfaceProps } from './pen';
 
+/** Else Chrome takes a quick stroke for a fling and drops the next tap, and a chat app's browser for a swipe to close. */
+function swallowTouches(element: HTMLDivElement) {
+  const swallow = (event: TouchEvent) => event.preventDefault();
+  element.addEventListener('touchmove', swallow, { passive: false });
+  return () => element.removeEventListener('touchmove', swallow);
+}
+
 // Pointer events do here what reanimated and gesture-handler do on phones, which would double the page's script.
 export function DrawingSurface({ pen, ratio, onStroke }: DrawingSurfaceProps) {
   const gesture = useRef<{ pointerId: number; path: Point[] }>(undefined);
@@ -32,6 +39,7 @@ export function DrawingSurface({ pen, ratio, onStroke }: DrawingSurfaceProps) {
 
   return (
     <div
+      ref={swallowTouches}
       data-testid="drawing-surface"
       data-drag
       style={surface}
