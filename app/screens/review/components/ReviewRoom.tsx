@@ -167,7 +167,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
           />
         )}
         <View style={[styles.fill, layout.sideBySide && styles.row]}>
-          <View style={styles.stage}>
+          <View style={[styles.fill, !layout.sideBySide && !layout.cramped && styles.stageRoom]}>
             <ReviewStage
               playback={playback}
               version={version}
@@ -216,7 +216,7 @@ const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   hidden: { display: 'none' },
-  stage: { flex: 1, minHeight: 190 },
+  stageRoom: { minHeight: 240 },
   below: { flexShrink: 1 },
   side: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   list: { flex: 1, overflow: 'hidden' },
