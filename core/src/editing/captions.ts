@@ -53,8 +53,8 @@ const timeToSay = (phrase: string) =>
 
 const captionPrefix = (item: SpeechItem) => `${[...item.id].slice(0, 48).join('')}:caption`;
 
-export const hasCaptions = (timeline: Timeline, item: SpeechItem): boolean =>
-  timeline.texts.some(({ id }) => id.startsWith(captionPrefix(item)));
+export const captionsOf = (timeline: Timeline, item: SpeechItem): TextItem[] =>
+  timeline.texts.filter(({ id }) => id.startsWith(captionPrefix(item)));
 
 /**
  * Shows a speech item's words as it says them, in `lengthMs`. Its earlier captions are replaced, and pass on
@@ -64,7 +64,7 @@ export function addCaptions(timeline: Timeline, item: SpeechItem, lengthMs: numb
   const { fps } = timeline.canvas;
   const prefix = captionPrefix(item);
   const others = timeline.texts.filter(({ id }) => !id.startsWith(prefix));
-  const style = timeline.texts.find(({ id }) => id.startsWith(prefix)) ?? {
+  const style = captionsOf(timeline, item)[0] ?? {
     x: 0.5,
     y: 0.76,
     sizePt: 54,

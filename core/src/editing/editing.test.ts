@@ -258,6 +258,16 @@ describe('speech', () => {
     );
   });
 
+  it('takes its captions along when it moves, and leaves other texts', () => {
+    const item = voice('s', 1000, 'One. Two.');
+    const captioned = addCaptions(build([[0, 9000]], [text('title', 0, 500)], [item]), item, 2000);
+    expect(spans(moveItem(captioned, 's', 4000))).toEqual([
+      [0, 500],
+      [4000, 5000],
+      [5000, 6000],
+    ]);
+  });
+
   it('loses its audio when its words change, and keeps it when it moves', () => {
     const timeline = build([[0, 5000]], [], [{ ...voice('s', 0), assetId: asset(5) }]);
     expect(changeSpeech(timeline, 's', { text: 'Bye' }).speech[0]).not.toHaveProperty('assetId');

@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import { frameAt, msOfFrame } from '../timeline/frames';
 import { frameCountOf } from '../timeline/placement';
 import type { Clip, SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
+import { captionsOf } from './captions';
 import type { Edge } from './cuts';
 
 const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
@@ -10,7 +11,7 @@ const clamp = (value: number, min: number, max: number) => Math.max(min, Math.mi
 const changeById = <Item extends { id: string }>(items: Item[], id: string, change: (item: Item) => Item) =>
   items.map((item) => (item.id === id ? change(item) : item));
 
-export type ClipChange = Partial<Pick<Clip, 'volume' | 'muted' | 'color'>>;
+type ClipChange = Partial<Pick<Clip, 'volume' | 'muted' | 'color'>>;
 
 export const changeClip = (timeline: Timeline, id: string, change: ClipChange): Timeline => ({
   ...timeline,
@@ -38,16 +39,32 @@ export const removeItem = (timeline: Timeline, id: string): Timeline => ({
   speech: timeline.speech.filter((item) => item.id !== id),
 });
 
-/** Starts a text or a speech item at another time. A text keeps its length, and stops at the video's ends. */
-export function moveItem(timeline: Timeline, id: string, startMs: number): Timeline {
+/** A text keeps its length, and stops at the video's ends. */
+function moveText(timeline: Timeline, text: TextItem, startFrame: number): Timeline {
   const { fps } = timeline.canvas;
   const frames = frameCountOf(timeline);
+  const length = clamp(frameAt(text.endMs, fps) - frameAt(text.startMs, fps), 1, frames);
+  const start = clamp(startFrame, 0, frames - length);
+  return changeText(timeline, text.id, {
+    startMs: msOfFrame(start, fps),
+    endMs: msOfFrame(start + length, fps),
+  });
+}
+
+/** Starts a text or a speech item at another time. Speech takes its captions along. */
+export function moveItem(timeline: Timeline, id: string, startMs: number): Timeline {
+  const { fps } = timeline.canvas;
   const text = timeline.texts.find((candidate) => candidate.id === id);
-  const length = text ? clamp(frameAt(text.endMs, fps) - frameAt(text.startMs, fps), 1, frames) : 1;
-  const start = clamp(frameAt(startMs, fps), 0, frames - length);
-  return text
-    ? changeText(timeline, id, { startMs: msOfFrame(start, fps), endMs: msOfFrame(start + length, fps) })
-    : changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) });
+  if (text) return moveText(timeline, text, frameAt(startMs, fps));
+  const item = timeline.speech.find((candidate) => candidate.id === id);
+  if (!item) return timeline;
+
+  const start = clamp(frameAt(startMs, fps), 0, frameCountOf(timeline) - 1);
+  const shift = start - frameAt(item.startMs, fps);
+  return captionsOf(timeline, item).reduce(
+    (moved, caption) => moveText(moved, caption, frameAt(caption.startMs, fps) + shift),
+    changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) }),
+  );
 }
 
 /** Moves one end of a text, which keeps at least one frame. */

@@ -1,15 +1,20 @@
 import { placeClips } from '../timeline/placement';
 import type { Timeline } from '../timeline/timeline.schema';
+import { captionsOf } from './captions';
 
 /** The times that a dragged item clings to: cuts, both ends, and the edges of every other item. */
-export const snapTargets = (timeline: Timeline, draggedId: string): number[] => [
-  0,
-  ...placeClips(timeline).map(({ endMs }) => endMs),
-  ...timeline.texts.flatMap((text) => (text.id === draggedId ? [] : [text.startMs, text.endMs])),
-  ...timeline.speech.flatMap((item) => (item.id === draggedId ? [] : [item.startMs])),
-];
+export function snapTargets(timeline: Timeline, draggedId: string): number[] {
+  const dragged = timeline.speech.find(({ id }) => id === draggedId);
+  const moving = new Set([draggedId, ...(dragged ? captionsOf(timeline, dragged) : []).map(({ id }) => id)]);
+  return [
+    0,
+    ...placeClips(timeline).map(({ endMs }) => endMs),
+    ...timeline.texts.flatMap(({ id, startMs, endMs }) => (moving.has(id) ? [] : [startMs, endMs])),
+    ...timeline.speech.flatMap(({ id, startMs }) => (moving.has(id) ? [] : [startMs])),
+  ];
+}
 
-export interface Snap {
+interface Snap {
   /** Add this to the dragged edges to land on the target. */
   shiftMs: number;
   targetMs: number;

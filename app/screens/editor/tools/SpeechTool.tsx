@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { TextField } from '@components/TextField';
 import { showToast } from '@components/toast';
-import { addCaptions, hasCaptions } from '@core/editing/captions';
+import { addCaptions, captionsOf } from '@core/editing/captions';
 import { changeSpeech, moveItem } from '@core/editing/items';
 import { msOfFrame } from '@core/timeline/frames';
 import { speechDefaults } from '@core/timeline/options';
@@ -60,7 +60,7 @@ function SpeechActions({ item }: { item: SpeechItem }) {
   const { t } = useTranslation(['editor', 'common']);
   const { store, commands, projectId } = useEditorSession();
   const videoMs = useEditor(({ settled }) => durationOf(settled));
-  const captioned = useEditor(({ settled }) => hasCaptions(settled, item));
+  const captioned = useEditor(({ settled }) => captionsOf(settled, item).length > 0);
   const spoken = useSources().spoken.find(({ id }) => id === item.id) ?? item;
   const audioMs = useSources().speech.get(item.id)?.durationMs;
   const lengthMs = spoken.text === item.text ? audioMs : undefined;
