@@ -13,7 +13,7 @@ const project = (platform) => {
     transform: { '\\.woff2$': require.resolve('jest-expo/src/preset/assetFileTransformer.js') },
     // These ship ES modules.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(uuid|fontkit|linebreak|unicode-|dfa|brotli|@exodus|'),
+      pattern.replace('(?!(', '(?!(uuid|fontkit|linebreak|unicode-|dfa|brotli|twemoji|'),
     ),
   };
 };

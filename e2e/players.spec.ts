@@ -55,7 +55,7 @@ function addMeter() {
 }
 
 test.describe('at a PC', () => {
-  test.use(desktop);
+  test.use({ ...desktop, serviceWorkers: 'block' });
 
   for (const [name, open] of [
     ['the Review page', openReview],
