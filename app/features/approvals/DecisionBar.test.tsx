@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refreshQueries } from '@features/api/queryClient';
 import { refusal, renderScreen } from '../../test/renderScreen';
 import { DecisionBar } from './DecisionBar';
+import { DecisionPrompt } from './DecisionPrompt';
+import { useDecision } from './useDecision';
 
 const open = {
   approverName: 'Rin',
@@ -17,9 +19,15 @@ const open = {
   openComments: [{ id: 'c1', timeMs: 12_000, text: 'brighter here' }],
   canDownload: false,
 };
-const Bar = () => (
-  <DecisionBar linkToken="link" reviewerToken="rin" versionId="v1" onShowVersion={() => {}} />
-);
+function Bar() {
+  const deciding = useDecision({ linkToken: 'link', reviewerToken: 'rin' }, true);
+  return (
+    <>
+      <DecisionBar deciding={deciding} versionId="v1" onShowVersion={() => {}} />
+      <DecisionPrompt deciding={deciding} />
+    </>
+  );
+}
 const show = (request, answers = {}) =>
   renderScreen(Bar, {
     signedIn: false,

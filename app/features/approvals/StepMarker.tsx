@@ -34,5 +34,11 @@ export function StepMarker({ number, state }: { number: number; state: StageStat
 }
 
 const styles = StyleSheet.create({
-  marker: { width: stepMarkerSize, height: stepMarkerSize, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  marker: {
+    width: stepMarkerSize,
+    height: stepMarkerSize,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -14,14 +14,21 @@ interface Props {
 /** A button for each team member. Someone who works alone is offered nobody. */
 export function TeamPicker({ projectId, taken, onPick }: Props) {
   const { t } = useTranslation('approvals');
-  const members = useApi('GET /projects/:id/approval-plan/sources', { params: { id: projectId } }).data?.members ?? [];
+  const members =
+    useApi('GET /projects/:id/approval-plan/sources', { params: { id: projectId } }).data?.members ?? [];
   if (members.length < 2) return null;
   return (
     <View role="group" aria-label={t('person.fromTeam')} style={styles.members}>
       {members
         .filter(({ userId }) => !taken.some((person) => person.userId === userId))
         .map((member) => (
-          <Button key={member.userId} variant="plain" icon="person-circle-outline" label={member.name} onPress={() => onPick(member)} />
+          <Button
+            key={member.userId}
+            variant="plain"
+            icon="person-circle-outline"
+            label={member.name}
+            onPress={() => onPick(member)}
+          />
         ))}
     </View>
   );

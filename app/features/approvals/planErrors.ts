@@ -7,7 +7,8 @@ import { i18n } from '@i18n/i18n';
 
 function wordsFor(path: PropertyKey[]): string {
   if (path.includes('email')) return i18n.t('approvals:problem.email');
-  if (path.includes('message')) return i18n.t('approvals:problem.message', { max: approvalLimits.messageLength });
+  if (path.includes('message'))
+    return i18n.t('approvals:problem.message', { max: approvalLimits.messageLength });
   const max = path.includes('approvers') ? limits.personNameLength : approvalLimits.stageNameLength;
   return i18n.t('approvals:problem.name', { max });
 }

@@ -14,12 +14,26 @@ export default function ApprovalHistoryScreen({ route, navigation }: ScreenProps
   const { t } = useTranslation('approvals');
   const { projectId } = route.params;
   const wide = useIsWide();
-  const history = useApiList('GET /projects/:id/approval-history', { params: { id: projectId } }, { onDemand: true });
+  const history = useApiList(
+    'GET /projects/:id/approval-history',
+    { params: { id: projectId } },
+    { onDemand: true },
+  );
   const signOff = <SignOffPanel projectId={projectId} />;
 
   return (
-    <Screen title={t('history.title')} onBack={navigation.goBack} scroll={false} side={!!history.data?.some(({ roundNumber }) => roundNumber) && signOff}>
-      <QueryState query={history} empty={<EmptyState icon="ribbon-outline" title={t('history.empty')} message={t('history.emptyHint')} />}>
+    <Screen
+      title={t('history.title')}
+      onBack={navigation.goBack}
+      scroll={false}
+      side={!!history.data?.some(({ roundNumber }) => roundNumber) && signOff}
+    >
+      <QueryState
+        query={history}
+        empty={
+          <EmptyState icon="ribbon-outline" title={t('history.empty')} message={t('history.emptyHint')} />
+        }
+      >
         {(entries) => (
           <FlatList
             data={entries}
@@ -29,7 +43,10 @@ export default function ApprovalHistoryScreen({ route, navigation }: ScreenProps
             ListHeaderComponent={wide ? null : signOff}
             renderItem={({ item, index }) => {
               const { roundNumber, versionNumber } = item;
-              const title = roundNumber === null ? t('request.editTitle') : t('history.round', { round: roundNumber, version: versionNumber });
+              const title =
+                roundNumber === null
+                  ? t('request.editTitle')
+                  : t('history.round', { round: roundNumber, version: versionNumber });
               return (
                 <>
                   {entries[index - 1]?.roundNumber !== roundNumber && <SectionHeader band title={title} />}

@@ -5,8 +5,6 @@ import ProjectScreen from './ProjectScreen';
 
 const noWork = {
   openComments: 0,
-  proposedSuggestions: 0,
-  approvedSuggestions: 0,
   activeLinks: 0,
   linksBehind: 0,
 };
@@ -17,6 +15,7 @@ const show = (approval, answers = {}) =>
       'GET /projects/:id': project,
       'GET /projects/:id/approval': approval,
       'GET /projects/:id/open-work': noWork,
+      'GET /projects/:id/suggestions': { items: [] },
       ...answers,
     },
   });
@@ -27,6 +26,17 @@ test('a new project leads to Share', async () => {
   const { navigations } = show(noApproval);
   await press('Share for feedback');
   expect(navigations).toMatchObject([{ payload: { name: 'Share', params: { projectId: 'p1' } } }]);
+});
+
+test('approved suggestions come first, unless their target has changed since', async () => {
+  const items = [
+    { status: 'approved', target: 'same' },
+    { status: 'approved', target: 'changed' },
+    { status: 'proposed', target: 'same' },
+  ];
+  const { navigations } = show(noApproval, { 'GET /projects/:id/suggestions': { items } });
+  await press('Apply 1 approved');
+  expect(navigations).toMatchObject([{ payload: { name: 'Suggestions' } }]);
 });
 
 test('an open round shows who has watched, and offers a nudge', async () => {

@@ -14,6 +14,7 @@ import { ApprovalPanel } from './components/ApprovalPanel';
 import { NextStepButton } from './components/NextStepButton';
 import { ProjectLinks } from './components/ProjectLinks';
 import { ProjectPlayer } from './components/ProjectPlayer';
+import { useOpenWork } from './hooks/useOpenWork';
 
 export default function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
   const { t } = useTranslation(['project', 'common']);
@@ -23,7 +24,7 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
   const { projectId } = route.params;
   const projectQuery = useApi('GET /projects/:id', { params: { id: projectId } });
   const approvalQuery = useProjectApproval(projectId);
-  const work = useApi('GET /projects/:id/open-work', { params: { id: projectId } }).data;
+  const work = useOpenWork(projectId);
   const project = projectQuery.error?.status === 404 ? undefined : projectQuery.data;
 
   if (!project) {
@@ -37,10 +38,23 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
     title: project.title,
     subtitle: t('subtitle', { number: project.currentVersionNumber, time: timeAgo(project.updatedAt) }),
     onBack: navigation.goBack,
-    actions: <Button variant="plain" icon="cut-outline" label={t('common:edit')} onPress={() => navigation.navigate('Editor', { projectId })} />,
+    actions: (
+      <Button
+        variant="plain"
+        icon="cut-outline"
+        label={t('common:edit')}
+        onPress={() => navigation.navigate('Editor', { projectId })}
+      />
+    ),
   };
-  const approval = <QueryState query={approvalQuery}>{(data) => <ApprovalPanel project={project} approval={data} />}</QueryState>;
-  const nextStep = approvalQuery.data && work && <NextStepButton project={project} approval={approvalQuery.data} work={work} />;
+  const approval = (
+    <QueryState query={approvalQuery}>
+      {(data) => <ApprovalPanel project={project} approval={data} />}
+    </QueryState>
+  );
+  const nextStep = approvalQuery.data && work && (
+    <NextStepButton project={project} approval={approvalQuery.data} work={work} />
+  );
   const links = <ProjectLinks project={project} work={work} />;
 
   if (!wide) {

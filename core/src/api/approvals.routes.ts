@@ -38,13 +38,10 @@ const projectApproval = z.object({
 export type ProjectApproval = z.input<typeof projectApproval>;
 
 const openWork = z.object({
-      openComments: z.int(),
-      proposedSuggestions: z.int(),
-      approvedSuggestions: z.int(),
-      activeLinks: z.int(),
-      linksBehind: z.int(),
-    });
-export type OpenWork = z.input<typeof openWork>;
+  openComments: z.int(),
+  activeLinks: z.int(),
+  linksBehind: z.int(),
+});
 
 const planSources = z.object({
   members: z.array(z.object({ userId: uuid, name: z.string(), email: z.string() })),

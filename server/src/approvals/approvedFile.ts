@@ -15,8 +15,11 @@ export function approvedFileRoutes(services: Services, router: Router): void {
     const approver = approvals.people.find(({ linkId }) => linkId === link.id);
     const round = approver && roundsReaching(approvals, approver).find(({ status }) => status === 'approved');
     if (!round || !approvals.plan?.allowDownload) throw notAllowed();
-    const file = await services.db.transaction((tx) => ensureExport(services, tx, { id: round.versionId, projectId }));
-    const downloadUrl = file.status === 'done' ? documentAddress(services, viewer, 'approved-file', file) : null;
+    const file = await services.db.transaction((tx) =>
+      ensureExport(services, tx, { id: round.versionId, projectId }),
+    );
+    const downloadUrl =
+      file.status === 'done' ? documentAddress(services, viewer, 'approved-file', file) : null;
     return { progress: file.progress, downloadUrl };
   });
 

@@ -6,7 +6,7 @@ import { comments, linkVersions, shareLinks } from '../data/schema/review';
 import { linkIsActive } from '../http/credentials';
 import { isOpen } from '../review/resolution';
 
-/** What the Project screen needs, besides the round, to name the next step. */
+/** What the Project screen needs, besides the round and the suggestions, to name the next step. */
 export async function openWork(db: Database, projectId: string) {
   const { currentVersionId } = found(await db.select().from(projects).where(eq(projects.id, projectId)));
   const ordinaryLinks = and(
@@ -22,7 +22,5 @@ export async function openWork(db: Database, projectId: string) {
     openComments: await db.$count(comments, and(eq(comments.projectId, projectId), isOpen)),
     activeLinks: await db.$count(shareLinks, ordinaryLinks),
     linksBehind: await db.$count(shareLinks, and(ordinaryLinks, notExists(hasCurrent))),
-    proposedSuggestions: 0,
-    approvedSuggestions: 0,
   };
 }

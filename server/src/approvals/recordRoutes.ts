@@ -49,7 +49,9 @@ export function recordRoutes(services: Services, router: Router): void {
     const t = translator(languageOf(query.language));
     const signOff = await loadSignOff(db, t, projectId, documentId(ticket, 'sign-off'));
     const name = `${signOff.title} v${signOff.version.number} ${t('approvals:signOff.title')}.csv`;
-    reply.type('text/csv; charset=utf-8').header('content-disposition', contentDisposition(name.replace(/[\\/:*?"<>|]/g, '_')));
+    reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', contentDisposition(name.replace(/[\\/:*?"<>|]/g, '_')));
     return signOffCsv(t, signOff);
   });
 }

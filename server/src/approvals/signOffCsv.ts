@@ -2,7 +2,20 @@ import { stringify } from 'csv-stringify/sync';
 import type { Translate } from '../core/i18n';
 import type { SignOff } from './signOff';
 
-const columns = ['timeUtc', 'project', 'version', 'round', 'stage', 'event', 'summary', 'person', 'email', 'identifiedBy', 'note', 'sha256'] as const;
+const columns = [
+  'timeUtc',
+  'project',
+  'version',
+  'round',
+  'stage',
+  'event',
+  'summary',
+  'person',
+  'email',
+  'identifiedBy',
+  'note',
+  'sha256',
+] as const;
 
 /** One row for each entry, with the hash of the timeline, then one for each export, with that of its file. */
 export function signOffCsv(t: Translate, { title, version, entries, exports }: SignOff): string {

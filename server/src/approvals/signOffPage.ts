@@ -21,7 +21,8 @@ const style = `
   .approved { color: #1E7C33 }`;
 
 /** Everything that reaches the page as text goes through here. */
-const text = (tag: string, content: string | null | undefined) => (content ? `<${tag}>${escapeHtml(content)}</${tag}>` : '');
+const text = (tag: string, content: string | null | undefined) =>
+  content ? `<${tag}>${escapeHtml(content)}</${tag}>` : '';
 
 const table = (headings: string[], rows: string[][]) =>
   `<table>${headings.length > 0 ? `<thead><tr>${headings.map((heading) => text('th', heading)).join('')}</tr></thead>` : ''}` +
@@ -35,7 +36,10 @@ export function signOffPage(signOff: SignOff, language: Language, timeZone: stri
   const headings = (...keys: string[]) => keys.map((key) => words(`column.${key}`));
 
   const skips = stages.filter(({ state }) => state === 'skipped').length;
-  const verdictLine = status === 'approved' && skips > 0 ? words('approvedWithSkips', { count: skips }) : words(`status.${status}`);
+  const verdictLine =
+    status === 'approved' && skips > 0
+      ? words('approvedWithSkips', { count: skips })
+      : words(`status.${status}`);
   const stageSections = stages.map(({ name, state, rule, skipReason, people }, index) => {
     const rows = people.map(({ name: person, email, verdict }) => [
       text('div', person) + text('small', email),
@@ -57,7 +61,10 @@ export function signOffPage(signOff: SignOff, language: Language, timeZone: stri
       text('code', sha256),
     ]),
   ];
-  const history = entries.map(({ createdAt, summary, note }) => [text('small', when(createdAt)), text('div', summary) + text('blockquote', note)]);
+  const history = entries.map(({ createdAt, summary, note }) => [
+    text('small', when(createdAt)),
+    text('div', summary) + text('blockquote', note),
+  ]);
   const heading = `${title} · ${words('version', { number: version.number })}`;
 
   return `<!doctype html>

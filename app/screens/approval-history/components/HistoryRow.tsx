@@ -28,7 +28,11 @@ const looks: Record<HistoryKind, { icon: IconName; color?: keyof Colors }> = {
   shared_early: { icon: 'warning-outline', color: 'warning' },
 };
 
-export function HistoryRow({ entry: { kind, summary, note, identifiedBy, createdAt } }: { entry: HistoryEntry }) {
+export function HistoryRow({
+  entry: { kind, summary, note, identifiedBy, createdAt },
+}: {
+  entry: HistoryEntry;
+}) {
   const { t } = useTranslation('approvals');
   const styles = useStyles();
   const { icon, color } = looks[kind];
@@ -43,7 +47,9 @@ export function HistoryRow({ entry: { kind, summary, note, identifiedBy, created
           </Text>
         )}
         <Text variant="caption" color="muted">
-          {[formatMoment(createdAt), identifiedBy && t(`identifiedBy.${identifiedBy}`)].filter(Boolean).join(' · ')}
+          {[formatMoment(createdAt), identifiedBy && t(`identifiedBy.${identifiedBy}`)]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
     </View>
@@ -51,7 +57,14 @@ export function HistoryRow({ entry: { kind, summary, note, identifiedBy, created
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: space.lg, paddingVertical: space.md, paddingHorizontal: space.lg, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    gap: space.lg,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   words: { flex: 1, gap: 2 },
   note: { paddingLeft: space.sm, borderLeftWidth: 2, borderLeftColor: colors.divider },
 }));

@@ -16,10 +16,18 @@ export function SignOffPanel({ projectId }: { projectId: string }) {
   const [chosenId, setChosenId] = useState<string>();
   const id = chosenId ?? (versions.find(({ status }) => status === 'approved') ?? versions[0])?.id;
   // Fetched ahead, since browsers open an address only during a tap.
-  const { data, error, refetch } = useApi('GET /versions/:id/sign-off', { params: { id: id ?? '' }, query: { timeZone: deviceTimeZone() } }, { enabled: !!id });
+  const { data, error, refetch } = useApi(
+    'GET /versions/:id/sign-off',
+    { params: { id: id ?? '' }, query: { timeZone: deviceTimeZone() } },
+    { enabled: !!id },
+  );
   if (!id) return null;
 
-  const opens = (url: string | undefined) => ({ disabled: !url, onPress: () => url && void Linking.openURL(url), style: styles.button });
+  const opens = (url: string | undefined) => ({
+    disabled: !url,
+    onPress: () => url && void Linking.openURL(url),
+    style: styles.button,
+  });
   return (
     <View style={styles.panel}>
       <View>
@@ -41,10 +49,26 @@ export function SignOffPanel({ projectId }: { projectId: string }) {
         value={id}
         onChange={setChosenId}
       />
-      {error && !data && <Banner tone="danger" message={error.message} action={{ label: t('common:retry'), onPress: refetch }} />}
+      {error && !data && (
+        <Banner
+          tone="danger"
+          message={error.message}
+          action={{ label: t('common:retry'), onPress: refetch }}
+        />
+      )}
       <View style={styles.buttons}>
-        <Button variant="secondary" icon="print-outline" label={t('history.page')} {...opens(data?.pageUrl)} />
-        <Button variant="secondary" icon="download-outline" label={t('history.csv')} {...opens(data?.csvUrl)} />
+        <Button
+          variant="secondary"
+          icon="print-outline"
+          label={t('history.page')}
+          {...opens(data?.pageUrl)}
+        />
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('history.csv')}
+          {...opens(data?.csvUrl)}
+        />
       </View>
     </View>
   );

@@ -27,9 +27,14 @@ export function PlanForm({ project, approval, onLeave }: Props) {
   const presets = usePresets(stages, setStages);
   const preset = presets.current;
   const { round, plan } = approval;
-  const isUnderWay = round?.versionId === project.currentVersionId && ['pending', 'approved'].includes(round.status);
+  const isUnderWay =
+    round?.versionId === project.currentVersionId && ['pending', 'approved'].includes(round.status);
   // Fixed at first sight, so that the screen keeps its words while its own request goes through.
-  const [{ canRequest, isMidRound, isNew }] = useState({ canRequest: !isUnderWay, isMidRound: round?.status === 'pending', isNew: plan.stages.length === 0 });
+  const [{ canRequest, isMidRound, isNew }] = useState({
+    canRequest: !isUnderWay,
+    isMidRound: round?.status === 'pending',
+    isNew: plan.stages.length === 0,
+  });
   const submit = () => form.submit(canRequest ? 'request' : 'leave');
   const splice = (index: number, count: number, ...added: DraftStage[]) =>
     setStages([...stages.slice(0, index), ...added, ...stages.slice(index + count)]);
@@ -42,17 +47,30 @@ export function PlanForm({ project, approval, onLeave }: Props) {
         </Text>
       )}
       <Button
-        label={canRequest ? t('request.submit', { number: project.currentVersionNumber }) : t('request.savePlan')}
+        label={
+          canRequest ? t('request.submit', { number: project.currentVersionNumber }) : t('request.savePlan')
+        }
         busy={form.busy}
         onPress={submit}
       />
     </>
   );
   const saveOnly = canRequest && !isNew && (
-    <Button variant="plain" label={t('request.savePlan')} disabled={form.busy} onPress={() => form.submit('leave')} />
+    <Button
+      variant="plain"
+      label={t('request.savePlan')}
+      disabled={form.busy}
+      onPress={() => form.submit('leave')}
+    />
   );
   return (
-    <Screen title={t(canRequest ? 'request.title' : 'request.editTitle')} subtitle={project.title} onBack={onLeave} actions={saveOnly} footer={footer}>
+    <Screen
+      title={t(canRequest ? 'request.title' : 'request.editTitle')}
+      subtitle={project.title}
+      onBack={onLeave}
+      actions={saveOnly}
+      footer={footer}
+    >
       {isMidRound && <Banner tone="warning" message={t('request.midRound')} />}
       <PlanPresets projectId={project.id} presets={presets} />
       {stages.map((stage, index) => {
@@ -79,10 +97,16 @@ export function PlanForm({ project, approval, onLeave }: Props) {
           variant="secondary"
           icon="add"
           label={t('request.addStage')}
-          onPress={() => setStages([...stages, blankStage(t('request.stageNumber', { number: stages.length + 1 }))])}
+          onPress={() =>
+            setStages([...stages, blankStage(t('request.stageNumber', { number: stages.length + 1 }))])
+          }
         />
       )}
-      <ToggleRow label={t('request.allowDownload')} value={form.allowDownload} onChange={form.setAllowDownload} />
+      <ToggleRow
+        label={t('request.allowDownload')}
+        value={form.allowDownload}
+        onChange={form.setAllowDownload}
+      />
       <Text variant="caption" color="muted">
         {t('request.howItWorks')}
       </Text>

@@ -8,7 +8,13 @@ import { draftOfStage } from '@core/approvals/planDraft';
 import { useApi } from '@features/api/hooks';
 import { presetNames, type usePresets } from '../hooks/usePresets';
 
-export function PlanPresets({ projectId, presets }: { projectId: string; presets: ReturnType<typeof usePresets> }) {
+export function PlanPresets({
+  projectId,
+  presets,
+}: {
+  projectId: string;
+  presets: ReturnType<typeof usePresets>;
+}) {
   const { t } = useTranslation('approvals');
   const [isChoosing, setChoosing] = useState(false);
   const { data } = useApi('GET /projects/:id/approval-plan/sources', { params: { id: projectId } });
@@ -25,7 +31,13 @@ export function PlanPresets({ projectId, presets }: { projectId: string; presets
         onChange={presets.choose}
       />
       {earlier.length > 0 && (
-        <Button variant="plain" icon="copy-outline" label={t('request.earlier')} onPress={() => setChoosing(true)} style={styles.earlier} />
+        <Button
+          variant="plain"
+          icon="copy-outline"
+          label={t('request.earlier')}
+          onPress={() => setChoosing(true)}
+          style={styles.earlier}
+        />
       )}
       <ActionList
         visible={isChoosing}
@@ -33,7 +45,9 @@ export function PlanPresets({ projectId, presets }: { projectId: string; presets
         onClose={() => setChoosing(false)}
         actions={earlier.map(({ projectTitle, stages }) => ({
           label: projectTitle,
-          hint: stages.map(({ name, approvers }) => `${name}: ${approvers.map((person) => person.name).join(', ')}`).join(' → '),
+          hint: stages
+            .map(({ name, approvers }) => `${name}: ${approvers.map((person) => person.name).join(', ')}`)
+            .join(' → '),
           onPress: () => presets.load(stages.map(draftOfStage)),
         }))}
       />

@@ -7,7 +7,12 @@ import { OptionChips } from '@components/OptionChips';
 import { Text } from '@components/Text';
 import { TextField } from '@components/TextField';
 import { approvalLimits, stageRules } from '@core/approvals/options';
-import { blankApprover, isBlankApprover, type DraftApprover, type DraftStage } from '@core/approvals/planDraft';
+import {
+  blankApprover,
+  isBlankApprover,
+  type DraftApprover,
+  type DraftStage,
+} from '@core/approvals/planDraft';
 import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
 import { ApproverFields } from '@features/approvals/ApproverFields';
@@ -31,12 +36,25 @@ interface Props {
   onSubmit?: () => void;
 }
 
-export function StageEditor({ projectId, stage, number, after, isCustom, autoFocus, errorOf, onChange, onMoveUp, onRemove, onSubmit }: Props) {
+export function StageEditor({
+  projectId,
+  stage,
+  number,
+  after,
+  isCustom,
+  autoFocus,
+  errorOf,
+  onChange,
+  onMoveUp,
+  onRemove,
+  onSubmit,
+}: Props) {
   const { t } = useTranslation('approvals');
   const styles = useStyles();
   const { approvers } = stage;
   const [focusedRow, setFocusedRow] = useState(autoFocus ? 0 : undefined);
-  const setApprovers = (changed: DraftApprover[]) => onChange({ ...stage, approvers: changed.length > 0 ? changed : [blankApprover] });
+  const setApprovers = (changed: DraftApprover[]) =>
+    onChange({ ...stage, approvers: changed.length > 0 ? changed : [blankApprover] });
   const hasRoom = approvers.length < approvalLimits.approversPerStage;
 
   return (
@@ -59,8 +77,16 @@ export function StageEditor({ projectId, stage, number, after, isCustom, autoFoc
               {stage.name}
             </Text>
           )}
-          {isCustom && onMoveUp && <IconButton icon="arrow-up" label={t('request.moveUp', { number })} onPress={onMoveUp} />}
-          {isCustom && onRemove && <IconButton icon="trash-outline" label={t('request.removeStage', { number })} onPress={onRemove} />}
+          {isCustom && onMoveUp && (
+            <IconButton icon="arrow-up" label={t('request.moveUp', { number })} onPress={onMoveUp} />
+          )}
+          {isCustom && onRemove && (
+            <IconButton
+              icon="trash-outline"
+              label={t('request.removeStage', { number })}
+              onPress={onRemove}
+            />
+          )}
         </View>
       )}
       {!!after && (
@@ -76,7 +102,9 @@ export function StageEditor({ projectId, stage, number, after, isCustom, autoFoc
               needsEmail={stage.requiresCode}
               autoFocus={row === focusedRow}
               errorOf={(field) => errorOf(`approvers.${row}.${field}`)}
-              onChange={(changed) => setApprovers(approvers.map((other, index) => (index === row ? changed : other)))}
+              onChange={(changed) =>
+                setApprovers(approvers.map((other, index) => (index === row ? changed : other)))
+              }
               onSubmit={approvers.length === 1 ? onSubmit : undefined}
             />
           </View>
@@ -105,7 +133,9 @@ export function StageEditor({ projectId, stage, number, after, isCustom, autoFoc
           <TeamPicker
             projectId={projectId}
             taken={approvers}
-            onPick={(member) => setApprovers([...approvers.filter((person) => !isBlankApprover(person)), member])}
+            onPick={(member) =>
+              setApprovers([...approvers.filter((person) => !isBlankApprover(person)), member])
+            }
           />
         </View>
       )}

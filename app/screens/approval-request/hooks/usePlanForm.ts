@@ -19,9 +19,13 @@ interface Draft {
 
 function draftOf({ plan, round }: ProjectApproval, firstStageName: string): Draft {
   // A date that has passed belongs to the open round, if to any.
-  const stillDue = (dueAt: string | null) => (dueAt && isOverdue(dueAt) && round?.status !== 'pending' ? null : dueAt);
+  const stillDue = (dueAt: string | null) =>
+    dueAt && isOverdue(dueAt) && round?.status !== 'pending' ? null : dueAt;
   const stages = plan.stages.map((stage) => draftOfStage({ ...stage, dueAt: stillDue(stage.dueAt) }));
-  return { allowDownload: plan.allowDownload, stages: stages.length > 0 ? stages : [blankStage(firstStageName)] };
+  return {
+    allowDownload: plan.allowDownload,
+    stages: stages.length > 0 ? stages : [blankStage(firstStageName)],
+  };
 }
 
 export function usePlanForm(project: Project, approval: ProjectApproval, onLeave: () => void) {
@@ -33,7 +37,11 @@ export function usePlanForm(project: Project, approval: ProjectApproval, onLeave
   const [isDone, setDone] = useState(false);
 
   usePreventRemove(!isDone && JSON.stringify(draft) !== JSON.stringify(initial), async ({ data }) => {
-    const words = { title: t('request.discardTitle'), confirmLabel: t('request.discard'), cancelLabel: t('request.keepEditing') };
+    const words = {
+      title: t('request.discardTitle'),
+      confirmLabel: t('request.discard'),
+      cancelLabel: t('request.keepEditing'),
+    };
     if (await confirm({ ...words, destructive: true })) navigation.dispatch(data.action);
   });
   // Leaves only after the guard above has been lifted.

@@ -9,7 +9,9 @@ export function usePresets(stages: DraftStage[], setStages: (stages: DraftStage[
   const { t } = useTranslation('approvals');
   const stageNames = { client: [t('request.client')], both: [t('request.supervisor'), t('request.client')] };
   const presetOf = (plan: DraftStage[]): Preset =>
-    (['client', 'both'] as const).find((preset) => String(stageNames[preset]) === String(plan.map(({ name }) => name))) ?? 'custom';
+    (['client', 'both'] as const).find(
+      (preset) => String(stageNames[preset]) === String(plan.map(({ name }) => name)),
+    ) ?? 'custom';
   const [current, setCurrent] = useState(() => presetOf(stages));
   // What was typed into a stage comes back when its preset does.
   const setAside = useRef<DraftStage[]>([]);
@@ -21,7 +23,8 @@ export function usePresets(stages: DraftStage[], setStages: (stages: DraftStage[
       if (preset === current) return;
       if (current === 'custom') lastCustom.current = stages;
       setAside.current = [...stages, ...setAside.current];
-      const names = preset === 'custom' ? (lastCustom.current ?? stages).map(({ name }) => name) : stageNames[preset];
+      const names =
+        preset === 'custom' ? (lastCustom.current ?? stages).map(({ name }) => name) : stageNames[preset];
       setStages(withStagesNamed(setAside.current, names));
       setCurrent(preset);
     },

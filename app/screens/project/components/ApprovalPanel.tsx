@@ -12,7 +12,13 @@ import { RoundMenu } from './RoundMenu';
 import { StageStep } from './StageStep';
 
 /** Who has to say yes, who has, and to which version. */
-export function ApprovalPanel({ project, approval: { round, plan } }: { project: Project; approval: ProjectApproval }) {
+export function ApprovalPanel({
+  project,
+  approval: { round, plan },
+}: {
+  project: Project;
+  approval: ProjectApproval;
+}) {
   const { t } = useTranslation('project');
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -31,7 +37,12 @@ export function ApprovalPanel({ project, approval: { round, plan } }: { project:
             {t('approval.intro')}
           </Text>
         </View>
-        <Button variant="secondary" icon="ribbon-outline" label={t('approval.request')} onPress={() => navigation.navigate('ApprovalRequest', { projectId: project.id })} />
+        <Button
+          variant="secondary"
+          icon="ribbon-outline"
+          label={t('approval.request')}
+          onPress={() => navigation.navigate('ApprovalRequest', { projectId: project.id })}
+        />
       </View>
     );
   }
@@ -63,7 +74,14 @@ export function ApprovalPanel({ project, approval: { round, plan } }: { project:
       </View>
       <View role="list">
         {round.stages.map((stage, index) => (
-          <StageStep key={stage.id} projectId={project.id} round={round} stage={stage} number={index + 1} inPlan={inPlan} />
+          <StageStep
+            key={stage.id}
+            projectId={project.id}
+            round={round}
+            stage={stage}
+            number={index + 1}
+            inPlan={inPlan}
+          />
         ))}
       </View>
     </View>
@@ -71,7 +89,14 @@ export function ApprovalPanel({ project, approval: { round, plan } }: { project:
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  panel: { gap: space.md, paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  panel: {
+    gap: space.md,
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   intro: { paddingRight: space.lg, paddingBottom: space.lg },
   heading: { flexDirection: 'row' },
   titles: { flex: 1 },

@@ -8,10 +8,14 @@ import { DecisionDialog } from '@features/approvals/DecisionDialog';
 /** A team member's decision, made with their account. Key it by round, so that a yes never moves to another. */
 export function MemberDecision({ round, approver }: { round: RoundView; approver: RoundApproverView }) {
   const params = { id: round.versionId };
-  const [{ decision, visible }, setQuestion] = useState<{ decision: Decision; visible: boolean }>({ decision: 'approve', visible: false });
+  const [{ decision, visible }, setQuestion] = useState<{ decision: Decision; visible: boolean }>({
+    decision: 'approve',
+    visible: false,
+  });
   const close = () => setQuestion({ decision, visible: false });
   const deciding = useApiMutation('POST /versions/:id/decisions', { silent: true, onSuccess: close });
-  const comments = useApiList('GET /versions/:id/comments', { params, query: { include: 'earlier' } }).data ?? [];
+  const comments =
+    useApiList('GET /versions/:id/comments', { params, query: { include: 'earlier' } }).data ?? [];
   const own = comments.filter(({ authorUserId, deleted }) => authorUserId === approver.userId && !deleted);
 
   return (

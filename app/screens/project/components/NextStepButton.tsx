@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { Text } from '@components/Text';
-import type { OpenWork, ProjectApproval } from '@core/api/approvals.routes';
+import type { ProjectApproval } from '@core/api/approvals.routes';
 import type { Project } from '@core/api/projects.routes';
 import { nextStepOf } from '@core/approvals/nextStep';
 import { space } from '@design/tokens';
 import { useApiMutation } from '@features/api/hooks';
 import { useSession } from '@features/auth/session';
 import { useAppNavigation } from '@features/routing/routes';
+import type { OpenWork } from '../hooks/useOpenWork';
 import { canBeNudged, useChasing } from '../hooks/useChasing';
 import { MemberDecision } from './MemberDecision';
 
@@ -74,11 +75,16 @@ export function NextStepButton({ project, approval: { round }, work }: Props) {
   if (step === 'nudge') {
     const nudgeable = awaited.filter(canBeNudged);
     const unmailed = awaited.filter(({ email }) => !email);
-    const byHand = unmailed.find(({ hasOpened }) => !hasOpened) ?? (nudgeable.length > 0 ? undefined : unmailed[0]);
+    const byHand =
+      unmailed.find(({ hasOpened }) => !hasOpened) ?? (nudgeable.length > 0 ? undefined : unmailed[0]);
     return (
       <Hinted hint={t('next.waitingFor', { names: namesOf(awaited) })}>
         {byHand ? (
-          <Button icon="copy-outline" label={t('approver.copyLink', { name: byHand.name })} onPress={() => chasing.copyLink(byHand)} />
+          <Button
+            icon="copy-outline"
+            label={t('approver.copyLink', { name: byHand.name })}
+            onPress={() => chasing.copyLink(byHand)}
+          />
         ) : (
           <Button
             variant="secondary"
@@ -94,7 +100,13 @@ export function NextStepButton({ project, approval: { round }, work }: Props) {
   }
   const { screen, icon } = elsewhere[step];
   const count = step === 'review_comments' ? work.openComments : work.approvedSuggestions;
-  return <Button icon={icon} label={t(`next.${step}`, { number, count })} onPress={() => navigation.navigate(screen, { projectId: project.id })} />;
+  return (
+    <Button
+      icon={icon}
+      label={t(`next.${step}`, { number, count })}
+      onPress={() => navigation.navigate(screen, { projectId: project.id })}
+    />
+  );
 }
 
 function Hinted({ hint, children }: { hint?: string; children: ReactNode }) {

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '@components/Badge';
 import { Row } from '@components/Row';
-import type { OpenWork } from '@core/api/approvals.routes';
 import type { Project } from '@core/api/projects.routes';
 import { useIsWide } from '@design/useIsWide';
 import { useAppNavigation } from '@features/routing/routes';
+import type { OpenWork } from '../hooks/useOpenWork';
 
 const destinations = [
   ['Editor', 'cut-outline'],
@@ -27,7 +27,7 @@ export function ProjectLinks({ project, work }: { project: Project; work: OpenWo
     count > 0 ? t(`count.${key}`, { count }) : undefined;
   const subtitles: Partial<Record<(typeof destinations)[number][0], string>> = {
     Feedback: counted('Feedback', work?.openComments),
-    Suggestions: counted('Suggestions', work && work.proposedSuggestions + work.approvedSuggestions),
+    Suggestions: counted('Suggestions', work?.waitingSuggestions),
     Versions: counted('Versions', project.currentVersionNumber > 1 ? project.currentVersionNumber : 0),
     Share: counted('Share', work?.activeLinks),
   };

@@ -21,12 +21,16 @@ export function ReplaceDialog({ projectId, stage, approver: { id: approverId, na
   const { t } = useTranslation(['project', 'common']);
   const [successor, setSuccessor] = useState(blankApprover);
   const [wasTried, setTried] = useState(false);
-  const replacing = useApiMutation('POST /projects/:id/approvers/:approverId/replace', { silent: true, onSuccess: onClose });
+  const replacing = useApiMutation('POST /projects/:id/approvers/:approverId/replace', {
+    silent: true,
+    onSuccess: onClose,
+  });
   const errors = planErrors([{ ...stage, approvers: [successor] }]);
 
   function submit() {
     setTried(true);
-    if (errors.size === 0 && !replacing.isPending) replacing.mutate({ params: { id: projectId, approverId }, body: successor });
+    if (errors.size === 0 && !replacing.isPending)
+      replacing.mutate({ params: { id: projectId, approverId }, body: successor });
   }
 
   return (

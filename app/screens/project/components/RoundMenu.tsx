@@ -38,13 +38,33 @@ export function RoundMenu({ project, round }: { project: Project; round: RoundVi
         title={t('approval.title')}
         onClose={() => setOpen(false)}
         actions={[
-          { label: t(hasEnded ? 'approval.askAgain' : 'approval.editPlan'), icon: 'list-outline', onPress: () => navigation.navigate('ApprovalRequest', params) },
-          { label: t('approvals:history.signOff'), icon: 'ribbon-outline', onPress: () => navigation.navigate('ApprovalHistory', params) },
-          stage && project.role === 'owner' && { label: t('skip.action', { stage: stage.name }), icon: 'play-skip-forward-outline', onPress: () => setSkippingId(stage.id) },
-          stage && { label: t('approval.cancel'), icon: 'close-circle-outline', destructive: true, onPress: cancel },
+          {
+            label: t(hasEnded ? 'approval.askAgain' : 'approval.editPlan'),
+            icon: 'list-outline',
+            onPress: () => navigation.navigate('ApprovalRequest', params),
+          },
+          {
+            label: t('approvals:history.signOff'),
+            icon: 'ribbon-outline',
+            onPress: () => navigation.navigate('ApprovalHistory', params),
+          },
+          stage &&
+            project.role === 'owner' && {
+              label: t('skip.action', { stage: stage.name }),
+              icon: 'play-skip-forward-outline',
+              onPress: () => setSkippingId(stage.id),
+            },
+          stage && {
+            label: t('approval.cancel'),
+            icon: 'close-circle-outline',
+            destructive: true,
+            onPress: cancel,
+          },
         ]}
       />
-      {stage && stage.id === skippingId && <SkipDialog key={round.id} round={round} stage={stage} onClose={() => setSkippingId(undefined)} />}
+      {stage && stage.id === skippingId && (
+        <SkipDialog key={round.id} round={round} stage={stage} onClose={() => setSkippingId(undefined)} />
+      )}
     </>
   );
 }

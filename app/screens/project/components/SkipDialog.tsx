@@ -7,7 +7,15 @@ import type { RoundStageView, RoundView } from '@core/approvals/round.schema';
 import { limits } from '@core/limits';
 import { useApiMutation } from '@features/api/hooks';
 
-export function SkipDialog({ round, stage, onClose }: { round: RoundView; stage: RoundStageView; onClose: () => void }) {
+export function SkipDialog({
+  round,
+  stage,
+  onClose,
+}: {
+  round: RoundView;
+  stage: RoundStageView;
+  onClose: () => void;
+}) {
   const { t } = useTranslation(['project', 'common']);
   const [reason, setReason] = useState('');
   const skipping = useApiMutation('POST /versions/:id/approval/skip', { silent: true, onSuccess: onClose });
@@ -26,11 +34,21 @@ export function SkipDialog({ round, stage, onClose }: { round: RoundView; stage:
           label={t('skip.confirm')}
           disabled={!reason.trim()}
           busy={skipping.isPending}
-          onPress={() => skipping.mutate({ params: { id: round.versionId }, body: { stageId: stage.id, reason } })}
+          onPress={() =>
+            skipping.mutate({ params: { id: round.versionId }, body: { stageId: stage.id, reason } })
+          }
         />,
       ]}
     >
-      <TextField autoFocus multiline label={t('skip.reason')} maxLength={limits.noteLength} value={reason} error={skipping.error?.message} onChangeText={setReason} />
+      <TextField
+        autoFocus
+        multiline
+        label={t('skip.reason')}
+        maxLength={limits.noteLength}
+        value={reason}
+        error={skipping.error?.message}
+        onChangeText={setReason}
+      />
     </Dialog>
   );
 }

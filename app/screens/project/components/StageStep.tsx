@@ -35,7 +35,9 @@ export function StageStep({ projectId, round, stage, number, inPlan }: Props) {
     <View role="listitem" style={styles.step}>
       <View style={styles.rail}>
         <StepMarker number={number} state={state} />
-        {number < round.stages.length && <View style={[styles.line, state === 'passed' && styles.linePassed]} />}
+        {number < round.stages.length && (
+          <View style={[styles.line, state === 'passed' && styles.linePassed]} />
+        )}
       </View>
       <View style={styles.body}>
         <Text style={styles.name}>
@@ -51,7 +53,14 @@ export function StageStep({ projectId, round, stage, number, inPlan }: Props) {
           </View>
         )}
         {approvers.map((approver) => (
-          <ApproverRow key={approver.id} projectId={projectId} round={round} stage={stage} approver={approver} isInPlan={inPlan.includes(approver.id)} />
+          <ApproverRow
+            key={approver.id}
+            projectId={projectId}
+            round={round}
+            stage={stage}
+            approver={approver}
+            isInPlan={inPlan.includes(approver.id)}
+          />
         ))}
       </View>
     </View>
@@ -65,6 +74,12 @@ const useStyles = themedStyles(({ colors }) => ({
   linePassed: { backgroundColor: colors.successFill },
   body: { flex: 1, paddingBottom: space.md },
   name: { paddingTop: 2, paddingRight: space.md },
-  reason: { marginTop: space.xs, marginRight: space.md, paddingLeft: space.sm, borderLeftWidth: 2, borderLeftColor: colors.divider },
+  reason: {
+    marginTop: space.xs,
+    marginRight: space.md,
+    paddingLeft: space.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.divider,
+  },
   stalled: { paddingTop: space.xs, paddingRight: space.md },
 }));

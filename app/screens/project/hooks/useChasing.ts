@@ -18,7 +18,8 @@ export function useChasing() {
   return {
     joinNames,
     isNudging: nudging.isPending,
-    nudge: (versionId: string, approverId?: string) => nudging.mutate({ params: { id: versionId }, body: { approverId } }),
+    nudge: (versionId: string, approverId?: string) =>
+      nudging.mutate({ params: { id: versionId }, body: { approverId } }),
     async copyLink({ name, url }: RoundApproverView) {
       if (url && (await setStringAsync(url))) showToast(t('approver.linkCopied', { name }));
     },

@@ -9,6 +9,8 @@ import { Screen } from '@components/Screen';
 import type { Review, Reviewer, SentVersion } from '@core/review/link.schema';
 import { themedStyles } from '@design/theme';
 import { DecisionBar } from '@features/approvals/DecisionBar';
+import { DecisionPrompt } from '@features/approvals/DecisionPrompt';
+import { useDecision } from '@features/approvals/useDecision';
 import { CommentBar } from '@features/comments/CommentBar';
 import { CommentLayer } from '@features/comments/CommentLayer';
 import { pinsOf, showComment } from '@features/comments/marks';
@@ -101,13 +103,13 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
     setVersionId(id);
   }
 
+  const link = { linkToken: call.params.token, reviewerToken: call.token ?? '', server: call.origin };
+  const deciding = useDecision(link, review.personalFor !== null);
   const decisionInHeader = layout.sideBySide && !layout.low;
   const stageOnly = !layout.sideBySide && (drawing || layout.cramped);
   const decision = review.personalFor !== null && (
     <DecisionBar
-      linkToken={call.params.token}
-      reviewerToken={call.token ?? ''}
-      server={call.origin}
+      deciding={deciding}
       versionId={version.id}
       onShowVersion={showVersion}
       compact={decisionInHeader}
@@ -206,6 +208,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
           </View>
         </View>
       </View>
+      <DecisionPrompt deciding={deciding} />
     </Screen>
   );
 }

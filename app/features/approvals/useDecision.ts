@@ -1,0 +1,63 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ApprovalRequest } from '@core/approvals/round.schema';
+import type { ApiError } from '@features/api/ApiError';
+import { lightApi } from '@features/api/lightApi';
+import type { DecisionAction } from './DecisionDialog';
+import { linkCall, type PersonalLink } from './linkCall';
+
+/** Holds the request as it was when the dialog opened, so that a yes never slides onto a newer version. */
+interface Question {
+  action: DecisionAction;
+  request: ApprovalRequest;
+  visible: boolean;
+}
+
+/** Call it above whatever the page's layout moves or hides, and give it to `DecisionBar` and `DecisionPrompt`. */
+export function useDecision(link: PersonalLink, isPersonal: boolean) {
+  const call = linkCall(link);
+  const query = useQuery({
+    queryKey: ['review', link.linkToken, 'approval'],
+    queryFn: ({ signal }) => lightApi('GET /review/:token/approval', { ...call, signal }),
+    enabled: isPersonal,
+  });
+  const current = query.data?.request;
+  const [asked, setAsked] = useState<Question>();
+  const [code, setCode] = useState<string>();
+  const close = () => setAsked((question) => question && { ...question, visible: false });
+
+  const answer = useMutation<unknown, ApiError, Question & { note: string }>({
+    async mutationFn({ action, request, note }) {
+      if (request.needsCode && code) {
+        await lightApi('POST /review/:token/approval/verify', { ...call, body: { code } });
+        setCode(undefined);
+      }
+      const body = { versionId: request.versionId };
+      if (action === 'withdraw') return lightApi('POST /review/:token/decisions/withdraw', { ...call, body });
+      return lightApi('POST /review/:token/decisions', {
+        ...call,
+        body: { ...body, decision: action, note },
+      });
+    },
+    onSuccess: close,
+    onSettled: () => query.refetch(),
+  });
+
+  return {
+    link,
+    query,
+    question:
+      asked && current?.versionId === asked.request.versionId ? { ...asked, request: current } : asked,
+    answer,
+    code,
+    setCode,
+    close,
+    ask(action: DecisionAction, request: ApprovalRequest) {
+      answer.reset();
+      setAsked({ action, request, visible: true });
+      void query.refetch();
+    },
+  };
+}
+
+export type Deciding = ReturnType<typeof useDecision>;
