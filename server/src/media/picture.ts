@@ -41,6 +41,19 @@ export const pictureOutput = (fps: FrameRate, frameCount: number): string[] => [
 export const soundFromZero = ({ zeroUs }: MediaFacts): string =>
   `asetpts=PTS-(${zeroUs / 1e6})/TB,aresample=async=1:min_hard_comp=0.02:first_pts=0`;
 
+/** Input arguments that start decoding at the last keyframe up to a source time. */
+export function inputFrom(path: string, { picture, zeroUs }: MediaFacts, sourceUs: number): string[] {
+  const keyframeUs = picture?.keyframesUs.findLast((time) => time <= sourceUs);
+  // A little past the keyframe, whose time was rounded.
+  const seekUs = picture && keyframeUs ? zeroUs + keyframeUs - picture.seekLeadUs + 100 : 0;
+  return [
+    ...['-copyts', '-max_pixels', String(longestSourceSide ** 2)],
+    // The filters choose the frames: ffmpeg's own accurate seek would drop a picture that is still showing.
+    ...(seekUs > 0 ? ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', `${seekUs}us`] : []),
+    ...guardedInput(path),
+  ];
+}
+
 export function readPicture(path: string, facts: MediaFacts, request: PictureRequest): PictureReading {
   const { picture } = facts;
   if (!picture) throw new Error('This file has no picture');
@@ -51,8 +64,6 @@ export function readPicture(path: string, facts: MediaFacts, request: PictureReq
   const sourceRate = picture.rate * (picture.interlaced ? 2 : 1);
   const slackUs = Math.round(0.45e6 * Math.min(1 / sourceRate, secondsOfFrame(1, fps)));
   const startUs = secondsOfFrame(fromFrame, fps) * 1e6 + slackUs;
-  const keyframeUs = picture.keyframesUs.findLast((time) => time <= startUs);
-  const seekUs = keyframeUs === undefined ? 0 : facts.zeroUs + keyframeUs - picture.seekLeadUs + 100;
 
   const mapsGamut = picture.color.transfer !== 'sdr' || picture.color.primaries !== 'bt709';
   const filters = [
@@ -70,12 +81,7 @@ export function readPicture(path: string, facts: MediaFacts, request: PictureReq
     `trim=end_pts=${frameCount}`,
   ];
   return {
-    input: [
-      ...['-copyts', '-max_pixels', String(longestSourceSide ** 2)],
-      // The filters choose the frames: ffmpeg's own accurate seek would drop a picture that is still showing.
-      ...(seekUs > 0 ? ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', `${seekUs}us`] : []),
-      ...guardedInput(path),
-    ],
+    input: inputFrom(path, facts, startUs),
     stream: `0:${picture.stream}`,
     filter: filters.join(','),
     files: mapsGamut ? { 'sdr.cube': sdrTable(picture.color) } : {},

@@ -3,7 +3,9 @@ import { longestSourceSide, type MediaFacts } from '@core/render/mediaFacts';
 import { measureRate } from '@core/render/sourceRate';
 import { frameAt, secondsOfFrame } from '@core/timeline/frames';
 import { formatTimecode } from '@core/timeline/timecode';
-import { FfmpegFailure, guardedInput, runFfmpeg, type RunOptions } from './ffmpeg';
+import { guardedInput } from './ffmpeg';
+import { inputFrom } from './picture';
+import { decodePictures } from './probeDecoding';
 import { choosePicture, chooseSound, colorOf, liesOnItsSide, readHeader } from './probeHeader';
 import type { StreamHeader } from './probeHeader';
 import { scanPackets, type Track } from './probePackets';
@@ -37,7 +39,7 @@ export async function probeMedia(
 
   const [{ tracks, hadErrors }, first] = await Promise.all([
     scanPackets(path, options),
-    video && decodeFirstPicture(path, video, options),
+    video && decodePictures(['-copyts', ...guardedInput(path)], video, 1, options),
   ]);
   const soundTrack = audio && tracks.get(audio.index);
   const pictureTrack = video && tracks.get(video.index);
@@ -62,6 +64,7 @@ export async function probeMedia(
   const times = pictureTrack?.times ?? [];
   if (!pictureTrack || times.length === 0) throw new MediaRefusal('damaged');
   if (times.length === 1 && !sound) throw new MediaRefusal('stillImage');
+  if (clockRestarts(pictureTrack)) throw new MediaRefusal('joined');
   const { rate, fps } = measureRate(times, video.r_frame_rate);
 
   // Time 0 is a whole number of frames before the first picture, so that no picture falls between two frames.
@@ -82,7 +85,7 @@ export async function probeMedia(
   const pixelRatio = video.sample_aspect_ratio || 1;
   const onItsSide = liesOnItsSide(video);
   const stretchedWidth = Math.round(video.width * pixelRatio);
-  return {
+  const facts = {
     ...common,
     durationMs: checkLength(Math.max(end - zero, secondsOfFrame(1, fps))),
     width: onItsSide ? video.height : stretchedWidth,
@@ -102,6 +105,14 @@ export async function probeMedia(
       seekLeadUs: indexed ? 0 : microseconds(longestDecodingLead(pictureTrack) + delay + 0.1),
     },
   };
+
+  // An interrupted download can have its full size, and nothing but zeros from some point on.
+  const lastKeyframeUs = facts.picture.keyframesUs.at(-1) ?? 0;
+  if (lastKeyframeUs === 0 && !hadErrors) return facts;
+  const input = inputFrom(path, facts, lastKeyframeUs);
+  const last = await decodePictures(input, video, hadErrors ? times.length : 1, options);
+  if (!last || (hadErrors && last.seconds < lastStart - 1)) throw new MediaRefusal('damaged');
+  return facts;
 }
 
 function checkLength(seconds: number): number {
@@ -119,26 +130,8 @@ function checkPicture({ codec_name, codec_tag_string, width, height, side_data_l
   if (side_data_list.some(({ dv_profile }) => dv_profile === 5)) throw new MediaRefusal('dolbyVision');
 }
 
-/** Proves that the picture can be decoded, and gives the time of the first one that a player would show. */
-async function decodeFirstPicture(path: string, video: StreamHeader, options: RunOptions) {
-  let log = '';
-  try {
-    await runFfmpeg(
-      [
-        ...['-v', 'info', '-copyts', '-threads', '1', ...guardedInput(path), '-map', `0:${video.index}`],
-        ...['-vf', 'settb=AVTB,sidedata=delete,showinfo=checksum=0', '-fps_mode', 'passthrough'],
-        ...['-map_metadata', '-1', '-map_chapters', '-1', '-frames:v', '1', '-f', 'null', '-'],
-      ],
-      { ...options, onLog: (text) => (log = text) },
-    );
-  } catch (error) {
-    if (!(error instanceof FfmpegFailure) || error.reason !== 'failed') throw error;
-    if (/Decoder .* not found|no decoder found/.test(error.log))
-      throw new MediaRefusal('codec', { codec: video.codec_name });
-  }
-  const [, pts, scan] = /^\[Parsed_showinfo.*\] n: *0 pts: *(-?\d+) .* i:([PTB]) /m.exec(log) ?? [];
-  return pts === undefined ? undefined : { seconds: Number(pts) / 1e6, interlaced: scan !== 'P' };
-}
+const clockRestarts = ({ keyframes }: Track) =>
+  keyframes.some(({ shown }, index) => shown < (keyframes[index - 1]?.shown ?? -Infinity) - 0.5);
 
 function spacedKeyframes({ keyframes }: Track, zero: number): number[] {
   const kept: number[] = [];

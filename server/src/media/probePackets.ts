@@ -32,9 +32,9 @@ export async function scanPackets(path: string, options: RunOptions) {
       if (!flags || Number.isNaN(shown)) continue;
       const track = tracks.get(Number(stream)) ?? { times: [], end: -Infinity, keyframes: [] };
       tracks.set(Number(stream), track);
-      if (flags.includes('K')) track.keyframes.push({ shown, decoded: dts === 'N/A' ? shown : Number(dts) });
       // An edit list hides these packets; they are there only for others to refer to.
       if (flags.includes('D')) continue;
+      if (flags.includes('K')) track.keyframes.push({ shown, decoded: dts === 'N/A' ? shown : Number(dts) });
       track.times.push(shown);
       track.end = Math.max(track.end, shown + (Number(duration) || 0));
     }

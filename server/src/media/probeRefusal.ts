@@ -9,6 +9,7 @@ export class MediaRefusal extends Error {
       | 'stillImage'
       | 'damaged'
       | 'incomplete'
+      | 'joined'
       | 'noPicture'
       | 'noSound'
       | 'codec'

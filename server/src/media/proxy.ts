@@ -33,7 +33,7 @@ export function playsEverywhere(facts: MediaFacts): boolean {
   return isPlain && picture.codec === 'h264' && /^yuvj?420p$/.test(picture.pixelFormat);
 }
 
-function proxySize({ width, height }: MediaFacts): Size {
+export function proxySize({ width, height }: MediaFacts): Size {
   const scale = Math.min(
     1,
     proxyBox.short / Math.min(width, height),

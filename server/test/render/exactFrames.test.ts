@@ -1,6 +1,9 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { frameAt, frameRates, msOfFrame, secondsOfFrame } from '@core/timeline/frames';
 import { beforeAll, expect, test } from 'vitest';
-import { createProject, exportVersion, saveVersion } from '../support/projects';
+import { createProject, exportVersion, makeMedia, saveVersion } from '../support/projects';
+import { until } from '../support/until';
 import { useServer } from '../support/useServer';
 import {
   beepEvery,
@@ -8,6 +11,7 @@ import {
   fetchBytes,
   frameNumbers,
   inspect,
+  numberedPicture,
   numberedVideo,
   range,
   samplesOf,
@@ -69,6 +73,34 @@ test.each(frameRates)('cuts at %s fps are exact in the export, the stream and st
     const still = await fetchBytes(new URL(`frame.jpg?timeMs=${msOfFrame(frame, fps)}`, edited.streamUrl));
     expect(await frameNumbers(saved(still, 'jpg'))).toEqual([expected[frame]]);
   }
+});
+
+test('the small stream has the same frames when it is made from the proxy', async () => {
+  const file = await makeMedia('mp4', [
+    ...numberedPicture('30000/1001', 2.5, '1248x702'),
+    '-preset',
+    'ultrafast',
+  ]);
+  const { asset, version } = await createProject(editor, { file });
+  await until(async () => (await editor.get(`/media/${asset.id}`)).proxyStatus === 'ready');
+  // Nothing else can now give the pictures.
+  rmSync(join(server.dataDir, 'media', asset.storageKey));
+
+  const cuts = [
+    [59, 63],
+    [29, 32],
+    [1, 3],
+    [72, 75],
+  ];
+  const clips = cuts.map(([from, to]) => ({
+    assetId: asset.id,
+    inMs: msOfFrame(from, 29.97),
+    outMs: msOfFrame(to, 29.97),
+  }));
+  const { streamUrl } = await editor.post(`/projects/${version.projectId}/previews`, { timeline: { clips } });
+  expect(await frameNumbers((await streamedTrack(streamUrl, '540p')).path)).toEqual(
+    cuts.flatMap(([from, to]) => range(from, to)),
+  );
 });
 
 test('sound stays on its frame through 100 cuts', async () => {

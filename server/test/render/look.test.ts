@@ -196,7 +196,7 @@ test('HLG and PQ are tone-mapped, and transparency is black', async () => {
   const hdr = (transfer, levels) =>
     chart(
       'mkv',
-      yuv('bt2020', 'tv', 'yuv420p10le'),
+      `${yuv('bt2020', 'tv', 'yuv420p10le')},setparams=color_primaries=bt2020:color_trc=${transfer}`,
       `-c:v ffv1 -colorspace bt2020nc -color_primaries bt2020 -color_trc ${transfer}`,
       levels.map((level) => Array(3).fill(Math.round(level * 255))),
     );

@@ -50,6 +50,16 @@ describe('a refusal names its cause for', () => {
     expect(await refusal(saved(bytes.fill(0x5a, bytes.indexOf('mdat') + 4)))).toBe('probe:damaged');
   });
 
+  test('a download that has its full size, but only its first half', async () => {
+    const bytes = readFileSync(await clip('mp4', '-g', '25', '-movflags', 'faststart'));
+    expect(await refusal(saved(bytes.fill(0, bytes.length >> 1)))).toBe('probe:damaged');
+  });
+
+  test('recordings joined with a clock that starts again', async () => {
+    const bytes = readFileSync(await clip('ts'));
+    expect(await refusal(saved(Buffer.concat([bytes, bytes]), 'ts'))).toBe('probe:joined');
+  });
+
   test('an unknown codec', async () => {
     const bytes = readFileSync(await clip('mov', '-c:v', 'prores_ks'));
     bytes.write('zzzz', bytes.lastIndexOf('apc'));

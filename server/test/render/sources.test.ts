@@ -160,6 +160,19 @@ describe('time', () => {
     expect(await framesOf(path, facts, 40, 2)).toEqual([70, 71]);
   });
 
+  test('damage in the middle moves nothing after it', async () => {
+    const bytes = readFileSync(await numbered('mp4', `${h264} -movflags faststart`, { sound: false }));
+    const data = bytes.indexOf('mdat');
+    const path = saved(
+      bytes.fill(0, ...[0.45, 0.6].map((share) => Math.round(data + (bytes.length - data) * share))),
+    );
+    const facts = await probeMedia(path, 'video');
+    for (const from of [0, 35, 45]) {
+      const frames = await framesOf(path, facts, from, 100 - from);
+      expect([frames.length, frames.slice(-10)]).toEqual([100 - from, range(90, 100)]);
+    }
+  });
+
   test('interlaced fields become whole frames', async () => {
     const path = await numbered(
       'ts',

@@ -1,37 +1,24 @@
 import type { Rendition } from '@core/render/renditions';
 import type { Segment } from '@core/render/segmentPlan';
-import { shotOf, type Shot } from '@core/render/shots';
+import { shotOf } from '@core/render/shots';
 import { canvasSize } from '@core/timeline/canvas';
-import { notFound } from '../../core/errors';
 import type { RunOptions } from '../../media/ffmpeg';
 import type { Services } from '../../services';
 import { mixSoundtrack } from '../../sound/soundtrack';
 import { encodeSegments } from '../encode/encodeSegments';
 import { encodeSound } from '../encode/encodeSound';
 import { stillFromSegment, stillFromSource } from '../encode/encodeStill';
-import type { ShotRequest } from '../encode/shotGraph';
 import { pictureTrack } from '../mp4/boxes';
 import { fragment, initSection } from '../mp4/fragments';
 import { packPackets, unpackPackets } from '../mp4/packets';
 import type { RenderPlan } from '../plans';
 import type { SoundPlan } from '../soundPlan';
 import type { PieceCache } from './pieceCache';
+import { requestFor } from './shotSource';
 
 interface Workbench {
   services: Services;
   cache: PieceCache;
-}
-
-async function requestFor(
-  { storage }: Services,
-  plan: RenderPlan,
-  shot: Shot,
-  rendition: Rendition,
-): Promise<ShotRequest> {
-  const asset = plan.sources.get(shot.assetId);
-  if (!asset?.facts) throw notFound();
-  const source = { path: await storage.localPath(asset.storageKey), facts: asset.facts };
-  return { shot, canvas: plan.timeline.canvas, rendition, source };
 }
 
 /** Makes what is missing from segment `from` to the end of its stretch. */

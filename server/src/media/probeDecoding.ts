@@ -1,0 +1,38 @@
+import { FfmpegFailure, runFfmpeg, type RunOptions } from './ffmpeg';
+import type { StreamHeader } from './probeHeader';
+import { MediaRefusal } from './probeRefusal';
+
+/**
+ * Decodes up to `frameCount` pictures, and describes the last one that came out: its time on the file's own
+ * clock, and its scan. `input` must include `-copyts`.
+ */
+export async function decodePictures(
+  input: string[],
+  video: StreamHeader,
+  frameCount: number,
+  options: RunOptions,
+) {
+  let log = '';
+  try {
+    await runFfmpeg(
+      [
+        ...['-v', 'info', '-threads', frameCount === 1 ? '1' : 'auto', ...input, '-map', `0:${video.index}`],
+        ...[
+          '-vf',
+          `trim=end_frame=${frameCount},settb=AVTB,sidedata=delete,showinfo=checksum=0`,
+          '-fps_mode',
+          'passthrough',
+        ],
+        ...['-map_metadata', '-1', '-map_chapters', '-1', '-max_error_rate', '1', '-f', 'null', '-'],
+      ],
+      { ...options, onLog: (text) => (log = text) },
+    );
+  } catch (error) {
+    if (!(error instanceof FfmpegFailure) || error.reason !== 'failed') throw error;
+    if (/Decoder .* not found|no decoder found/.test(error.log))
+      throw new MediaRefusal('codec', { codec: video.codec_name });
+  }
+  const [, pts, scan] =
+    [...log.matchAll(/^\[Parsed_showinfo.*\] n: *\d+ pts: *(-?\d+) .* i:([PTB]) /gm)].at(-1) ?? [];
+  return pts === undefined ? undefined : { seconds: Number(pts) / 1e6, interlaced: scan !== 'P' };
+}
