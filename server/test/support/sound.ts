@@ -1,29 +1,22 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { execa } from 'execa';
+import { temporaryFolder } from './server';
 import { until } from './until';
 
 /** The left channel at 48 kHz, from -1 to 1, of a file, an address or bytes. */
 export async function soundOf(source) {
-  const isBytes = source instanceof Uint8Array;
-  const args = [
-    '-v',
-    'error',
-    '-i',
-    isBytes ? 'cache:pipe:0' : source,
-    '-map',
-    '0:a:0',
-    '-af',
-    'pan=mono|c0=c0',
-    '-ar',
-    '48000',
-    '-f',
-    'f32le',
-    '-',
-  ];
-  const { stdout } = await execa('ffmpeg', args, {
+  if (source instanceof Uint8Array) {
+    // ffmpeg must seek in an MP4, so a pipe would not do.
+    const folder = temporaryFolder('sound');
+    await writeFile(join(folder, 'file'), source);
+    return soundOf(join(folder, 'file')).finally(() => rm(folder, { recursive: true }));
+  }
+  const output = ['-map', '0:a:0', '-af', 'pan=mono|c0=c0', '-ar', '48000', '-f', 'f32le', '-'];
+  const { stdout } = await execa('ffmpeg', ['-v', 'error', '-i', source, ...output], {
     encoding: 'buffer',
     stripFinalNewline: false,
     maxBuffer: 2 ** 30,
-    ...(isBytes && { input: source }),
   });
   return new Float32Array(new Uint8Array(stdout).buffer);
 }
