@@ -47,7 +47,7 @@ export async function openEditor(page, client, project, query = '') {
 
     /** Points per millisecond, from a clip whose length is in its name. */
     async scale() {
-      const clip = ui.clips.first();
+      const clip = ui.clips.last();
       const lengthMs = parseTimecode((await clip.getAttribute('aria-label')).split(', ')[1]);
       return ((await boxOf(clip)).width + 2) / lengthMs;
     },

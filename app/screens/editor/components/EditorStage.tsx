@@ -83,7 +83,7 @@ export const EditorStage = memo(function EditorStage({ comment }: { comment: Tea
 });
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, minHeight: 120 },
+  stage: { flex: 1 },
   // Without it, black bars inside the canvas could not be told from the stage around it.
   canvasEdge: {
     position: 'absolute',

@@ -14,6 +14,7 @@ const icons: Record<Panel, IconName> = {
   color: 'color-filter-outline',
   speech: 'mic-outline',
   feedback: 'chatbubbles-outline',
+  suggestions: 'sparkles-outline',
 };
 
 /** Under the timeline on a phone, until a tool's panel takes its place; a rail on the left when wide. */
@@ -31,6 +32,8 @@ export function ToolBar({ wide, openComments }: { wide: boolean; openComments: n
   }
 
   const panels: Panel[] = readOnly ? ['feedback'] : [...tools, 'feedback'];
+  // A phone's bar has no room for it, and its menu leads to the full screen.
+  if (wide && !readOnly) panels.push('suggestions');
   const tiles = panels.map((panel) => (
     <IconTile
       key={panel}

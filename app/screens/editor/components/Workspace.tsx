@@ -9,6 +9,7 @@ import { themedStyles } from '@design/theme';
 import { size, space } from '@design/tokens';
 import { useIsWide } from '@design/useIsWide';
 import { FeedbackPanel } from '@features/feedback/FeedbackPanel';
+import { SuggestionsPanel } from '@features/suggestions/SuggestionsPanel';
 import { useDroppedFile } from '@features/uploads/useDroppedFile';
 import { useEditor, useEditorSession } from '../editorContext';
 import type { Importer } from '../hooks/useImporter';
@@ -38,8 +39,8 @@ const oneRow = rulerHeight + 44;
 /** What a phone has room for. With a keyboard up or on a small screen, the stage and the open tool come first. */
 function phoneTimelineHeight(room: number, panel: Panel | undefined) {
   if (!panel) return room > 520 ? allLanes : clipLane;
-  if (room < 620) return 0;
-  return panel === 'cut' || panel === 'color' || panel === 'feedback' ? clipLane : oneRow;
+  if (room < 680) return 0;
+  return panel === 'cut' || panel === 'color' ? clipLane : panel === 'feedback' ? rulerHeight : oneRow;
 }
 
 /** The stage, the timeline and the tools, arranged for a phone or for a wide window. */
@@ -49,7 +50,7 @@ export function Workspace({ base, importer }: Props) {
   const wide = useIsWide();
   const { projectId, store, playback, readOnly } = useEditorSession();
   const panel = useEditor((state) => state.panel);
-  const { pins, selectedId, selected, onSelect, onPinPress, draft } = usePins(base);
+  const { pins, selectedId, selected, onSelect, onPinPress, showComment, draft } = usePins(base);
   const [room, setRoom] = useState(700);
   const dropping = useDroppedFile(
     (file, kind) => importer.take(file, kind === 'audio' ? 'music' : 'add'),
@@ -77,6 +78,7 @@ export function Workspace({ base, importer }: Props) {
         draft={draft}
       />
     ),
+    suggestions: <SuggestionsPanel projectId={projectId} onSeek={showComment} />,
   };
   const timelineHeight = wide ? (room > 760 ? roomyLanes : allLanes) : phoneTimelineHeight(room, panel);
   const cramped = !wide && !!panel && room < 480;
@@ -113,7 +115,8 @@ export function Workspace({ base, importer }: Props) {
         <PullUpPanel
           title={t(`tool.${panel}`)}
           scroll={false}
-          initialHeight={304}
+          key={String(panel === 'feedback')}
+          initialHeight={panel === 'feedback' ? 380 : 304}
           onClose={() => showPanel(undefined)}
         >
           {panels[panel]}
@@ -131,7 +134,7 @@ export function Workspace({ base, importer }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  upper: { flex: 1, minHeight: 120, flexDirection: 'row' },
+  upper: { flex: 1, minHeight: 90, flexDirection: 'row' },
   sidePanel: { width: size.sidePanel, borderLeftWidth: 1, borderColor: colors.divider },
   sideTitle: {
     paddingHorizontal: space.lg,

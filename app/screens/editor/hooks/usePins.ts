@@ -37,6 +37,12 @@ export function usePins(base: BaseVersion) {
     [store, playback],
   );
 
+  function showComment(savedMs: number, commentId: string) {
+    playback.pause();
+    playback.seek(all.find(({ comment }) => comment.id === commentId)?.timeMs ?? savedMs);
+    setSelectedId(commentId);
+  }
+
   const selected = all.find(({ comment }) => comment.id === selectedId)?.comment;
-  return { pins, selectedId, selected, onSelect, onPinPress, draft };
+  return { pins, selectedId, selected, onSelect, onPinPress, showComment, draft };
 }

@@ -4,7 +4,7 @@ import type { Timeline } from '@core/timeline/timeline.schema';
 
 export const tools = ['cut', 'text', 'music', 'color', 'speech'] as const;
 export type Tool = (typeof tools)[number];
-export type Panel = Tool | 'feedback';
+export type Panel = Tool | 'feedback' | 'suggestions';
 
 export const isTool = (panel: Panel | undefined): panel is Tool => tools.some((tool) => tool === panel);
 

@@ -29,7 +29,9 @@ export const Bars = memo(function Bars({ timeline, layout }: { timeline: Timelin
 
   return layout.bars.map((bar) => {
     const { kind, id, index, startMs, endMs, top, height } = bar;
-    const [left, width] = [startMs * scale, (endMs - startMs) * scale];
+    // On whole points, or seams show between the filmstrip's tiles.
+    const left = Math.round(startMs * scale);
+    const width = Math.round((endMs - startMs) * scale);
     if (left > to || left + width < from) return null;
     const place = { left, top, width, height, startMs, selected: isSelected(bar, selection) };
     const window = { from: Math.max(0, from - left), to: Math.min(width, to - left), scale };

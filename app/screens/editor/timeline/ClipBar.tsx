@@ -22,7 +22,7 @@ interface Props extends BarPlace, BarWindow {
 /** Tiles lie on a grid in source time, so that trimming uncovers the strip and does not slide it. */
 function tilesOf(filmstrip: Filmstrip, clip: Clip, { from, to, scale }: BarWindow, height: number) {
   const width = Math.round(height * Math.max(0.75, filmstrip.tileWidth / filmstrip.tileHeight));
-  const offset = clip.inMs * scale;
+  const offset = Math.round(clip.inMs * scale);
   const tiles = [];
   for (let cell = Math.floor((offset + from) / width); cell * width < offset + to; cell++) {
     const sourceMs = Math.min(clip.outMs, Math.max(clip.inMs, ((cell + 0.5) * width) / scale));

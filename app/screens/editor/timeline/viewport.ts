@@ -79,7 +79,7 @@ export function scrollToShow(state: ViewportState, playheadMs: number, durationM
   const x = playheadMs * scale;
   if (centred) return x - width / 2;
   const inView = x >= scrollX && x <= scrollX + width - margin / 2;
-  return limitScroll(state, inView ? scrollX : x - width * 0.15, durationMs);
+  return limitScroll(state, inView ? scrollX : x - width * (x < scrollX ? 0.7 : 0.15), durationMs);
 }
 
 /** A PC opens on the whole video. A phone shows about ten seconds, which leaves bars large enough to hold. */
