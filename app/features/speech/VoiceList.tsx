@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
+import { Icon } from '@components/Icon';
 import { IconButton } from '@components/IconButton';
 import { ProgressBar } from '@components/ProgressBar';
 import { Row } from '@components/Row';
@@ -21,7 +22,6 @@ interface Props {
   onChoose: (voiceId: string) => void;
 }
 
-const mark = (chosen: boolean) => (chosen ? 'radio-button-on' : 'radio-button-off');
 const baseLanguage = (tag: string) => tag.split('-')[0];
 
 /** The voices for the text's language come first, and the many others are one tap away. */
@@ -36,11 +36,20 @@ export function VoiceList({ projectId, voices, value, automatic, onChoose }: Pro
   const likely = voices.filter(isLikely);
   const others = voices.filter((voice) => !isLikely(voice) && voice.status !== 'unavailable');
 
+  const mark = (voiceId: string) =>
+    voiceId === value ? (
+      <View role="img" aria-label={t('chosen')}>
+        <Icon name="radio-button-on" color="accent" />
+      </View>
+    ) : (
+      <Icon name="radio-button-off" color="muted" />
+    );
+
   const row = (voice: Voice) => (
     <Row
       key={voice.id}
       flush
-      icon={mark(voice.id === value)}
+      leading={mark(voice.id)}
       title={voice.name}
       subtitle={voice.description}
       onPress={() => onChoose(voice.id)}
@@ -87,7 +96,7 @@ export function VoiceList({ projectId, voices, value, automatic, onChoose }: Pro
     <View style={styles.group}>
       <Row
         flush
-        icon={mark(value === 'default')}
+        leading={mark('default')}
         title={t('automatic')}
         subtitle={t('automaticHint')}
         onPress={() => onChoose('default')}

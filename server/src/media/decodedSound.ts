@@ -1,40 +1,63 @@
 import { join } from 'node:path';
-import type { MediaFacts } from '@core/render/mediaFacts';
+import { Readable } from 'node:stream';
+import type { MediaFacts, SoundFacts } from '@core/render/mediaFacts';
 import { sampleRate, samplesPerMs } from '@core/sound/planSoundtrack';
 import type { Services } from '../services';
 import { assetKey, inScratchFolder } from './assetFiles';
 import { findAsset } from './assetRecords';
-import { guardedInput, runFfmpeg } from './ffmpeg';
+import { guardedInput, runFfmpeg, streamFfmpeg } from './ffmpeg';
 import { soundFromZero } from './picture';
 
 /** Two channels of 16 bits. */
 export const bytesPerSample = 4;
 
-/** Output arguments for a source's sound, if it has any, as 48 kHz stereo on the picture's clock. Needs `-copyts`. */
-export function soundOutput(facts: MediaFacts): string[] {
-  if (!facts.sound) return [];
+/** Timestamps between the two steps of decoding must not be negative. */
+const leadSeconds = 3600;
+
+/**
+ * ffmpeg restarts its filters where a file's channels or rate change, and would then pad from time 0 again.
+ * So one run gives the sound a single format, and a second one puts it on the picture's clock.
+ */
+function writeSamples(
+  source: string,
+  facts: MediaFacts,
+  sound: SoundFacts,
+  output: string,
+  signal: AbortSignal,
+) {
+  const isMono = sound.channels === 1;
+  const uniform = streamFfmpeg(
+    [
+      ...['-copyts', ...guardedInput(source), '-map', `0:${sound.stream}`, '-max_error_rate', '1'],
+      ...['-ar', String(sampleRate), '-ac', isMono ? '1' : '2', '-c:a', 'pcm_s16le'],
+      ...['-output_ts_offset', String(leadSeconds), '-f', 'nut', 'pipe:1'],
+    ],
+    { signal },
+  );
   const filters = [
-    soundFromZero(facts),
+    soundFromZero({ ...facts, zeroUs: facts.zeroUs + leadSeconds * 1e6 }),
     // ffmpeg's own upmix is 3 dB quieter than players play mono.
-    ...(facts.sound.channels === 1 ? ['pan=stereo|c0=c0|c1=c0'] : []),
-    `aformat=sample_fmts=s16:sample_rates=${sampleRate}:channel_layouts=stereo`,
+    ...(isMono ? ['pan=stereo|c0=c0|c1=c0'] : []),
     // A clip may end up to a frame past the measured length.
     `atrim=end_sample=${(facts.durationMs + 100) * samplesPerMs}`,
   ];
-  return ['-map', `0:${facts.sound.stream}`, '-af', filters.join(','), '-max_error_rate', '1'];
+  return runFfmpeg(
+    ['-copyts', '-f', 'nut', '-i', 'pipe:0', '-af', filters.join(','), '-f', 's16le', output],
+    {
+      input: Readable.from(uniform),
+      signal,
+    },
+  );
 }
 
 async function decode(services: Services, assetId: string): Promise<void> {
   const { db, storage, stopping } = services;
   const asset = await findAsset(db, assetId);
-  if (!asset?.facts?.sound) throw new Error(`Asset ${assetId} has no sound`);
-  const { facts, storageKey } = asset;
-  const input = guardedInput(await storage.localPath(storageKey));
+  const [facts, sound] = [asset?.facts, asset?.facts?.sound];
+  if (!asset || !facts || !sound) throw new Error(`Asset ${assetId} has no sound`);
   await inScratchFolder(services, async (folder) => {
     const output = join(folder, 'sound');
-    await runFfmpeg(['-copyts', ...input, ...soundOutput(facts), '-f', 's16le', output], {
-      signal: stopping,
-    });
+    await writeSamples(await storage.localPath(asset.storageKey), facts, sound, output, stopping);
     await storage.moveIn(assetKey(assetId, 'sound.pcm'), output);
   });
 }
@@ -56,4 +79,10 @@ export async function decodedSound(
     );
   await decoding.get(assetId);
   return { key, sizeBytes: (await services.storage.size(key)) ?? 0 };
+}
+
+/** ffmpeg's input arguments for those samples. */
+export async function decodedSoundInput(services: Services, assetId: string): Promise<string[]> {
+  const path = await services.storage.localPath((await decodedSound(services, assetId)).key);
+  return ['-f', 's16le', '-ar', String(sampleRate), '-ac', '2', '-i', `file:${path}`];
 }

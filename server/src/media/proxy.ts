@@ -7,8 +7,8 @@ import type { AssetRow } from '../data/schema/media';
 import type { Services } from '../services';
 import { assetKey, inScratchFolder } from './assetFiles';
 import { changeAsset, findAsset } from './assetRecords';
-import { soundOutput } from './decodedSound';
-import { guardedInput, runFfmpeg, type RunOptions } from './ffmpeg';
+import { decodedSoundInput } from './decodedSound';
+import { runFfmpeg, type RunOptions } from './ffmpeg';
 import { drawFilmstrip, keyframeMs } from './filmstrip';
 import { pictureOutput, readPicture } from './picture';
 
@@ -43,24 +43,16 @@ export function proxySize({ width, height }: MediaFacts): Size {
   return { width: even(width), height: even(height) };
 }
 
-function encodeProxy(source: string, facts: MediaFacts, output: string, options: RunOptions) {
-  const rest = [
-    ...soundOutput(facts),
-    '-c:a',
-    'aac',
-    '-aac_coder',
-    'fast',
-    '-b:a',
-    '160k',
-    '-movflags',
-    '+faststart',
-    output,
-  ];
-  if (!facts.picture)
-    return runFfmpeg(
-      ['-copyts', ...guardedInput(source), '-map_metadata', '-1', '-map_chapters', '-1', ...rest],
-      options,
-    );
+/** `soundInput` is empty for a video without sound. */
+function encodeProxy(
+  source: string,
+  soundInput: string[],
+  facts: MediaFacts,
+  output: string,
+  options: RunOptions,
+) {
+  const rest = [...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '160k'], '-movflags', '+faststart', output];
+  if (!facts.picture) return runFfmpeg([...soundInput, ...rest], options);
 
   const { fps, durationMs } = facts;
   const frameCount = Math.max(1, frameAt(durationMs, fps));
@@ -75,7 +67,8 @@ function encodeProxy(source: string, facts: MediaFacts, output: string, options:
   const { input, stream, filter, files } = readPicture(source, facts, request);
   return runFfmpeg(
     [
-      ...[...input, '-map', stream, '-vf', filter, ...pictureOutput(fps, frameCount)],
+      ...[...input, ...soundInput, '-map', stream, '-vf', filter, ...pictureOutput(fps, frameCount)],
+      ...(facts.hasAudio ? ['-map', '1:a'] : []),
       // Close keyframes and no B-frames make a seek to any frame quick.
       ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24', '-bf', '0', '-sc_threshold', '0'],
       ...['-force_key_frames', `expr:gte(t,n_forced*${keyframeMs / 1000})`],
@@ -99,7 +92,8 @@ export async function makeProxy(
     await inScratchFolder(services, async (folder) => {
       const output = join(folder, proxyFile(asset));
       const options = { signal, timeLimitMs, background: playsEverywhere(facts) };
-      await encodeProxy(await storage.localPath(asset.storageKey), facts, output, options);
+      const soundInput = facts.hasAudio ? await decodedSoundInput(services, assetId) : [];
+      await encodeProxy(await storage.localPath(asset.storageKey), soundInput, facts, output, options);
       // The editor works without a filmstrip.
       const drawn =
         facts.picture &&

@@ -119,6 +119,17 @@ test.each(['mp3', 'm4a', 'wav', 'flac', 'ogg', 'opus'])(
   },
 );
 
+test('sound stays on time when its channels change within the file', async () => {
+  const part = (source, channels) => makeMedia('ac3', ['-f', 'lavfi', '-i', source, '-ac', channels]);
+  // 1.024 s is a whole number of AC-3 frames.
+  const parts = [await part('anullsrc=r=48000:d=1.024', '2'), await part(beepAt(0.5, 1, 48_000), '6')];
+  const { asset } = await add(
+    await makeMedia('ts', ['-i', `concat:${parts.join('|')}`, '-c', 'copy']),
+    'audio',
+  );
+  expect(Math.abs(onsetMs(await soundOf(asset.playUrl)) - 1524)).toBeLessThan(10);
+});
+
 test('a very short clip without sound still gets a proxy and a filmstrip', async () => {
   const { asset } = await add(
     await makeMedia('webm', ['-f', 'lavfi', '-i', 'testsrc=s=161x121:r=25:d=0.08']),
