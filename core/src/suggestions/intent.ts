@@ -28,7 +28,8 @@ export const plainChanges = {
 type PlainChanges = typeof plainChanges;
 
 type Worded<About> =
-  { about: About; change: 'reword'; old: string; new: string } | { about: About; change: 'add'; new: string };
+  | { about: About; change: 'reword'; old: string; new: string; appends?: boolean }
+  | { about: About; change: 'add'; new: string };
 
 /** Everything that a comment can ask for. */
 export type Ask =
@@ -46,5 +47,10 @@ export type Intent = Ask & {
   said: string;
   /** The words that name the target, which may stand in another clause. */
   named: string;
+  /** The clauses that ask for nothing of their own. */
+  aside?: string;
 };
 export type IntentAbout<About extends Ask['about']> = Extract<Intent, { about: About }>;
+
+export const isAboutTiming = ({ change }: Ask): boolean =>
+  ['longer', 'shorter', 'earlier', 'later', 'retime'].includes(change);

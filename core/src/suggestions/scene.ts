@@ -2,9 +2,17 @@ import type { TextItem, Timeline } from '../timeline/timeline.schema';
 
 export type Point = readonly [x: number, y: number];
 
+/** An English dictionary, for words in lower case. */
+export interface Spelling {
+  isWord: (word: string) => boolean;
+  /** The likeliest first. */
+  corrections: (word: string) => string[];
+}
+
 /** A comment, with the timeline that its author was watching. */
 export interface Scene {
   timeline: Timeline;
+  spelling: Spelling;
   text: string;
   timeMs: number;
   endMs?: number | null;

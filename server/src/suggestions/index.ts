@@ -1,4 +1,4 @@
-import { readPhrases } from '@core/suggestions/reading/readPhrases';
+import { readComment } from '@core/suggestions/readComment';
 import type { Capability } from '../capability';
 import { defineQueue } from '../data/jobs';
 import { readModelStates } from '../data/modelStates';
@@ -28,7 +28,7 @@ export const suggestions: Capability = (services) => {
       await jobs.work(runQueue, ({ runId }) => continueRun(services, model, runId), { localConcurrency: 3 });
       await jobs.work(readAheadQueue, async ({ commentId }) => {
         const scene = await openScene(db, commentId);
-        if (scene && model.isReady && !readPhrases(scene).understood) await model.read(commentId, scene);
+        if (scene && model.isReady) await readComment(scene, (question) => model.answer(commentId, question));
       });
     },
 

@@ -4,6 +4,7 @@ import { versions } from '../data/schema/projects';
 import { comments } from '../data/schema/review';
 import { commentReadings, suggestions, suggestionSources } from '../data/schema/suggestions';
 import { isOpen, openComments } from '../review/resolution';
+import { spelling } from './spelling';
 
 /** An open comment with the timeline that it was made on. */
 export async function openScene(db: Database, commentId: string) {
@@ -12,7 +13,7 @@ export async function openScene(db: Database, commentId: string) {
     .from(comments)
     .innerJoin(versions, eq(versions.id, comments.versionId))
     .where(and(eq(comments.id, commentId), isOpen));
-  return row && { ...row.comment, timeline: row.timeline };
+  return row && { ...row.comment, timeline: row.timeline, spelling };
 }
 
 /** The open comments, each with its last reading unless it was edited since, and whether cards already answer it. */
@@ -37,7 +38,10 @@ export async function openCommentsWithReadings(db: Database, projectId: string) 
     const own = cards.filter(({ commentId }) => commentId === comment.id);
     const answered = own.some(({ status }) => status !== 'applied');
     // One whose cards were all applied has been reopened, and asks for more of the same.
-    const current = last && last.readAt >= (comment.editedAt ?? 0) && (answered || own.length === 0 || last.shortfall !== null);
+    const current =
+      last &&
+      last.readAt >= (comment.editedAt ?? 0) &&
+      (answered || own.length === 0 || last.shortfall !== null);
     return { ...comment, reading: current ? last : undefined, answered: Boolean(current) && answered };
   });
 }

@@ -1,19 +1,26 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { limits } from '@core/limits';
-import { readAnswer } from '@core/suggestions/model/readAnswer';
+import { readComment } from '@core/suggestions/readComment';
 import { readPhrases } from '@core/suggestions/reading/readPhrases';
 import { and, eq, inArray, notExists } from 'drizzle-orm';
 import { found } from '../core/errors';
 import type { Database } from '../data/database';
 import { defineQueue } from '../data/jobs';
 import { readModelStates } from '../data/modelStates';
-import { commentReadings, suggestionRuns, suggestions, suggestionSources, type RunRow } from '../data/schema/suggestions';
+import {
+  commentReadings,
+  suggestionRuns,
+  suggestions,
+  suggestionSources,
+  type RunRow,
+} from '../data/schema/suggestions';
 import { lockNewestVersion } from '../projects/versionLog';
 import type { Services } from '../services';
 import { timelinesOf } from './cards';
 import { SlowModelError, type LanguageModel } from './model/languageModel';
 import { openCommentsWithReadings, openScene } from './openScenes';
 import { recordReadings, type Reading } from './recordReading';
+import { spelling } from './spelling';
 
 export const runQueue = defineQueue<{ runId: string }>('suggestion-run');
 
@@ -26,7 +33,10 @@ export const loadRun = async (db: Database, runId: string): Promise<RunRow | und
 /** The phrase reader's cards are made at once; what it leaves goes to the model, if one is ready. */
 export async function startRun(services: Services, tx: Database, projectId: string): Promise<string> {
   const newest = await lockNewestVersion(tx, projectId);
-  const [running] = await tx.select().from(suggestionRuns).where(and(eq(suggestionRuns.projectId, projectId), eq(suggestionRuns.status, 'running')));
+  const [running] = await tx
+    .select()
+    .from(suggestionRuns)
+    .where(and(eq(suggestionRuns.projectId, projectId), eq(suggestionRuns.status, 'running')));
   if (running) return running.id;
 
   // Unread ones come first, so that comments which need a person never crowd out the rest.
@@ -34,19 +44,27 @@ export async function startRun(services: Services, tx: Database, projectId: stri
     .filter(({ answered }) => !answered)
     .sort((a, b) => Number(a.reading?.readAt ?? 0) - Number(b.reading?.readAt ?? 0))
     .slice(0, limits.commentsPerSuggestionRun);
-  const timelineOf = await timelinesOf(tx, chosen.map(({ versionId }) => versionId));
+  const timelineOf = await timelinesOf(
+    tx,
+    chosen.map(({ versionId }) => versionId),
+  );
   const hasModel = (await readModelStates(tx)).language.status === 'ready';
   const [readings, waitingIds]: [Reading[], string[]] = [[], []];
   for (const comment of chosen) {
-    const scene = { ...comment, timeline: timelineOf(comment.versionId) };
+    const scene = { ...comment, timeline: timelineOf(comment.versionId), spelling };
     const reading = readPhrases(scene);
-    if (reading.understood || !hasModel) readings.push({ commentId: comment.id, scene, ...reading });
+    if (!reading.unread || !hasModel) readings.push({ commentId: comment.id, scene, ...reading });
     else waitingIds.push(comment.id);
     await yieldToRequests();
   }
 
   const status = waitingIds.length > 0 ? 'running' : 'done';
-  const run = found(await tx.insert(suggestionRuns).values({ projectId, status, waitingIds, commentCount: chosen.length }).returning());
+  const run = found(
+    await tx
+      .insert(suggestionRuns)
+      .values({ projectId, status, waitingIds, commentCount: chosen.length })
+      .returning(),
+  );
   await recordReadings(tx, run.id, newest, readings);
   if (status === 'running') await services.jobs.enqueue(tx, runQueue, { runId: run.id });
   await announceSuggestions(services, tx, projectId);
@@ -57,15 +75,35 @@ export async function startRun(services: Services, tx: Database, projectId: stri
 async function failRun(services: Services, { id, projectId }: RunRow, failure: RunRow['failure']) {
   await services.db.transaction(async (tx) => {
     await lockNewestVersion(tx, projectId);
-    const undecided = tx.select({ id: suggestions.id }).from(suggestions).where(and(eq(suggestions.projectId, projectId), eq(suggestions.status, 'proposed')));
+    const undecided = tx
+      .select({ id: suggestions.id })
+      .from(suggestions)
+      .where(and(eq(suggestions.projectId, projectId), eq(suggestions.status, 'proposed')));
     const ofRun = eq(suggestionSources.runId, id);
-    const takenBack = await tx.delete(suggestionSources).where(and(ofRun, inArray(suggestionSources.suggestionId, undecided))).returning();
+    const takenBack = await tx
+      .delete(suggestionSources)
+      .where(and(ofRun, inArray(suggestionSources.suggestionId, undecided)))
+      .returning();
     await tx.delete(suggestions).where(and(eq(suggestions.runId, id), eq(suggestions.status, 'proposed')));
-    const decided = tx.select().from(suggestionSources).where(and(ofRun, eq(suggestionSources.commentId, commentReadings.commentId)));
+    const decided = tx
+      .select()
+      .from(suggestionSources)
+      .where(and(ofRun, eq(suggestionSources.commentId, commentReadings.commentId)));
     const readInRun = eq(commentReadings.runId, id);
     await tx.delete(commentReadings).where(and(readInRun, notExists(decided)));
-    await tx.delete(commentReadings).where(and(readInRun, inArray(commentReadings.commentId, takenBack.map(({ commentId }) => commentId))));
-    await tx.update(suggestionRuns).set({ status: 'failed', failure, droppedCount: 0 }).where(eq(suggestionRuns.id, id));
+    await tx.delete(commentReadings).where(
+      and(
+        readInRun,
+        inArray(
+          commentReadings.commentId,
+          takenBack.map(({ commentId }) => commentId),
+        ),
+      ),
+    );
+    await tx
+      .update(suggestionRuns)
+      .set({ status: 'failed', failure, droppedCount: 0 })
+      .where(eq(suggestionRuns.id, id));
     await announceSuggestions(services, tx, projectId);
   });
 }
@@ -78,12 +116,19 @@ export async function continueRun(services: Services, model: LanguageModel, runI
   try {
     for (const [index, commentId] of run.waitingIds.entries()) {
       const scene = await openScene(db, commentId);
-      const reading = scene && { commentId, scene, ...readAnswer(await model.read(commentId, scene), scene) };
+      const reading = scene && {
+        commentId,
+        scene,
+        ...(await readComment(scene, (question) => model.answer(commentId, question))),
+      };
       await db.transaction(async (tx) => {
         const newest = await lockNewestVersion(tx, run.projectId);
         if (reading && (await openScene(tx, commentId))) await recordReadings(tx, runId, newest, [reading]);
         const waitingIds = run.waitingIds.slice(index + 1);
-        await tx.update(suggestionRuns).set({ waitingIds, status: waitingIds.length > 0 ? 'running' : 'done' }).where(eq(suggestionRuns.id, runId));
+        await tx
+          .update(suggestionRuns)
+          .set({ waitingIds, status: waitingIds.length > 0 ? 'running' : 'done' })
+          .where(eq(suggestionRuns.id, runId));
         await announceSuggestions(services, tx, run.projectId);
       });
     }

@@ -35,7 +35,16 @@ export const promptPrefix: ChatTurn[] = [
 
 /** The turn that follows the prefix. It shows only the lines that the comment quotes, since others draw a model to them. */
 export function questionFor({ timeline, text }: Scene): string {
-  const lines = [...timeline.texts.map(({ content }) => content), ...timeline.speech.map((item) => item.text)];
+  const lines = [
+    ...timeline.texts.map(({ content }) => content),
+    ...timeline.speech.map((item) => item.text),
+  ];
   const quoted = lines.filter((line) => mentionWeight(line, fold(text)) > 0);
-  return question(quoted.slice(0, 2).map((line) => [...line].slice(0, 60).join('')), text);
+  return question(
+    quoted.slice(0, 2).map((line) => [...line].slice(0, 60).join('')),
+    text,
+  );
 }
+
+/** The comment alone, for a model that takes no instructions. */
+export const commentIn = (asked: string): string => asked.replace(/^\[the video says: [^]*?\]\n/, '');

@@ -10,7 +10,7 @@ export interface AnswerToken {
 }
 
 /** Below this, a small model is guessing, and a wrong card costs more than a missing one. */
-const leastConfidence = 0.4;
+const leastConfidence = 0.5;
 
 /** How sure the model was of each entry of its list, the choice to add the entry included. */
 function confidences(tokens: AnswerToken[]): number[] {
@@ -26,13 +26,18 @@ function confidences(tokens: AnswerToken[]): number[] {
 }
 
 /** New words must be the comment's own, or a respelling of the video's. A model may invent none. */
-function wordedAsk({ in: about, old, new: words }: Exclude<Answer[number], string>, scene: Scene): Ask | undefined {
+function wordedAsk(
+  { in: about, old, new: words }: Exclude<Answer[number], string>,
+  scene: Scene,
+): Ask | undefined {
   const quoted = words.trim() !== '' && fold(scene.text).includes(fold(words));
   if (!old) return quoted ? { about, change: 'add', new: words } : undefined;
   const { texts, speech } = scene.timeline;
   const contents = about === 'text' ? texts.map(({ content }) => content) : speech.map(({ text }) => text);
   const exists = contents.some((content) => fold(content).includes(fold(old)));
-  return exists && (quoted || editDistance(old, words) <= 2) ? { about, change: 'reword', old, new: words } : undefined;
+  return exists && (quoted || editDistance(old, words) <= 2)
+    ? { about, change: 'reword', old, new: words }
+    : undefined;
 }
 
 const askOf = (label: string) => labelledAsks.get(remedies[label] ?? label);
@@ -51,7 +56,10 @@ export function readAnswer(tokens: AnswerToken[], scene: Scene): { intents: Inte
   if (!answer) return { intents: [], droppedCount: 1 };
   const sureOf = confidences(tokens);
   const asks = answer
-    .filter((entry, index) => (sureOf[index] ?? 1) >= leastConfidence && (typeof entry !== 'string' || askOf(entry)))
+    .filter(
+      (entry, index) =>
+        (sureOf[index] ?? 1) >= leastConfidence && (typeof entry !== 'string' || askOf(entry)),
+    )
     .map((entry) => (typeof entry === 'string' ? askOf(entry) : wordedAsk(entry, scene)));
   const intents = asks.flatMap((ask) => (ask ? [{ ...ask, said: scene.text, named: scene.text }] : []));
   return { intents, droppedCount: asks.length - intents.length };

@@ -31,8 +31,9 @@ export function placeText(
   text: TextItem,
   said: string,
   scene: Scene,
-  timeline: Timeline,
+  landmark?: TextItem,
 ): { x?: number; y?: number } {
+  const { timeline } = scene;
   const box = estimateTextBox(text, timeline.canvas);
   const [halfWidth, halfHeight] = [box.width / 2, box.height / 2];
   const by = step * stepsIn(said);
@@ -64,6 +65,10 @@ export function placeText(
       ...(!level && { y: tidy(clamp(y, halfHeight, 1 - halfHeight)) }),
     };
   }
+  if (landmark && (to === 'up' || to === 'down') && !/than|away|より/.test(said)) {
+    const apart = halfHeight + estimateTextBox(landmark, timeline.canvas).height / 2 + 0.015;
+    return { x: landmark.x, y: tidy(clamp(landmark.y + (to === 'up' ? -apart : apart), 0, 1)) };
+  }
   switch (to) {
     case 'up':
       return { y: vertical(text.y - by, -1) };
@@ -87,7 +92,7 @@ export function placeText(
       };
     }
     case 'center': {
-      const across = terms('horizontally|left|right|side', '左右|横|揃え|ぞろえ').test(said);
+      const across = terms('horizontally|left|right|side|line', '左右|横|揃え|ぞろえ').test(said);
       const both =
         terms('middle|dead|screen|frame|vertically', '真ん中|まんなか|画面|ど真').test(said) && !across;
       return text.x === 0.5 || /vertically|上下/.test(said)

@@ -6,16 +6,17 @@ import { carryPatch } from '../carryPatch';
 import type { Intent, IntentAbout } from '../intent';
 import { patchSchema } from '../patch.schema';
 import type { Scene } from '../scene';
-import { findSpeech, findTexts, spokenRange } from '../targets/findTargets';
-import { fold } from '../words/terms';
+import { findSpeech, spokenRange } from '../targets/findSpeech';
+import { findTexts } from '../targets/findTexts';
 import { proposeCut } from './proposeCut';
 import { proposeForMusic, proposeForPicture, proposeForSound, proposeSpeechVolume } from './proposeLevels';
 import { proposeForText, proposeNewText, startOfAddition } from './proposeText';
 import { retime } from './retime';
 import { reword } from './reword';
+import { wordsOf } from './wordsOf';
 
 function proposeForSpeech(intent: IntentAbout<'voiceover'>, scene: Scene, newId: () => string): Proposal[] {
-  const said = fold(intent.said);
+  const said = wordsOf(intent);
   if (intent.change === 'add') {
     const voice =
       scene.timeline.speech.find(({ text }) => /[ぁ-鿿]/.test(text) === /[ぁ-鿿]/.test(intent.new))?.voice ??
@@ -30,13 +31,16 @@ function proposeForSpeech(intent: IntentAbout<'voiceover'>, scene: Scene, newId:
     if (intent.change === 'reword')
       return [
         {
-          patch: { op: 'set', targetId, field: 'text', value: reword(item.text, intent.old, intent.new) },
+          patch: { op: 'set', targetId, field: 'text', value: reword(item.text, intent) },
           exact: true,
         },
       ];
     if (intent.change === 'louder' || intent.change === 'quieter')
       return proposeSpeechVolume(intent, item, scene.timeline);
-    const { startMs = item.startMs, exact } = retime(intent.change, spokenRange(item), said, scene);
+    const { startMs = item.startMs, exact } = retime(
+      { change: intent.change, now: spokenRange(item), said },
+      scene,
+    );
     return [{ patch: { op: 'set', targetId, field: 'startMs', value: startMs }, exact }];
   });
 }
@@ -55,7 +59,9 @@ function proposeOnScene(intent: Intent, seen: Scene, scene: Scene, newId: () => 
       return proposeForSpeech(intent, scene, newId);
     case 'text':
       if (intent.change === 'add') return proposeNewText(intent, scene, newId());
-      return findTexts(intent, seen).flatMap(({ id }) => scene.timeline.texts.filter((text) => text.id === id)).flatMap((text) => proposeForText(intent, text, scene, scene.timeline));
+      return findTexts(intent, seen)
+        .flatMap(({ id }) => scene.timeline.texts.filter((text) => text.id === id))
+        .flatMap((text) => proposeForText(intent, text, scene));
   }
 }
 
@@ -63,11 +69,17 @@ function proposeOnScene(intent: Intent, seen: Scene, scene: Scene, newId: () => 
 function withNewestValues(seen: Timeline, newest: Timeline): Timeline {
   if (sameValue(seen.clips, newest.clips)) return { ...newest, canvas: seen.canvas };
   const back = spanCarrier(newest, seen);
-  const byId = <Item extends { id: string }>(items: Item[], { id }: Item) => items.find((item) => item.id === id);
+  const byId = <Item extends { id: string }>(items: Item[], { id }: Item) =>
+    items.find((item) => item.id === id);
   return {
     ...newest,
     canvas: seen.canvas,
-    clips: seen.clips.map((clip) => ({ ...(byId(newest.clips, clip) ?? clip), assetId: clip.assetId, inMs: clip.inMs, outMs: clip.outMs })),
+    clips: seen.clips.map((clip) => ({
+      ...(byId(newest.clips, clip) ?? clip),
+      assetId: clip.assetId,
+      inMs: clip.inMs,
+      outMs: clip.outMs,
+    })),
     texts: newest.texts.map((text) => ({ ...text, ...back(text) })),
     speech: newest.speech.map((item) => ({ ...item, startMs: back(spokenRange(item)).startMs })),
   };

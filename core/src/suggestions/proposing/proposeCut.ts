@@ -3,7 +3,7 @@ import { durationOf } from '../../timeline/placement';
 import type { Proposal } from '../agreement';
 import type { Intent } from '../intent';
 import type { Scene } from '../scene';
-import { findClip } from '../targets/findTargets';
+import { findClip } from '../targets/findClip';
 import { fold, terms } from '../words/terms';
 import { rangeIn, rightHere, theEnd, theStart, timesIn } from '../words/times';
 
@@ -19,7 +19,7 @@ const aShot = terms('shot|clip|scene', 'シーン|クリップ|場面|のカッ�
 
 function statedRange(words: string, intent: Intent, scene: Scene): Span | undefined {
   const durationMs = durationOf(scene.timeline);
-  const range = rangeIn(words);
+  const range = rangeIn(words, true);
   if (range) return range;
   const [time] = timesIn(words);
   const here = scene.timeMs;

@@ -5,8 +5,9 @@ import type { Proposal } from '../agreement';
 import type { Intent, IntentAbout } from '../intent';
 import { targetOf } from '../patch';
 import type { Scene } from '../scene';
-import { findClip } from '../targets/findTargets';
+import { findClip } from '../targets/findClip';
 import { factorIn, percentIn, stepsIn } from '../words/amounts';
+import { wordsOf } from './wordsOf';
 import { fold, terms } from '../words/terms';
 import { clamp, tidy } from './numbers';
 
@@ -58,7 +59,7 @@ export function proposeForPicture(intent: IntentAbout<'picture'>, scene: Scene):
 }
 
 function proposeVolume(targetId: string, intent: Intent, timeline: Timeline, max: number): Proposal[] {
-  const said = fold(intent.said);
+  const said = wordsOf(intent);
   const patch = { op: 'set', targetId, field: 'volume', value: 0 } as const;
   if (intent.change === 'remove') return [{ patch, exact: true }];
   const now = Number(targetOf(timeline, patch)?.values.volume);

@@ -1,13 +1,16 @@
 import { addTitle } from '../../editing/items';
 import { limits } from '../../limits';
 import { durationOf } from '../../timeline/placement';
-import type { TextItem, Timeline } from '../../timeline/timeline.schema';
+import type { TextItem } from '../../timeline/timeline.schema';
 import type { Proposal } from '../agreement';
 import type { IntentAbout } from '../intent';
 import type { Patch } from '../patch.schema';
 import { placeIn } from '../reading/placeIn';
 import type { Scene } from '../scene';
 import { readDrawing } from '../targets/drawing';
+import { findLandmark } from '../targets/findTexts';
+import { alike } from '../words/likeness';
+import { wordsOf } from './wordsOf';
 import { factorIn, percentIn, pointSizeIn, stepsIn } from '../words/amounts';
 import { colorDistance, colorsIn, mixColors } from '../words/colors';
 import { fold } from '../words/terms';
@@ -39,40 +42,46 @@ function recolored({ color }: TextItem, wanted: string) {
   return { value: colorDistance(color, white) < 0.1 ? yellow : white, exact: false };
 }
 
-/** `text` is the target as it is in `timeline`. Changes of timing are for the comment's own timeline. */
-export function proposeForText(
-  intent: TextIntent,
-  text: TextItem,
-  scene: Scene,
-  timeline: Timeline,
-): Proposal[] {
-  const said = fold(intent.said);
+export function proposeForText(intent: TextIntent, text: TextItem, scene: Scene): Proposal[] {
+  const said = wordsOf(intent);
+  const landmark = findLandmark(said, text, scene);
+  const model = alike.test(said) ? landmark : undefined;
   const set = { op: 'set', targetId: text.id } as const;
-  const one = (patch: Patch | undefined, exact: boolean) => (patch ? [{ patch, exact }] : []);
+  const one = (patch: Patch, exact: boolean) => [{ patch, exact }];
   switch (intent.change) {
     case 'add':
       return [];
     case 'remove':
       return one({ op: 'remove', targetId: text.id, field: 'texts', value: null }, true);
     case 'reword':
-      return one({ ...set, field: 'content', value: reword(text.content, intent.old, intent.new) }, true);
+      return one({ ...set, field: 'content', value: reword(text.content, intent) }, true);
     case 'bigger':
     case 'smaller': {
-      const { value, exact } = resized(text, intent.change === 'bigger', said);
+      const { value, exact } = model
+        ? { value: model.sizePt, exact: true }
+        : resized(text, intent.change === 'bigger', said);
       return one({ ...set, field: 'sizePt', value }, exact);
     }
     case 'color': {
-      const { value, exact } = recolored(text, fold(intent.to));
+      const { value, exact } =
+        model && !intent.to ? { value: model.color, exact: true } : recolored(text, fold(intent.to));
       return one({ ...set, field: 'color', value }, exact);
     }
     case 'move': {
-      const { x = text.x, y = text.y } = placeText(intent.to, text, said, scene, timeline);
+      const { x = text.x, y = text.y } = placeText(intent.to, text, said, scene, landmark);
       const exact = !['up', 'down', 'left', 'right', 'inward', 'away'].includes(intent.to);
       if (x !== text.x && y !== text.y) return one({ ...set, field: 'position', value: { x, y } }, exact);
       return one(x === text.x ? { ...set, field: 'y', value: y } : { ...set, field: 'x', value: x }, exact);
     }
     default: {
-      const { startMs = text.startMs, endMs = text.endMs, exact } = retime(intent.change, text, said, scene);
+      const {
+        startMs = text.startMs,
+        endMs = text.endMs,
+        exact,
+      } = retime(
+        { change: intent.change, now: text, said, landmark: /than|より/.test(said) ? undefined : landmark },
+        scene,
+      );
       if (startMs !== text.startMs && endMs !== text.endMs)
         return one({ ...set, field: 'timing', value: { startMs, endMs } }, exact);
       return one(
@@ -118,7 +127,7 @@ export function proposeNewText(
   const value = {
     ...sized,
     ...span,
-    ...(to && placeText(to, { ...sized, y: 0.5 }, said, scene, scene.timeline)),
+    ...(to && placeText(to, { ...sized, y: 0.5 }, said, scene, findLandmark(said, sized, scene))),
     color: colorsIn(said).at(-1)?.hex ?? plain.color,
   };
   return [{ patch: { op: 'add', targetId: id, field: 'texts', value }, exact: true }];

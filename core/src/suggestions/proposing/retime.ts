@@ -3,95 +3,96 @@ import { durationOf, placeClips } from '../../timeline/placement';
 import type { Scene } from '../scene';
 import { stepsIn } from '../words/amounts';
 import { terms } from '../words/terms';
-import { rangeIn, rightHere, theEnd, timesIn } from '../words/times';
+import { fromTheStart, rangeIn, rightHere, theEnd, timesIn, type SaidTime } from '../words/times';
 import { clamp } from './numbers';
 
-export type TimingChange = 'longer' | 'shorter' | 'earlier' | 'later' | 'retime';
+export interface Retiming {
+  change: 'longer' | 'shorter' | 'earlier' | 'later' | 'retime';
+  now: Span;
+  said: string;
+  /** Another text whose times it should share. */
+  landmark?: Span;
+}
 
 const shortestMs = 1000;
-const ending = terms('until|till|through|ends?|disappears?|gone|off|out', 'まで|消');
-const fromTheStart = terms(
-  '(?:from|at|to) the (?:very )?(?:start|beginning|first frame|top)|(?:right|straight) away|immediately|first frame',
-  '(?:最初|冒頭|頭|始め|はじめ)から|すぐに?出',
-);
+const ending = terms('until|till|til|through|ends?|disappears?|gone|off|out|stay|long', 'まで|消');
+const waiting = /(?:wait|back|hold off|delay|not|n't).*\b(?:until|till?)\b/;
+const aShot = terms('shot|clip|scene', 'シーン|カット');
+const comparative =
+  /^(?: or (?:so|two))? (?:longer|shorter|earlier|later|sooner|more|less)|^(?:ほど|くらい|ぐらい|程度|だけ)?(?:長く|短く|早|遅|[延伸]ば|縮|待|後ろ?に|前に)/;
+
+/** A time can be a moment ("until 0:15"), a length ("for 5 seconds") or a difference ("2 seconds longer"). */
+function timesFrom(time: SaidTime, { change, now, said }: Retiming): Partial<Span> {
+  const [before, after] = [said.slice(0, time.start), said.slice(time.end)];
+  const isDifference =
+    !time.clock &&
+    (/\b(?:by|another|extra|additional)\b[a-z ]*$|あと$|もう$/.test(before) ||
+      /more|extra|another/.test(said.slice(time.start, time.end)) ||
+      comparative.test(after));
+  const isMoment =
+    time.clock ||
+    /\b(?:at|until|till?|from|after)(?: the| about| around)? $/.test(before) ||
+    /^(?:目|地点|あたり|くらい|頃)?(?:から|まで|の|に(?!し)|で消| mark| in)/.test(after);
+  const ofEnd = change === 'longer' || change === 'shorter';
+  if (isMoment && !isDifference)
+    return !waiting.test(before) && (ofEnd || ending.test(said)) ? { endMs: time.ms } : { startMs: time.ms };
+
+  const isLength =
+    !isDifference &&
+    (change === 'retime' ||
+      (ofEnd &&
+        (/\b(?:for|to|least)(?: about| a full)? $/.test(before) || /^(?:間|は|以上|.{0,3}に)/.test(after))));
+  if (isLength && (change !== 'longer' || time.ms > now.endMs - now.startMs))
+    return { endMs: now.startMs + time.ms };
+  if (change === 'earlier' || change === 'later')
+    return { startMs: now.startMs + (change === 'later' ? time.ms : -time.ms) };
+  return { endMs: now.endMs + (change === 'shorter' ? -time.ms : time.ms) };
+}
 
 /** The times that the words give outright, if they give any. */
-function statedTimes(change: TimingChange, now: Span, said: string, scene: Scene): Partial<Span> | undefined {
-  const lengthens = change === 'longer' || change === 'shorter';
-  const range = rangeIn(said);
-  const movesOne =
-    range && Math.abs(range.startMs - now.startMs) < 600 && /\b(?:move|push|shift|delay)\b/.test(said);
-  if (range && !movesOne) return range;
+function statedTimes(retiming: Retiming, scene: Scene): Partial<Span> | undefined {
+  const { change, now, said, landmark } = retiming;
+  const range = rangeIn(said, /\bfrom\b/.test(said));
+  if (range && !(Math.abs(range.startMs - now.startMs) < 600 && /\b(?:move|push|shift|delay)\b/.test(said)))
+    return range;
+  // A time that is already the case is the complaint, and not the wish.
+  const isCurrent = ({ ms, start }: SaidTime) =>
+    (/\bat $/.test(said.slice(0, start)) && (ms === now.startMs || ms === now.endMs)) ||
+    /(?:not|instead of|than|only)(?: at| for)? $/.test(said.slice(0, start));
+  const time = timesIn(said).findLast((candidate) => !isCurrent(candidate));
+  if (time) return timesFrom(time, retiming);
 
-  const times = timesIn(said).filter(
-    ({ start }) => !/(?:not|instead of|than|only)(?: at| for)? $/.test(said.slice(0, start)),
-  );
-  const time = times.at(-1);
-  if (time) {
-    const [before, after] = [said.slice(0, time.start), said.slice(time.end)];
-    const relative =
-      /\b(?:by|another|extra|additional)\b[a-z ]*$|あと$|もう$/.test(before) ||
-      /more|extra|another/.test(said.slice(time.start, time.end)) ||
-      /^(?: or (?:so|two))? (?:longer|shorter|earlier|later|sooner|more|less)|^(?:ほど|くらい|ぐらい|程度|だけ)?(?:長く|短く|早|遅|[延伸]ば|縮|後ろ?に|前に)/.test(
-        after,
-      );
-    const isMoment =
-      time.clock ||
-      /\b(?:at|until|till|from|after)(?: the| about| around)? $/.test(before) ||
-      /^(?:目|地点|あたり|くらい|頃)?(?:から|まで|の|に(?!し)|で消| mark| in)/.test(after);
-    if (!relative && isMoment) {
-      const waits = /(?:wait|hold off|delay|not|n't).*(?:until|till)/.test(before);
-      return !waits && (lengthens || ending.test(said)) ? { endMs: time.ms } : { startMs: time.ms };
-    }
-    const isLength =
-      !relative &&
-      (change === 'retime' ||
-        (lengthens &&
-          (/\b(?:for|to|least)(?: about| a full)? $/.test(before) ||
-            /^(?:間|は|以上|.{0,3}に)/.test(after))));
-    if (isLength && (change !== 'longer' || time.ms > now.endMs - now.startMs))
-      return { endMs: now.startMs + time.ms };
-    const signed = change === 'longer' || change === 'later' ? time.ms : -time.ms;
-    return lengthens ? { endMs: now.endMs + signed } : { startMs: now.startMs + signed };
-  }
-  const durationMs = durationOf(scene.timeline);
-  if (change === 'longer' && (theEnd.test(said) || /rest|whole|entire|ずっと/.test(said))) {
-    const shot = placeClips(scene.timeline).find(({ endMs }) => endMs > now.endMs);
-    return { endMs: shot && terms('shot|clip|scene', 'シーン|カット').test(said) ? shot.endMs : durationMs };
-  }
-  if (!lengthens && change !== 'later' && fromTheStart.test(said)) {
-    const shot =
-      terms('shot|clip|scene', 'シーン|カット').test(said) &&
-      placeClips(scene.timeline).find(({ endMs }) => endMs > now.startMs);
-    return { startMs: shot ? shot.startMs : 0 };
-  }
-  if (rightHere.test(said) || /already/.test(said)) {
-    if (
-      (change === 'earlier' && scene.timeMs < now.startMs - 300) ||
-      (change === 'retime' && !ending.test(said))
-    )
-      return { startMs: scene.timeMs };
-    if (
-      (change === 'longer' && scene.timeMs > now.endMs + 500) ||
-      (change === 'shorter' && scene.timeMs > now.startMs + shortestMs && scene.timeMs < now.endMs - 300)
-    )
-      return { endMs: scene.timeMs };
-  }
-  return undefined;
+  const ofEnd = change === 'longer' || change === 'shorter' || (change === 'retime' && ending.test(said));
+  if (landmark)
+    return ofEnd
+      ? { endMs: landmark.endMs }
+      : { startMs: /after/.test(said) ? landmark.endMs : landmark.startMs };
+  const shotAt = (timeMs: number) =>
+    aShot.test(said) ? placeClips(scene.timeline).find(({ endMs }) => endMs > timeMs) : undefined;
+  if (ofEnd && change !== 'shorter' && (theEnd.test(said) || /rest|whole|entire|ずっと/.test(said)))
+    return { endMs: shotAt(now.endMs)?.endMs ?? durationOf(scene.timeline) };
+  if (!ofEnd && change !== 'later' && fromTheStart.test(said))
+    return { startMs: shotAt(now.startMs)?.startMs ?? 0 };
+
+  const { timeMs } = scene;
+  if (!rightHere.test(said) && !/already/.test(said)) return undefined;
+  if ((change === 'earlier' && timeMs < now.startMs - 300) || (change === 'retime' && !ofEnd))
+    return { startMs: timeMs };
+  const endsHere =
+    change === 'longer'
+      ? timeMs > now.endMs + 500
+      : ofEnd && timeMs > now.startMs + shortestMs && timeMs < now.endMs - 300;
+  return endsHere ? { endMs: timeMs } : undefined;
 }
 
 /** The new times of a text or a speech item, within the video. An end that is left out stays. */
-export function retime(
-  change: TimingChange,
-  now: Span,
-  said: string,
-  scene: Scene,
-): Partial<Span> & { exact: boolean } {
+export function retime(retiming: Retiming, scene: Scene): Partial<Span> & { exact: boolean } {
+  const { change, now, said } = retiming;
   const durationMs = durationOf(scene.timeline);
   const length = now.endMs - now.startMs;
   const steps = stepsIn(said);
-  const stated = statedTimes(change, now, said, scene);
-  const vague: Record<TimingChange, Partial<Span>> = {
+  const stated = statedTimes(retiming, scene);
+  const vague = {
     longer:
       now.endMs > durationMs - 200
         ? { startMs: now.startMs - 2000 * steps }
@@ -101,15 +102,15 @@ export function retime(
     later: { startMs: now.startMs + 1250 * steps },
     retime: {},
   };
-  let { startMs, endMs } = stated ?? vague[change];
-  if (
+  const { startMs, endMs: statedEndMs }: Partial<Span> = stated ?? vague[change];
+  // A start that moves far takes the end with it.
+  const movesWhole =
     startMs !== undefined &&
-    endMs === undefined &&
-    (now.endMs - startMs < shortestMs || now.startMs - startMs > length + 3000) &&
-    !fromTheStart.test(said)
-  )
-    endMs = startMs + length;
-  if (startMs !== undefined) startMs = Math.round(clamp(startMs, 0, durationMs - 200));
-  if (endMs !== undefined) endMs = Math.round(clamp(endMs, 0, durationMs));
-  return { startMs, endMs, exact: stated !== undefined };
+    (now.endMs - startMs < shortestMs || (now.startMs - startMs > length + 3000 && !fromTheStart.test(said)));
+  const endMs = statedEndMs ?? (movesWhole ? startMs + length : undefined);
+  return {
+    startMs: startMs === undefined ? undefined : Math.round(clamp(startMs, 0, durationMs - 200)),
+    endMs: endMs === undefined ? undefined : Math.round(clamp(endMs, 0, durationMs)),
+    exact: stated !== undefined,
+  };
 }

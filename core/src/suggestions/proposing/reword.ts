@@ -33,7 +33,11 @@ function findOld(content: string, old: string): Span | undefined {
 }
 
 /** A title or a spoken line with the correction made, and as little else changed as the words allow. */
-export function reword(content: string, old: string, words: string): string {
+export function reword(
+  content: string,
+  { old, new: words, appends }: { old: string; new: string; appends?: boolean },
+): string {
+  if (appends) return /[ぁ-鿿]/.test(words) ? content + words : `${content} ${words}`;
   const replace = ({ start, end }: Span, given: string) =>
     (content.slice(0, start) + inCaseOf(content.slice(start, end), given) + content.slice(end))
       .replace(/ {2,}/g, ' ')
@@ -41,6 +45,10 @@ export function reword(content: string, old: string, words: string): string {
 
   const named = findOld(content, old);
   if (named) {
+    // "21時じゃなくて22時まで" corrects the hour, and the rest is the sentence's own grammar.
+    const fact = correctedValue(old, words);
+    if (fact && /^[ぁ-ゟ]+$/.test(words.slice(fact.end)) && fact.start === 0 && fact.old === old)
+      return replace(named, fact.new);
     // "'Cinamon' should be 'Maple Cinnamon'" repeats a neighbour, which must not end up there twice.
     const [before, after] = [content.slice(0, named.start), content.slice(named.end)];
     const repeated = (lengths: number, fits: (length: number) => boolean) =>

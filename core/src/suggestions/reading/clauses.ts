@@ -7,6 +7,7 @@ import { approving, asking, askingPolitely, denying, inquiring } from '../words/
 export const fillers = { text: '§', speech: '¶', quotation: '¤' };
 
 export interface Sentence extends Span {
+  cue: string;
   question: boolean;
 }
 
@@ -21,15 +22,16 @@ export interface Clause extends Span {
   praise: boolean;
 }
 
-const sentenceBreak = /(?<![ap]\.m|\be\.g|\bi\.e|\bvs|\bst)\.+(?=\s|$)|[!?。]+|\n/;
+const sentenceBreak = /(?<![ap]\.m|\be\.g|\bi\.e|\bvs|\bst|(?:^|\s)\d)\.+(?=\s|$)|[!?。]+|\n/;
 const clauseBreak = new RegExp(
   [
     String.raw`(?:,(?!\d{3})|;|:(?= )|\s-+\s|—|、|(?<!e\.g)\.{2,}|…)\s*(?:(?:and|but|also|plus|then|so|though)\s)*`,
-    String.raw`(?<!black|nice|\d|\ds|seconds?|here|each) (?:and|&|\+) (?:(?:also|then) )?`,
+    String.raw`(?<!black|nice|\d|\ds|seconds?|here|each|between [a-z-]+) (?:and|&|\+) (?!a half)(?:(?:also|then) )?`,
+    String.raw`(?:^| )\(?\d[).] | \(|\) ?`,
     String.raw` (?:but|because|since|although|otherwise) `,
     String.raw` so (?=that|it|i |we |you |people|they|the |please|can |could|let|maybe)`,
-    String.raw`(?<=けど|けれど|ですが|ますが|ので|[いるすだ]から)`,
-    String.raw`(?<=[しげせめっきぎく]て)(?![下欲頂見良貰])(?=[一-鿿゠-ヿa-z§¶¤]|もう|もっと)`,
+    String.raw`(?<=けど|けれど|ですが|ますが|ので|のと|[いるすだ]から)`,
+    String.raw`(?<=[しげせめっきぎく]て)(?![下欲頂見良貰]|大丈夫|結構|ok|正解)(?=[一-鿿゠-ヿa-z§¶¤]|もう|もっと)`,
     String.raw`(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ヿ一-鿿])`,
   ].join('|'),
 );
@@ -73,9 +75,8 @@ export function clausesOf(scene: Scene): Clause[] {
   const cue = withFillers(scene);
   return splitAt(sentenceBreak, cue, { start: 0, end: cue.length }).flatMap(({ start, end, closer }) => {
     const whole = (cue.slice(start, end) + closer).trim();
-    // In "Is that needed? If not, cut it", the comma starts a request of its own.
     const question = inquiring.test(whole) && !askingPolitely.test(whole);
-    const sentence = { start, end, question };
+    const sentence = { start, end, question, cue: whole };
     return splitAt(clauseBreak, cue, sentence).map(({ start: from, end: to, joint }) => {
       const words = cue.slice(from, to).trim();
       const praise = approving.test(words) && !asking.test(words) && !denying.test(words);

@@ -1,8 +1,6 @@
 import { scales, type Pole, type Scale } from '../words/scales';
 import { findAll, type Found } from '../words/terms';
-
-/** How plainly a clause asks. A plainer request overrules a vaguer one on the same thing. */
-export const plainness = { symptom: 0, description: 1, complaint: 2, request: 3 };
+import { plainness } from './statement';
 
 export interface Leaning {
   scale: Scale;
@@ -13,7 +11,10 @@ export interface Leaning {
 }
 
 const hedges =
-  '(?:(?:a|bit|little|lot|touch|tad|much|way|very|really|quite|super|nice|and|slightly|just|even|as|that|so) )*';
+  '(?:(?:a|bit|little|lot|touch|tad|much|way|very|really|quite|super|nice|and|slightly|just|even|as|that|so|far|noticeably) )*';
+
+const attributive =
+  /^ (?:(?:red|orange|yellow|green|blue|purple|pink|gr[ae]y)\b|(?:text|title|head|caption|price|letter|word))/;
 
 /** Whether an adjective is asked for ("make it big"), or complained of ("so big"). */
 function readState(cue: string, { start, end, text }: Found): { wanted: boolean; plainness: number } {
@@ -21,7 +22,9 @@ function readState(cue: string, { start, end, text }: Found): { wanted: boolean;
   const follows = (words: string) => new RegExp(`\\b(?:${words}) ${hedges}$`).test(before);
   if (
     follows('too|overly|less') ||
-    /すぎ|過ぎ/.test(text) ||
+    /すぎ|過ぎ|なくて/.test(text) ||
+    (text.endsWith('くない') && /^(?:ですか|でしょう|$)/.test(after)) ||
+    /n'?t (?:need|have) to be /.test(before) ||
     /(?:not|n'?t) .*\b(?:so|as|that|this) $/.test(before)
   )
     return { wanted: false, plainness: plainness.complaint };
@@ -44,7 +47,7 @@ function readPole(cue: string, scale: Scale, more: boolean, { wish, state, sympt
       new RegExp(`.(?:\\b(?:is|are|was|looks?|seems?|feels?|sounds?|gets?)|'s) ${hedges}$`).test(
         cue.slice(0, words.start),
       ) &&
-      !/\b(?:if|so|until|sure)\b/.test(cue);
+      !/\b(?:if|so (?:it|that|the)|until|sure|make)\b/.test(cue);
     return {
       scale,
       words,
@@ -54,11 +57,13 @@ function readPole(cue: string, scale: Scale, more: boolean, { wish, state, sympt
   });
   const states = (state ? findAll(state, cue) : []).flatMap((words) => {
     const [before, after] = [cue.slice(0, words.start), cue.slice(words.end)];
+    if (/\bas $/.test(before) && after.startsWith(' as')) return [];
     // In "the small text" and "小さい文字", the adjective only says which one is meant.
     const picksOut =
+      (attributive.test(after) && !/\b(?:too|so|want|need|make|use|more|less)\b/.test(before)) ||
       (/\b(?:the|that|this|those|a) $/.test(before) &&
         /^ (?!here|on|in|to|for|side|and)[a-z§]/.test(after)) ||
-      (words.text.endsWith('い') && /^[一-鿿゠-ヿ](?<![気感印])/.test(after));
+      (words.text.endsWith('い') && /^[一-鿿゠-ヿ](?<![気感印笑])/.test(after));
     const satisfied = after.startsWith(' enough') && !/not|n'?t/.test(before);
     if (picksOut || satisfied) return [];
     const read = readState(cue, words);

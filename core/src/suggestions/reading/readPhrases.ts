@@ -1,71 +1,35 @@
 import type { Ask, Intent } from '../intent';
 import type { Scene } from '../scene';
 import { readDrawing } from '../targets/drawing';
-import { findTexts } from '../targets/findTargets';
-import { foreignNouns } from '../words/nouns';
 import { fold } from '../words/terms';
-import { approving, beyondRepair, beyondTools, declining, ordering } from '../words/tone';
+import { namesStretch } from '../words/times';
+import {
+  approving,
+  beyondRepair,
+  beyondTools,
+  contrasting,
+  declining,
+  ordering,
+  retracting,
+} from '../words/tone';
 import { clausesOf, type Clause } from './clauses';
-import { plainness } from './leanings';
+import { plainest, type Candidate } from './plainest';
 import { readClause } from './readClause';
+import { misspelling, readSpelling } from './readSpelling';
 import { readWording } from './readWording';
-import { subjectOf, type Subject } from './subjects';
+import { isHeard, plainness } from './statement';
+import { subjectOf, subjectsOf } from './subjects';
+import { tidyTyping } from './tidyTyping';
 
 export interface PhraseReading {
   intents: Intent[];
-  /** False when the reader could not tell what the comment wants, which is then for the model to say. */
-  understood: boolean;
+  /** The words that may hold a request which the reader could not make out. They are for the model. */
+  unread?: string;
   /** The comment asks for something that no card can do, perhaps beside things that one can. */
   beyondTools: boolean;
 }
 
-interface Candidate {
-  intent: Intent;
-  plainness: number;
-}
-
-const opposites = [
-  ['bigger', 'smaller'],
-  ['longer', 'shorter', 'earlier', 'later', 'retime'],
-  ['brighter', 'darker'],
-  ['more contrast', 'less contrast'],
-  ['more color', 'less color'],
-  ['louder', 'quieter'],
-];
-const axisOf = ({ change }: Ask) => opposites.find((changes) => changes.includes(change))?.[0] ?? change;
-
-/** "Too dark, brighten it" is one request, and so is "I can't read it, make it white". */
-function plainest(candidates: Candidate[], scene: Scene): Intent[] {
-  const heard = ({ about }: Intent) => ['music', 'sound', 'voiceover'].includes(about);
-  const targetOf = (intent: Intent) =>
-    intent.change === 'add'
-      ? intent.new
-      : intent.about === 'text'
-        ? findTexts(intent, scene)[0]?.id
-        : intent.about;
-  const kept: Candidate[] = [];
-  for (const candidate of [...candidates].sort((a, b) => b.plainness - a.plainness)) {
-    const { intent } = candidate;
-    const overruled = kept.some(({ intent: other }) => {
-      const sameTarget = targetOf(other) === targetOf(intent);
-      const isReason =
-        candidate.plainness < plainness.request &&
-        (other.change === 'cut'
-          ? intent.about !== 'text' && intent.about !== 'music'
-          : sameTarget && other.change === 'remove');
-      if (isReason || (sameTarget && axisOf(other) === axisOf(intent))) return true;
-      return (
-        candidate.plainness === plainness.symptom &&
-        (sameTarget ||
-          other.said === intent.said ||
-          (heard(other) && heard(intent)) ||
-          (other.about !== intent.about && !heard(intent) && !heard(other) && /see|見え/.test(intent.said)))
-      );
-    });
-    if (!overruled) kept.push(candidate);
-  }
-  return candidates.filter((candidate) => kept.includes(candidate)).map(({ intent }) => intent);
-}
+const asksNothing = ({ praise, sentence, cue }: Clause) => praise || sentence.question || declining.test(cue);
 
 /** Takes the new wording out of each sentence, so that the rest can be read for other requests. */
 function readWordings(clauses: Clause[], scene: Scene) {
@@ -73,13 +37,21 @@ function readWordings(clauses: Clause[], scene: Scene) {
   const worded = new Set<Clause>();
   for (const sentence of new Set(clauses.map((clause) => clause.sentence))) {
     const own = clauses.filter((clause) => clause.sentence === sentence);
-    if (sentence.question || own.every(({ praise, cue }) => praise || declining.test(cue))) continue;
-    const wording = readWording(scene.text.slice(sentence.start, sentence.end), scene);
+    const wording = own.every(asksNothing)
+      ? undefined
+      : readWording(scene.text.slice(sentence.start, sentence.end), scene);
     if (!wording) continue;
     const [start, end] = [sentence.start + wording.span.start, sentence.start + wording.span.end];
     const holders = own.filter((clause) => clause.start < end && clause.end > start);
-    if (holders.some(({ cue, praise }) => beyondTools.test(cue) || (praise && own.length === 1))) continue;
-    holders.forEach((clause) => worded.add(clause));
+    if (holders.some(({ cue }) => beyondTools.test(cue) || declining.test(cue))) continue;
+    // "Drop the word X and say Y" removes nothing but the word.
+    const old = wording.ask.change === 'reword' ? fold(wording.ask.old) : '';
+    for (const clause of own)
+      if (
+        holders.includes(clause) ||
+        (old && /\bwords?\b/.test(clause.cue) && fold(clause.said).includes(old))
+      )
+        worded.add(clause);
     const said = scene.text.slice(holders[0]?.start, start) + scene.text.slice(end, holders.at(-1)?.end);
     const named = subjectOf(holders[0]?.cue.replace(/[¤§]/g, '') ?? '', scene)
       ? said
@@ -89,74 +61,98 @@ function readWordings(clauses: Clause[], scene: Scene) {
   return { candidates, worded };
 }
 
-/** Answers plain requests in English and Japanese at once, from their grammar and a vocabulary of editing. */
-export function readPhrases(scene: Scene): PhraseReading {
-  if (ordering.test(fold(scene.text))) return { intents: [], understood: true, beyondTools: false };
-  const clauses = clausesOf(scene);
-  const { candidates, worded } = readWordings(clauses, scene);
-  const addsText = candidates.some(({ intent }) => intent.change === 'add');
-  const drawnOn = readDrawing(scene).marked.length > 0;
-  const subjects = clauses.map(({ cue }): Subject | undefined => {
-    const subject = subjectOf(cue, scene);
-    return drawnOn &&
-      (subject === 'unknown' ||
-        subject === 'hint' ||
-        (subject === 'shot' && /\b(?:bit|part)\b|部分/.test(cue)))
-      ? 'text'
-      : subject;
-  });
-  const pleased =
-    clauses.some(({ praise }) => praise) &&
-    !/\b(?:but|though|however|only|except|just)\b|けど|ですが|ただ/.test(fold(scene.text));
+/** What a comment with no request in its words asks for by what it points at. */
+function readPointing(scene: Scene, clauses: Clause[]): Ask | undefined {
+  const { destination, marked, crossedOut } = readDrawing(scene);
+  if (destination && marked.length > 0) return { about: 'text', change: 'move', to: 'as drawn' };
+  if (crossedOut) return { about: 'text', change: 'remove' };
+  const ofFootage = clauses.every(({ cue }) =>
+    [undefined, 'shot', 'unknown'].includes(subjectOf(cue, scene)),
+  );
+  return (
+    readSpelling(scene) ??
+    (ofFootage && namesStretch(fold(scene.text)) ? { about: 'footage', change: 'cut' } : undefined)
+  );
+}
 
+/** Answers plain requests in English and Japanese at once, from their grammar and a vocabulary of editing. */
+export function readPhrases(given: Scene): PhraseReading {
+  const scene = { ...given, text: tidyTyping(given.text, given.spelling.isWord) };
+  const whole = fold(scene.text);
+  if (ordering.test(whole)) return { intents: [], beyondTools: false };
+  const all = clausesOf(scene);
+  const clauses = all.slice(all.findLastIndex(({ cue }) => retracting.test(cue)) + 1);
+  const { candidates, worded } = readWordings(clauses, scene);
+  const entire = { said: scene.text, named: scene.text };
+  const respelled =
+    candidates.length === 0 && misspelling.test(whole) && !clauses.every(asksNothing) && readSpelling(scene);
+  if (respelled) candidates.push({ intent: { ...respelled, ...entire }, plainness: plainness.request });
+
+  const addsText = candidates.some(({ intent }) => intent.change === 'add');
+  // Amid praise, "so bright!" is more praise, and "it was too dark" before it is history.
+  const pleased = clauses.some(({ praise }) => praise) && !contrasting.test(whole);
   let outOfReach = false;
-  for (const [index, clause] of clauses.entries()) {
-    const { cue } = clause;
-    if (clause.praise || clause.sentence.question || declining.test(cue) || worded.has(clause)) continue;
-    const lenders = [...clauses.keys()].filter(
-      (at) => subjects[at] && (at <= index || clauses[at]?.sentence === clause.sentence),
-    );
-    const earlier = lenders.filter((at) => at <= index);
-    // "The price hides her face, move it": a noun that could be a title lends itself before one that cannot.
-    const lender =
-      (subjects[index] ? index : earlier.filter((at) => subjects[at] !== 'unknown').at(-1)) ??
-      earlier.at(-1) ??
-      lenders[0];
-    const borrowed = lender === undefined ? undefined : subjects[lender];
-    const lent = lender !== index;
-    const subject = lent && drawnOn && borrowed !== 'music' && borrowed !== 'shot' ? 'text' : borrowed;
+  for (const [index, { clause, subject, lender }] of subjectsOf(clauses, scene).entries()) {
+    const { cue, said } = clause;
+    if (
+      asksNothing(clause) ||
+      worded.has(clause) ||
+      (/\b(?:was|were)\b|かった/.test(cue) &&
+        clauses.slice(index).some(({ praise }) => praise) &&
+        !/\botherwise\b|以外/.test(whole))
+    )
+      continue;
+    const lent = lender !== clause;
     const readings =
-      beyondTools.test(cue) || (addsText && lent) ? [] : readClause({ cue, subject, lent, scene });
+      beyondTools.test(cue) || (addsText && lent && !isHeard(subject))
+        ? []
+        : readClause({ cue, subject, lent, scene });
     outOfReach ||=
       beyondTools.test(cue) ||
-      (readings.length === 0 &&
-        (beyondRepair.test(cue) || (foreignNouns.test(cue) && subject === 'foreign')));
+      (readings.length === 0 && (beyondRepair.test(cue) || (subject === 'foreign' && !lent)));
 
+    // In "the title and the price are too small", the first clause is only a noun.
     const previous = clauses[index - 1];
     const listed =
       clause.joint === 'and' &&
-      subjects[index - 1] === 'text' &&
       !lent &&
       previous &&
+      subjectOf(previous.cue, scene) === 'text' &&
       !previous.praise &&
       !worded.has(previous) &&
       !candidates.some(({ intent }) => intent.said === previous.said);
-    const named = listed ? `${previous.said} and ${clause.said}` : (clauses[lender ?? index] ?? clause).said;
-    for (const reading of readings)
-      if (!(
-        pleased &&
-        reading.plainness <= plainness.description &&
-        clauses.some((other) => other.praise && other.sentence === clause.sentence)
-      ))
-        candidates.push({
-          intent: { ...reading.ask, said: clause.said, named },
-          plainness: reading.plainness,
-        });
+    const named = listed ? `${previous.said} and ${said}` : (lender ?? clause).said;
+    const isElsewhere = (other: Clause) =>
+      other.start > clause.start && subjectOf(other.cue, scene) !== undefined;
+    const besidePraise =
+      pleased &&
+      clauses.some(
+        (other) =>
+          other.praise &&
+          (other.sentence === clause.sentence
+            ? !isElsewhere(other)
+            : /[ね!]$|^so /.test(clause.sentence.cue)),
+      );
+    for (const { ask, plainness: plain } of readings)
+      if (!besidePraise || plain > plainness.description)
+        candidates.push({ intent: { ...ask, said, named }, plainness: plain });
   }
 
-  const intents = plainest(candidates, scene);
-  const settled =
-    clauses.every(({ sentence, cue }) => sentence.question || declining.test(cue)) ||
-    (pleased && approving.test(fold(scene.text)));
-  return { intents, beyondTools: outOfReach, understood: intents.length > 0 || outOfReach || settled };
+  const settled = clauses.every(asksNothing);
+  const pointed =
+    candidates.length === 0 &&
+    !settled &&
+    !outOfReach &&
+    !approving.test(whole) &&
+    readPointing(scene, clauses);
+  const kept = pointed ? [{ ...pointed, ...entire }] : plainest(candidates, scene);
+  // A time or an amount often stands in a clause of its own: "too late, it should be there at 0:02".
+  const spare = clauses.filter(
+    (clause) =>
+      !asksNothing(clause) && !worded.has(clause) && !kept.some(({ said }) => said.includes(clause.said)),
+  );
+  const intents = kept.map((intent) => ({ ...intent, aside: spare.map(({ said }) => said).join(', ') }));
+  const understood = intents.length > 0 || settled || clauses.some(({ cue }) => beyondTools.test(cue));
+  const unread = spare.length === all.length ? scene.text : spare.map(({ said }) => said).join(', ');
+  return { intents, beyondTools: outOfReach, unread: understood ? undefined : unread };
 }

@@ -30,7 +30,7 @@ function shapeOf(points: Point[]) {
   );
   const length = points.reduce((sum, point, index) => sum + distance(point, points[index - 1] ?? point), 0);
   const isLine = span > reach && distance(points.at(-1) ?? tail, tail) > span * 0.55 && length < span * 2.2;
-  return { box, span, tail, tip, isLine };
+  return { box, span, tail, tip, isLine, isCross: false };
 }
 type Shape = ReturnType<typeof shapeOf>;
 
@@ -47,7 +47,10 @@ function shapesOf(strokes: { points: Point[] }[]): Shape[] {
     others.some((shape) => isHeadAt(main.tail)(shape) && shape.span < 0.15);
   const line = reversed ? { ...main, tail: main.tip, tip: main.tail } : main;
   const rest = others.filter((shape) => !isHeadAt(line.tip)(shape));
-  return [{ ...line, isLine: !rest.some(crosses) }, ...rest.filter((shape) => !crosses(shape))];
+  return [
+    { ...line, isLine: !rest.some(crosses), isCross: rest.some(crosses) },
+    ...rest.filter((shape) => !crosses(shape)),
+  ];
 }
 
 /** How far a shape is from marking a box: 0 is right on it, and `reach` is a miss. */
@@ -68,6 +71,7 @@ export interface Drawing {
   marked: TextItem[];
   /** Where an arrow leads, or an empty place that is marked. */
   destination?: Point;
+  crossedOut: boolean;
 }
 
 export function readDrawing({ timeline, timeMs, annotation }: Scene): Drawing {
@@ -76,7 +80,8 @@ export function readDrawing({ timeline, timeMs, annotation }: Scene): Drawing {
     .map((text) => ({ text, box: estimateTextBox(text, timeline.canvas) }));
   const marked = new Set<TextItem>();
   let destination: Point | undefined;
-  for (const shape of shapesOf(annotation?.strokes ?? [])) {
+  const shapes = shapesOf(annotation?.strokes ?? []);
+  for (const shape of shapes) {
     const [hit] = shown
       .map((candidate) => ({ ...candidate, miss: missOf(shape, candidate.box) }))
       .filter(({ miss }) => miss < reach)
@@ -89,5 +94,9 @@ export function readDrawing({ timeline, timeMs, annotation }: Scene): Drawing {
     )
       destination = shape.tip;
   }
-  return { marked: [...marked], destination };
+  return {
+    marked: [...marked],
+    destination,
+    crossedOut: marked.size > 0 && shapes.some(({ isCross }) => isCross),
+  };
 }

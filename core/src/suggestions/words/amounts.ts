@@ -29,13 +29,16 @@ export function percentIn(folded: string): { share: number; level: boolean } | u
   return {
     share: Number(match[1]) / (match[2] === '割' ? 10 : 100),
     level:
-      /\b(?:to|at|be) (?:about |around |like |maybe |roughly )?$/.test(before) ||
-      /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after),
+      !/^ (?:[a-z]+er|more|less)\b/.test(after) &&
+      (/\b(?:to|at|be|least|around|about|than) (?:about |around |like |maybe |roughly )?$/.test(before) ||
+        /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after)),
   };
 }
 
 export function pointSizeIn(folded: string): number | undefined {
   const match =
-    /(\d{2,3}) ?(?:pt|px|points?|ポイント)|(?:size (?:to |of )?|サイズ[をは])(\d{2,3})(?![\d%])/.exec(folded);
+    /(\d{2,3}) ?(?:pt|px|points?|ポイント)|(?:size (?:to |of )?|サイズ[をは]|^(?:title|heading|text|font) to )(\d{2,3})(?![\d%:.]| ?s)/.exec(
+      folded,
+    );
   return match ? Number(match[1] ?? match[2]) : undefined;
 }

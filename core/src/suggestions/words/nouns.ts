@@ -3,11 +3,16 @@ import { terms } from './terms';
 /** What people call a text by the job that it does. The target step knows how each looks. */
 export const textRoles = {
   title: terms('titles?|head(?:line|ing|er)|hook|tagline|slogan', 'タイトル|見出し|キャッチ|コピー'),
-  price: terms('prices?|pricing|cost|offer|deal|discount', '価格|値段|金額|料金|プライス'),
+  opener: terms(
+    '(?:opening|first|intro) (?:title|text|caption|line)',
+    '(?:最初|冒頭)の(?:タイトル|文字|テロップ)',
+  ),
+  name: terms('name', '名前|品名|メニュー名|料理名'),
+  price: terms('prices?|pricing|costs?|how much|offer|deal|discount', '価格|値段|金額|料金|プライス'),
   date: terms('dates?|deadline|expiry', '日付|日程|日時|期限|締め?切|開催日'),
-  hours: terms('hours|(?:opening|closing) times?', '営業時間|時間帯'),
+  hours: terms('hours|(?:opening|closing) times?', '営業時間|時間帯|開店|閉店'),
   action: terms('cta|call[ -]to[ -]action', '誘導'),
-  contact: terms('url|website|web address|phone number|handle|hashtag', '電話番号|ハッシュタグ'),
+  contact: terms('urls?|website|web address|phone number|handle|hashtag', '電話番号|ハッシュタグ'),
   terms: terms(
     '(?:small|fine) print|disclaimer|terms|t&cs?|legal|footnote|conditions',
     '注意書き|注釈|注記|但し書き',
@@ -16,8 +21,8 @@ export const textRoles = {
 };
 
 export const textNouns = terms(
-  `texts?|captions?|subtitles?|words?|wording|lettering|letters|font|type|writing|copy|label|overlay|super|name|address`,
-  '文字|テロップ|テキスト|字幕|文言|フォント|表記|一文|文章|名前|品名|キャプション|メニュー名|(?<![誤数赤])字',
+  `texts?|captions?|subtitles?|words?|wording|lettering|letters|font|type|writing|copy|label|overlay|super|address|(?:that|this|the) (?:[a-z]+ )?line|line(?= (?:is|should|needs))`,
+  '文字|テロップ|テキスト|字幕|文言|フォント|表記|一文|文章|キャプション|の行|(?<![誤数赤])字',
 );
 
 export const subjectNouns = {
@@ -35,7 +40,7 @@ export const subjectNouns = {
   sound: terms(
     `audio|sound(?!s)|noises?|dialog(?:ue)?|talking|speaking|interview|mic|chatter|ambien(?:ce|t)|wind|traffic|hum|hiss|
      (?:he|she|they)(?:'s| is|'re| are)? (?:saying|says?)`,
-    '音声|話し?声|歓声|会話|話して|インタビュー|ノイズ|(?<![B-Z])音(?![楽量])',
+    '音声|話し?声|歓声|会話|話して|インタビュー|ノイズ|音(?![楽量])',
   ),
   shot: terms(
     `shots?|clips?|scenes?|footage|picture|image|section|segment|sequence|close[ -]?up|b[ -]?roll|pause|silence|dead air`,
@@ -45,7 +50,7 @@ export const subjectNouns = {
 
 /** Nouns that name the footage only when nothing else is named. */
 export const looseShotNouns = terms(
-  `(?<!(?:a|little|tiny) )bit|part|video|everything|whole thing|intro|outro|opening|ending|beginning|start|end|rest|moment|gap`,
+  `(?<=(?:this|that|the|last|first|whole|next) )bit|part|video|everything|whole thing|intro|outro|opening|ending|beginning|start|end|rest|moment|gap`,
   '部分|動画|全体|ところ|冒頭|最初|最後|ラスト|以降|画面',
 );
 
@@ -62,5 +67,5 @@ export const qualityNouns = terms(
   `size|colou?rs?|colou?ring|position|placement|timing|duration|volume|levels?|brightness|exposure|lighting|light|contrast|
    saturation|grade|top|bottom|left|right|middle|cent(?:er|re)|corner|edge|side|screen|frame|same|way|whole|entire|one|
    first|second|last|next|other|line|thing|time|look|mix|number|info|details|spot|very|overall|upper|lower|circled|arrow`,
-  'サイズ|色|位置|タイミング|時間|表示|音量|ボリューム|明るさ|露出|コントラスト|彩度|[上下左右]|中央|真ん中|場所|配置|秒|[一二]|少し|矢印|丸|方|[大小長]きさ|出|消|スマホ',
+  'サイズ|色|位置|タイミング|時間|表示|音量|ボリューム|明るさ|露出|コントラスト|彩度|[上下左右]|中央|中|場所|配置|秒|[一二]|少し|矢印|丸|方|[大小長]きさ|出|消|スマホ',
 );

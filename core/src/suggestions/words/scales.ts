@@ -12,9 +12,9 @@ export interface Pole {
 
 /** Japanese adjectives ask with 〜く and 〜め, and describe with 〜い, 〜くて and 〜すぎ. */
 const asked = (stems: string) =>
-  `(?:${stems})(?:く(?!て|な[いりっか]|あり|感じ|見え|、?読[みめ])|め|目|い(?:ほう|方)が|くても)`;
+  `(?:${stems})(?:く(?!て|な[いりっかく]|あり|感じ|見え|、?読[みめ])|め|目|い(?:ほう|方)が|くても|くて(?:大丈夫|ok))`;
 const described = (stems: string) =>
-  `(?:${stems})(?:い(?!ほう|方)|くて(?!も)|すぎ|過ぎ|く(?:感じ|見え|ない|ありません|なって)|かった|っ)`;
+  `(?:${stems})(?:い(?!ほう|方)|くて(?!も|大丈夫|ok)|すぎ|過ぎ|く(?:感じ|見え|なくて|ない|ありません|なって)|かった|っ|$)`;
 
 function pole(
   words: { wish: string; state?: string; symptom?: string },
@@ -30,15 +30,16 @@ function pole(
 }
 
 const cannot =
-  "(?:can't|cannot|couldn't|can (?:barely|hardly)|barely|hardly|(?:hard|difficult|impossible|tough|struggl[a-z]+|unable|strain[a-z]*) to|no ?(?:one|body) (?:can|will|could))(?: really| even| quite| be able to)?";
+  "(?:can't|cannot|couldn't|can (?:barely|hardly)|barely|hardly|(?:hard|difficult|impossible|tough|struggl[a-z]+|unable|strain[a-z]*) to|no ?(?:one|body)(?:'s| is)? (?:ever )?(?:can|will|could|going to|gonna))(?: really| even| quite| be able to)?";
 const gap = '(?:[^ ]+ ){0,4}';
+const keeping = String.raw`(?:keep|leave|hold|stay|remain)s? (?!.*\b(?:back|off)\b).*`;
 
 /** Each scale's upper and lower end. */
 export const scales = {
   size: [
     pole(
       {
-        wish: `bigger|larger|enlarge|(?:scale|size|blow) ${gap}up|twice (?:the size|as)|double`,
+        wish: `bigger|larger|enlarge|(?:scale|sizes?|blow) ${gap}up|up a size|twice (?:the size|as)|double`,
         state: 'big|large|huge|massive|giant|gigantic|enormous|oversized',
         symptom: `${cannot} (?:read|see|make out)|unreadable|illegible|squint(?:ing)?|legible|readable|easier to read|
           easy to miss|(?:almost|nearly) missed|stand out|prominent|magnif[a-z]+|emphasi[sz]e?`,
@@ -51,12 +52,12 @@ export const scales = {
     ),
     pole(
       {
-        wish: `smaller|tinier|shrink|downsize|(?:scale|size) ${gap}(?:down|back)|half (?:the|its) size`,
+        wish: `smaller|tinier|shrink|downsize|(?:scale|sizes?) ${gap}(?:down|back)|down a size|half (?:the|its) size`,
         state: 'small(?! print)|tiny(?! bit)|teeny|mini?[su]+cule|microscopic|puny',
         symptom: `tak(?:es|ing) (?:up|over)|dominat[a-z]+|overwhelm[a-z]*|in your face|shout(?:s|ing|y)|screaming|fills the|overpower[a-z]*|subtler?`,
       },
       {
-        stems: '小さ|ちいさ|ちっちゃ',
+        stems: '小さ|ちいさ|ちっちゃ|ちっさ',
         wish: '縮小|サイズダウン',
         symptom: '圧迫感|主張|目立ち(?:すぎ|過ぎ)',
       },
@@ -139,7 +140,7 @@ export const scales = {
         stems: 'うるさ|やかまし|騒がし',
         state: '爆音',
         symptom:
-          '聞(?:こえ|き取れ|き取り|きとれ|きとり)(?:ない|ません|にく|づら|ず)|埋もれ|かき消され|物足りな',
+          '聞(?:こえ|き取れ|き取り|きとれ|きとり)(?:ない|ません|にく|づら|ず)|埋もれ|かき消され|負け|物足りな',
       },
     ),
     pole(
@@ -155,7 +156,7 @@ export const scales = {
   duration: [
     pole(
       {
-        wish: `longer|extend|lengthen|more time|(?:another|extra|more) ${gap}sec(?:ond)?s?|(?:keep|leave|hold|stay|remain)s? ${gap}(?:until|till|through|to the end|for the (?:rest|whole))`,
+        wish: `longer|extend|lengthen|more time|(?:another|extra|more) ${gap}sec(?:ond)?s?|${keeping}(?:until|till|through|to the end|for the (?:rest|whole))`,
         state: 'long',
         symptom: `flash(?:es|ed)|blink|enough time|(?:no|didn't have|don't have) time|before (?:i|you|we|anyone|people) |finish reading|split second|
           (?:disappear|vanish)[a-z]*|gone`,
@@ -181,11 +182,11 @@ export const scales = {
       {
         wish: `later|delay|postpone|(?:push|hold) ${gap}(?:back|off)|wait`,
         state: 'late|delayed|behind(?= *$)|lags?',
-        symptom: 'jumps? (?:in|the gun)|premature',
+        symptom: '(?:jump|barge|rushe)s? (?:in|the gun)|premature',
       },
       {
         stems: '遅',
-        wish: '遅らせ|(?:後|あと|後ろ)(?:に|へ|から|で)(?:ずら|して|出|表示|移)|待って',
+        wish: '遅らせ|(?:後|あと|後ろ)(?:に|へ|から|で)(?:ずら|して|出|表示|移|入|始)|待って',
         state: '遅れて',
         symptom: 'フライング',
       },
@@ -206,11 +207,14 @@ export const scales = {
         wish: 'up|raise|higher|increase|boost|bump|lift|more|stronger|add|extra|needs? (?:some|a (?:bit|little|touch))|lacks?|lacking',
         state: 'high|strong|heavy|much',
       },
-      { stems: '強|高|きつ|キツ', wish: '上げ|あげて|アップ|増やし|足りな|足して|不足' },
+      {
+        stems: '強|高|きつ|キツ',
+        wish: '(?<!読み|値|仕|盛り)上げ|あげて|もう.{0,4}(?:欲しい|ほしい)|アップ|増やし|足りな|足して|不足',
+      },
     ),
     pole(
       {
-        wish: `down|lower(?![ -]third)|reduce|decrease|less|drop|(?:dial|pull|ease|cut|scale|knock) ${gap}(?:back|off)|halve|half`,
+        wish: `down|lower(?![ -]third)|reduce|decrease|less|drop|(?:dial|pull|ease|cut|scale|knock) ${gap}(?:back|off)|halve|half(?! a)`,
         state: 'low|weak',
       },
       { stems: '弱|低', wish: '下げ|さげて|ダウン|落と[しせす]|抑え|おさえ|控えめ|減ら|半分' },

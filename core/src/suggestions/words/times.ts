@@ -1,8 +1,8 @@
+import { numberWordPattern, numberWords } from './numbers';
 import { terms, type Span } from './terms';
 
-const numberWords: Record<string, number> = {
+const looseCounts: Record<string, number> = {
   'half a': 0.5,
-  'a half': 0.5,
   'a couple': 2,
   couple: 2,
   'a few': 3,
@@ -11,24 +11,19 @@ const numberWords: Record<string, number> = {
   an: 1,
   a: 1,
   数: 3,
-  ...Object.fromEntries(
-    [
-      'one two three four five six seven eight nine ten eleven twelve',
-      '一 二 三 四 五 六 七 八 九 十',
-    ].flatMap((list) => list.split(' ').map((word, index) => [word, index + 1])),
-  ),
 };
 
-const digits = String.raw`\d+(?:\.\d+)?`;
+const number = String.raw`\d+(?:\.\d+)?|${numberWordPattern}`;
 const clock = String.raw`\d{0,2}:\d\d(?:\.\d+)?(?! ?[ap]\.?m)|\d+分\d+秒`;
-const count = `${digits}|${Object.keys(numberWords).join('|')}`;
-const unit = String.raw`(?: (?:of|more|extra|full))?[ -]?(?:(?:seconds?|secs?|(?<=\d ?)s)(?![a-z])|秒)`;
-const joiner = ' ?(?:-|~|—|to|and|until|till|through|thru|から|ー)、? ?';
-const moment = `(?<![a-z0-9$.:])(?:(${clock})|(${count})${unit})`;
+const unit = String.raw`(?: (?:of|more|extra|full))?[ -]?(?:(?:seconds?|secs?|(?<=\d ?)s)(?![a-z]| (?:line|text|caption|shot|look))|秒)`;
+const joiner = ' ?(?:-|~|—|to|and|until|till|til|through|thru|から|ー)、? ?(?:about |around )?';
+const wordStart = '(?<![a-z0-9$£€.:])';
 
 function msOf(word: string): number {
   const [minutes, seconds] = word.replace('秒', '').split(/[:分]/);
-  const total = seconds ? Number(minutes) * 60 + Number(seconds) : (numberWords[word] ?? Number(word));
+  const total = seconds
+    ? Number(minutes) * 60 + Number(seconds)
+    : (numberWords.get(word) ?? looseCounts[word] ?? Number(word));
   return Math.round(total * 1000);
 }
 
@@ -38,25 +33,37 @@ export interface SaidTime extends Span {
   clock: boolean;
 }
 
-export const timesIn = (folded: string): SaidTime[] =>
-  [...folded.matchAll(new RegExp(moment, 'g'))].map((match) => ({
-    ms: msOf(match[1] ?? match[2] ?? ''),
+const time = new RegExp(
+  `${wordStart}(?:(${clock})|(${number}|${Object.keys(looseCounts).join('|')})( and a half)?${unit}(半| and a half)?)`,
+  'g',
+);
+
+export function timesIn(folded: string): SaidTime[] {
+  const found = [...folded.matchAll(time)].map((match) => ({
+    ms: msOf(match[1] ?? match[2] ?? '') + ((match[3] ?? match[4]) ? 500 : 0),
     clock: match[1] !== undefined,
     start: match.index,
     end: match.index + match[0].length,
   }));
+  const single = /(?<=\b(?:first|last|final|opening|next) )sec(?:ond)?\b/.exec(folded);
+  return single
+    ? [{ ms: 1000, clock: false, start: single.index, end: single.index + single[0].length }, ...found]
+    : found;
+}
 
 export interface Range {
   startMs: number;
   endMs: number;
 }
 
-/** "0:12-0:15", "from 12 to 15 seconds", "12秒から15秒". */
-export function rangeIn(folded: string): Range | undefined {
-  const side = `(${clock}|${digits})(${unit})?(?:あたり|くらい|ぐらい|頃|目)?`;
-  const match = new RegExp(`(?<![0-9$.:])${side}${joiner}(?:about |around )?${side}`).exec(folded);
-  if (!match || !/:|秒|\d ?s/.test(match[0])) return undefined;
-  const [startMs, endMs] = [msOf(match[1] ?? ''), msOf(match[3] ?? '')];
+const side = `(${clock}|${number})(?:${unit})?(?: mark|あたり|くらい|ぐらい|頃|目)?`;
+const range = new RegExp(`${wordStart}${side}${joiner}(?:the )?${side}(?![a-z0-9%時])`);
+
+/** "0:12-0:15", "from twelve to fifteen seconds", "12秒から15秒". `bare` also takes "12 to 15". */
+export function rangeIn(folded: string, bare = false): Range | undefined {
+  const match = range.exec(folded);
+  if (!match || !(bare || /:|秒|sec|\d ?s/.test(match[0]))) return undefined;
+  const [startMs, endMs] = [msOf(match[1] ?? ''), msOf(match[2] ?? '')];
   return startMs < endMs ? { startMs, endMs } : undefined;
 }
 
@@ -72,3 +79,13 @@ export const rightHere = terms(
   'here|this (?:point|moment|frame)|now',
   'ここ|この(?:時点|タイミング|位置|辺)',
 );
+export const fromTheStart = terms(
+  `(?:from|at|to|on) the (?:very )?(?:start|beginning|first frame|get-go|off|outset)|(?:right|straight) away|immediately|first frame|frame (?:one|1|zero)`,
+  '(?:最初|冒頭|頭|始め|はじめ)から|開始(?:と同時|直後)',
+);
+
+/** Whether the words mark out a stretch of the video, as "0:12-0:15" and "the last two seconds" do. */
+export const namesStretch = (folded: string): boolean =>
+  rangeIn(folded) !== undefined ||
+  (timesIn(folded).length > 0 &&
+    [theStart, theEnd, terms('next|from here', 'ここから')].some((words) => words.test(folded)));

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { getEachMessage, sendMessage } from 'execa';
 import type { ChildMessage } from './languageModel.types';
-import { loadEngine } from './llamaEngine';
+import { loadEngine } from './loadEngine';
 import { modelFile } from './modelFile';
 
 const [name = '', directory = ''] = process.argv.slice(2);

@@ -1,7 +1,6 @@
 import type { ModelStatus } from '@core/api/system.routes';
-import { promptPrefix, questionFor } from '@core/suggestions/model/prompt';
+import { promptPrefix } from '@core/suggestions/model/prompt';
 import type { AnswerToken } from '@core/suggestions/model/readAnswer';
-import type { Scene } from '@core/suggestions/scene';
 import { and, eq } from 'drizzle-orm';
 import { sha256 } from '../../core/secrets';
 import type { Settings } from '../../core/settings';
@@ -12,8 +11,9 @@ import type { Provider } from './languageModel.types';
 import { localProvider } from './localProvider';
 import { serverProvider } from './serverProvider';
 
-/** In order of merit; the first that can be had is used. Both are under Apache-2.0, and only the first reads Japanese. */
-const defaultModels = 'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf';
+/** In order of merit; the first that can be had is used. Both are under Apache-2.0, and read English and Japanese. */
+const defaultModels =
+  'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf,hf:sentence-transformers/paraphrase-multilingual-MiniLM-L12-v2';
 
 function providersOf(settings: Settings): Provider[] {
   const { LANGUAGE_MODEL: names, LANGUAGE_SERVER_URL: address, LANGUAGE_SERVER_KEY: key } = settings;
@@ -52,8 +52,8 @@ export class LanguageModel {
   }
 
   /** An answer is kept, so a comment that was read as it arrived costs nothing later. */
-  read(commentId: string, scene: Scene): Promise<AnswerToken[]> {
-    const answer = this.asking.then(() => this.ask(commentId, questionFor(scene)));
+  answer(commentId: string, question: string): Promise<AnswerToken[]> {
+    const answer = this.asking.then(() => this.ask(commentId, question));
     this.asking = answer.catch(() => undefined);
     return answer;
   }

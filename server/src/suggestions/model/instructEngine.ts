@@ -2,11 +2,10 @@ import { answerJsonSchema } from '@core/suggestions/model/answer.schema';
 import { promptPrefix, type ChatTurn } from '@core/suggestions/model/prompt';
 import type { AnswerToken } from '@core/suggestions/model/readAnswer';
 import {
-  getLlama,
   LlamaGrammarEvaluationState,
-  LlamaLogLevel,
   resolveChatWrapper,
   type ChatHistoryItem,
+  type LlamaModel,
   type Token,
 } from 'node-llama-cpp';
 import { longestAnswerTokens } from './languageModel.types';
@@ -17,17 +16,10 @@ const contextSize = 5120;
 const asHistory = ({ role, content }: ChatTurn): ChatHistoryItem =>
   role === 'assistant' ? { type: 'model', response: [content] } : { type: role, text: content };
 
-/** Loads a GGUF file and evaluates the prompt's prefix. The function it gives answers one question at a time. */
-export async function loadEngine(modelPath: string, threads: number) {
-  const llama = await getLlama({
-    gpu: false,
-    build: 'never',
-    maxThreads: threads,
-    logLevel: LlamaLogLevel.error,
-  });
-  const model = await llama.loadModel({ modelPath });
+/** Evaluates the prompt's prefix once, and then answers within the schema. */
+export async function instructEngine(model: LlamaModel, threads: number) {
   const sequence = (await model.createContext({ contextSize, threads })).getSequence();
-  const grammar = await llama.createGrammarForJsonSchema(answerJsonSchema as { type: 'array' });
+  const grammar = await model.llama.createGrammarForJsonSchema(answerJsonSchema as { type: 'array' });
   const chat = resolveChatWrapper(model, { customWrapperSettings: { qwen: { thoughts: 'discourage' } } });
 
   /** Keeps what the model has evaluated of this prompt already, and gives the rest. */

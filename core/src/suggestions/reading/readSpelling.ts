@@ -1,0 +1,47 @@
+import type { Ask } from '../intent';
+import { textsInView, type Scene } from '../scene';
+import { editDistance, findAll, fold, terms } from '../words/terms';
+
+export const misspelling = terms(
+  "typos?|(?:mis)?spel[a-z]+|sp|(?:missing|extra|has|needs) (?:an? |another )?(?:letter|[b-z]|'[a-z]')|(?:two|double|one) [a-z]'?s?",
+  '誤字|誤変換|変換ミス|漢字|[にと]なって(?:ます|います|る)|\\*[a-z]',
+);
+
+const wordsOf = (text: string) => findAll(/[a-z]{4,}/, fold(text)).map((word) => word.text);
+const stemOf = (word: string) => word.replace(/(?:s|e?d)$/, '');
+
+/** A misspelled word on screen, with the spelling that the comment gives, or else the dictionary's. */
+export function readSpelling(scene: Scene): Ask | undefined {
+  const said = wordsOf(scene.text);
+  const pointedOut = misspelling.test(fold(scene.text));
+  const shown = [...new Set([...textsInView(scene), ...scene.timeline.texts])].flatMap((text) =>
+    wordsOf(text.content).map((word) => ({ word, inView: textsInView(scene).includes(text) })),
+  );
+  const reword = (old: string, words: string): Ask => ({ about: 'text', change: 'reword', old, new: words });
+
+  for (const { word } of shown) {
+    const isNear = (other: string) =>
+      other[0] === word[0] &&
+      stemOf(other) !== stemOf(word) &&
+      editDistance(other, word) <= (word.length > 6 ? 2 : 1);
+    const given = said.find(
+      (other) =>
+        isNear(other) &&
+        !shown.some((entry) => entry.word === other) &&
+        scene.spelling.isWord(other) >= scene.spelling.isWord(word),
+    );
+    if (given && (pointedOut || (!scene.spelling.isWord(word) && scene.spelling.isWord(given))))
+      return reword(word, given);
+  }
+  for (const { word, inView } of shown) {
+    const suspect = said.includes(word) ? pointedOut || said.length <= 3 : pointedOut && inView;
+    const mended =
+      suspect &&
+      !scene.spelling.isWord(word) &&
+      scene.spelling
+        .corrections(word)
+        .find((other) => other[0] === word[0] && editDistance(other, word) <= 2);
+    if (mended) return reword(word, mended);
+  }
+  return undefined;
+}
