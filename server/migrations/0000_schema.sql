@@ -76,6 +76,33 @@ CREATE TABLE "approvers" (
 	CONSTRAINT "approvers_linkId_unique" UNIQUE("link_id")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"identity" text NOT NULL,
+	"host" text NOT NULL,
+	"name" text,
+	"encrypted_login" text NOT NULL,
+	CONSTRAINT "chat_accounts_userId_provider_identity_unique" UNIQUE("user_id","provider","identity")
+);
+--> statement-breakpoint
+CREATE TABLE "integrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"account_id" uuid NOT NULL,
+	"target" text NOT NULL,
+	"target_name" text NOT NULL,
+	"events" text[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"language" text NOT NULL,
+	"last_error" text,
+	"last_posted_at" timestamp (3) with time zone,
+	"paused_until" timestamp (3) with time zone,
+	CONSTRAINT "integrations_projectId_provider_unique" UNIQUE("project_id","provider")
+);
+--> statement-breakpoint
 CREATE TABLE "drafts" (
 	"project_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -333,6 +360,9 @@ ALTER TABLE "approval_rounds" ADD CONSTRAINT "approval_rounds_requested_by_id_us
 ALTER TABLE "approvers" ADD CONSTRAINT "approvers_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvers" ADD CONSTRAINT "approvers_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvers" ADD CONSTRAINT "approvers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_accounts" ADD CONSTRAINT "chat_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_account_id_chat_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."chat_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drafts" ADD CONSTRAINT "drafts_base_version_id_versions_id_fk" FOREIGN KEY ("base_version_id") REFERENCES "public"."versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drafts" ADD CONSTRAINT "drafts_member_fk" FOREIGN KEY ("project_id","user_id") REFERENCES "public"."project_members"("project_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -378,6 +408,7 @@ CREATE INDEX "approval_history_actor_user_id_index" ON "approval_history" USING 
 CREATE INDEX "approval_rounds_version_id_index" ON "approval_rounds" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "approvers_project_id_index" ON "approvers" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "approvers_user_id_index" ON "approvers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "integrations_account_id_index" ON "integrations" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "drafts_base_version_id_index" ON "drafts" USING btree ("base_version_id");--> statement-breakpoint
 CREATE INDEX "assets_project_id_index" ON "assets" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "assets_uploader_id_index" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
