@@ -4,7 +4,7 @@ import { secondsOfFrame } from '@core/timeline/frames';
 import pMap, { pMapIterable } from 'p-map';
 import type { ExportRow } from '../../data/schema/render';
 import { warmUpPackets } from '../encode/encodeSound';
-import { pictureTrack, soundTrack } from '../mp4/boxes';
+import { pictureTrack, soundTrack, withoutNegativeDelays } from '../mp4/boxes';
 import { MovieFile } from '../mp4/movieFile';
 import { unpackPackets } from '../mp4/packets';
 import type { RenderPlan } from '../plans';
@@ -70,7 +70,8 @@ export async function assemble({ cache, supply }: Renderer, assembly: Assembly):
     { concurrency: stretchesOnOrder },
   );
 
-  const picture = pictureTrack(plan.sizeOf(job.resolution), fps);
+  // Older players and editors know no negative delays.
+  const picture = withoutNegativeDelays(pictureTrack(plan.sizeOf(job.resolution), fps));
   const slices = soundSlices(plan);
   let soundPackets = 0;
   const parts = [

@@ -8,6 +8,8 @@ export interface Track {
   timescale: number;
   /** The length of every packet, in units of the timescale. */
   packetTicks: number;
+  /** Frames added to every picture's delay so that none is negative. An edit list takes them back. */
+  raise: number;
   /** Missing for sound. */
   size?: Size;
 }
@@ -15,10 +17,13 @@ export interface Track {
 export function pictureTrack(size: Size, fps: FrameRate): Track {
   const { frames, seconds } = exactRate(fps);
   const scale = seconds === 1 ? 1000 : 1;
-  return { id: 1, timescale: frames * scale, packetTicks: seconds * scale, size };
+  return { id: 1, timescale: frames * scale, packetTicks: seconds * scale, raise: 0, size };
 }
 
-export const soundTrack: Track = { id: 2, timescale: sampleRate, packetTicks: 1024 };
+export const soundTrack: Track = { id: 2, timescale: sampleRate, packetTicks: 1024, raise: 0 };
+
+/** With two layers of B-frames, no picture is shown more than two frames before its turn in decoding. */
+export const withoutNegativeDelays = (track: Track): Track => ({ ...track, raise: track.size ? 2 : 0 });
 
 /** A frame at every standard rate, and a sample of sound, is a whole number of these. */
 export const movieTimescale = 240_000;

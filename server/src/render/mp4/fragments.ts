@@ -5,13 +5,14 @@ const sampleFlags = { standsAlone: 0x0200_0000, needsOthers: 0x0101_0000 };
 
 /** What HLS calls the initialization section of a track. */
 export function initSection(track: Track, config: Buffer): Buffer {
+  const edit = track.raise > 0 ? { start: track.raise * track.packetTicks, duration: 0 } : undefined;
   const tables = [box('stts', 0, 0), box('stsc', 0, 0), box('stsz', 0, 0, 0), box('stco', 0, 0)];
   return Buffer.concat([
     box('ftyp', 'iso6', 0, 'iso6', 'iso5', 'mp41'),
     box(
       'moov',
       movieHeader(0),
-      trackBox(track, { config, packetCount: 0, tables }),
+      trackBox(track, { config, packetCount: 0, edit, tables }),
       box('mvex', box('trex', 0, track.id, 1, 0, 0, 0)),
     ),
   ]);
@@ -24,8 +25,7 @@ export function fragment(track: Track, { sizes, delays, data }: Packets, index: 
     packetTicks,
     size,
     track.size && packet > 0 ? sampleFlags.needsOthers : sampleFlags.standsAlone,
-    // Negative where B-frames need it. Shifting them all instead makes hls.js show every picture late.
-    (delays[packet] ?? 0) * packetTicks,
+    ((delays[packet] ?? 0) + track.raise) * packetTicks,
   ]);
   const version1 = 0x0100_0000;
   const offsetsCountFromMoof = 0x02_0000;

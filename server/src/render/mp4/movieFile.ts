@@ -73,9 +73,8 @@ export class MovieFile {
     if (!chunks[0] || sizes.length !== packetCount) throw new Error('A track is incomplete');
     const table = (type: string, rows: number[][]) => box(type, 0, rows.length, words(rows.flat()));
 
-    // Older players know no negative delays, so all are raised, and the edit takes that back.
     const delays = chunks.flatMap((chunk) => chunk.delays);
-    const raise = delays.reduce((most, delay) => Math.max(most, -delay), 0);
+    const { raise } = track;
     let packetNumber = 1;
     const keyframes = chunks.map((chunk) => [(packetNumber += chunk.sizes.length) - chunk.sizes.length]);
     const pictureTables = () => [

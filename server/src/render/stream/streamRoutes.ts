@@ -2,11 +2,12 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { shortSides, streamRenditions } from '@core/render/renditions';
 import { frameAt } from '@core/timeline/frames';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError, notFound } from '../../core/errors';
 import type { Router } from '../../http/router';
 import { sendBytes } from '../../http/sendBytes';
 import { subjectOf } from '../addresses';
+import { withoutNegativeDelays } from '../mp4/boxes';
 import { fragment, initSection } from '../mp4/fragments';
 import type { RenderPlan } from '../plans';
 import type { Renderer } from '../renderer';
@@ -25,6 +26,12 @@ function whileConnected(reply: FastifyReply): AbortSignal {
   reply.raw.once('close', leave);
   return controller.signal;
 }
+
+/**
+ * B-frames get negative delays, as CMAF asks, since not every HLS player reads an edit list. ffmpeg's reader does
+ * read one, and with negative delays shows every picture two frames late.
+ */
+const readsWithFfmpeg = ({ headers }: FastifyRequest) => /^(Lavf|libmpv)/.test(headers['user-agent'] ?? '');
 
 async function sendPlaylist(reply: FastifyReply, text: string) {
   reply.header('vary', 'accept-encoding');
@@ -55,8 +62,9 @@ export function streamRoutes(router: Router, renderer: Renderer): void {
     );
   });
 
-  router.handle('GET /stream/:ticket/:track/:part', async ({ ticket, params, reply }) => {
-    const { track, lengths, read } = streamTrack(renderer, await planOf(subjectOf(ticket)), params.track);
+  router.handle('GET /stream/:ticket/:track/:part', async ({ ticket, params, request, reply }) => {
+    const { lengths, read, ...named } = streamTrack(renderer, await planOf(subjectOf(ticket)), params.track);
+    const track = readsWithFfmpeg(request) ? withoutNegativeDelays(named.track) : named.track;
     const isInit = params.part === 'init.mp4';
     const part = isInit ? 0 : Number(/^(\d+)\.m4s$/.exec(params.part)?.[1]);
     if (!(part < lengths.length)) throw notFound();
