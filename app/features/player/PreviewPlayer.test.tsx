@@ -90,7 +90,7 @@ test('plays through cuts on time, and never shows footage that was cut', async (
     const { source, currentTime } = shown();
     const holder = clips.find(
       ({ assetId, inMs, outMs }) =>
-        source.uri === `${assetId}.mp4` && currentTime >= inMs / 1000 && currentTime < outMs / 1000 + 0.016,
+        source.uri === `${assetId}.mp4` && currentTime >= inMs / 1000 && currentTime < outMs / 1000,
     );
     visited.add(holder);
     await pass(16);

@@ -56,7 +56,11 @@ export function useDrag(start: () => Drag): ViewProps {
       current.moved ||= spread !== undefined || Math.hypot(dx, dy) > tapSlop;
       if (current.moved) current.drag.move({ dx, dy, spread });
     },
-    onResponderRelease: () => finish(false),
+    onResponderRelease(event) {
+      // After a tap a browser fakes a click, which would take the focus from a field that the tap has opened.
+      if (Platform.OS === 'web' && event.cancelable) event.preventDefault();
+      finish(false);
+    },
     onResponderTerminate: () => finish(true),
     ...(Platform.OS === 'web' && { dataSet: { drag: true } }),
   };

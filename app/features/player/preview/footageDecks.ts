@@ -3,10 +3,8 @@ import type { Deck } from '../deck/deck.types';
 import type { Demand, Reading } from '../playback';
 import type { Take } from './reel';
 
-/** A deck needs about this long to get moving, so the next one is started early, hidden and silent. */
-const runUpSeconds = 0.03;
-/** The clock is read once per screen refresh; any later, and a frame that was cut could show. */
-const lastCallSeconds = 0.012;
+/** A deck's picture runs ahead of its clock, so this long before a cut it would show a frame that was cut. */
+const pictureLeadSeconds = 0.028;
 
 interface Slot<AnyDeck> {
   deck: AnyDeck;
@@ -20,6 +18,8 @@ interface Slot<AnyDeck> {
 export class FootageDecks<AnyDeck extends Deck> {
   /** The deck to show. It changes only once the new one has its picture, so a cut never flashes. */
   shown: AnyDeck | undefined;
+  /** The frame that `shown` holds, during the moment that it is ahead of the clock. */
+  earlyFrame: number | undefined;
   private front: Slot<AnyDeck>;
   private back: Slot<AnyDeck>;
   private takes: Take[] = [];
@@ -58,6 +58,7 @@ export class FootageDecks<AnyDeck extends Deck> {
   follow(demand: Demand, gainAt: (frame: number) => number): Reading {
     const { frame, running, rate } = demand;
     const { deck } = this.front;
+    this.earlyFrame = undefined;
     const index = this.takeIndex(frame);
     const [take, next] = [this.takes[index], this.takes[index + 1]];
     const status = take?.url ? deck.status() : 'failed';
@@ -66,21 +67,22 @@ export class FootageDecks<AnyDeck extends Deck> {
     for (const slot of [this.front, this.back]) slot.deck.setRate(Math.abs(rate));
     deck.setGain(gainAt(frame));
     if (status === 'loading') {
-      this.back.deck.setRunning(false);
       // An iPhone's browser loads nothing until it is told to play.
       this.run(this.front, running);
       return { frame, status };
     }
-    this.shown = deck;
 
     const end = secondsOfFrame(take.sourceFrame + take.endFrame - take.startFrame, this.fps);
     const secondsLeft = deck.ended() ? 0 : (end - deck.seconds()) / rate;
-    if (running && secondsLeft <= lastCallSeconds) return this.cutTo(next, take.endFrame, demand, gainAt);
+    // The next take's first frame goes up early, while this deck finishes its sound out of sight.
+    const closing = running && secondsLeft <= pictureLeadSeconds;
+    const nextIsUp = closing && this.backHolds(next) && this.back.deck.status() === 'ready';
+    this.shown = nextIsUp ? this.back.deck : deck;
+    if (closing && (secondsLeft <= 0 || !nextIsUp)) return this.cutTo(next, take.endFrame, demand, gainAt);
+    if (nextIsUp) this.earlyFrame = take.endFrame;
 
     this.run(this.front, running);
-    this.back.deck.setGain(0);
-    if (running && secondsLeft <= runUpSeconds && this.backHolds(next)) this.run(this.back, true);
-    else if (next) this.park(this.back, next.url, this.sourceOf(next.startFrame).seconds);
+    if (next) this.park(this.back, next.url, this.sourceOf(next.startFrame).seconds);
     const reached = take.startFrame + frameShownAt(deck.seconds(), this.fps) - take.sourceFrame;
     return { frame: Math.min(take.endFrame - 1, Math.max(frame, reached)), status };
   }
@@ -93,9 +95,8 @@ export class FootageDecks<AnyDeck extends Deck> {
   ): Reading {
     this.front.deck.setRunning(false);
     if (!next) return { frame, status: 'ready' };
-    const prepared = this.backHolds(next);
     this.swap();
-    if (!prepared) this.park(this.front, next.url, this.sourceOf(frame).seconds);
+    this.park(this.front, next.url, this.sourceOf(frame).seconds);
     this.freeClock = { frame, at: 0 };
     return this.follow({ ...demand, frame }, gainAt);
   }
@@ -116,8 +117,13 @@ export class FootageDecks<AnyDeck extends Deck> {
   }
 
   private backHolds(take: Take | undefined): boolean {
-    const { url, sentTo } = this.back;
-    return take?.url !== undefined && url === take.url && sentTo === this.sourceOf(take.startFrame).seconds;
+    const { url, sentTo, moved } = this.back;
+    return (
+      take?.url !== undefined &&
+      !moved &&
+      url === take.url &&
+      sentTo === this.sourceOf(take.startFrame).seconds
+    );
   }
 
   private park(slot: Slot<AnyDeck>, url: string | undefined, seconds: number): void {
@@ -135,7 +141,6 @@ export class FootageDecks<AnyDeck extends Deck> {
 
   private swap(): void {
     this.front.deck.setRunning(false);
-    if (this.front.moved) this.front.sentTo = undefined;
     [this.front, this.back] = [this.back, this.front];
   }
 

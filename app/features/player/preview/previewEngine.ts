@@ -55,9 +55,9 @@ export function startPreviewEngine(playback: Playback) {
       const frame = demand.running ? reading.frame : demand.frame;
       sound.follow(sounds, msOfFrame(frame, fps), { ...demand, running: demand.running && ready });
 
-      const { shown } = footage;
+      const { shown, earlyFrame } = footage;
       const before = view.getState();
-      const clipIndex = ready ? (clipAtFrame(clips, frame)?.index ?? 0) : before.clipIndex;
+      const clipIndex = ready ? (clipAtFrame(clips, earlyFrame ?? frame)?.index ?? 0) : before.clipIndex;
       const unavailable = ready && !shown;
       if (shown !== before.shown || clipIndex !== before.clipIndex || unavailable !== before.unavailable)
         view.setState({ shown, clipIndex, unavailable });
