@@ -1,5 +1,5 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
 
 const pathFolders = () => (process.env.PATH ?? '').split(delimiter);
 
@@ -24,4 +24,7 @@ export const postgresFolders = () =>
     ...pathFolders(),
     ...binFoldersIn('/usr/lib/postgresql', ''),
     ...['/opt/homebrew/opt', '/usr/local/opt'].flatMap((parent) => binFoldersIn(parent, 'postgresql')),
-  ].filter((folder) => existsSync(join(folder, 'initdb')) && existsSync(join(folder, 'postgres')));
+  ]
+    .filter((folder) => existsSync(join(folder, 'initdb')) && existsSync(join(folder, 'postgres')))
+    // A folder of links may lack the other programs.
+    .map((folder) => dirname(realpathSync(join(folder, 'postgres'))));

@@ -24,12 +24,12 @@ async function runPostgresProgram(name: string, databaseUrl: string, args: strin
   const [, password] = /^[^@/]+\/\/[^:@/]*:([^@]*)@/.exec(databaseUrl) ?? [];
   const address = password === undefined ? databaseUrl : databaseUrl.replace(`:${password}@`, '@');
   const env = password === undefined ? {} : { PGPASSWORD: decodeURIComponent(password) };
-  const { failed, stderr } = await execa(join(postgresFolder(), name), ['--dbname', address, ...args], {
+  const { failed, stderr, code } = await execa(join(postgresFolder(), name), ['--dbname', address, ...args], {
     env,
     reject: false,
     stdout: 'ignore',
   });
-  if (failed) throw new SetupError(`${name} failed:\n${stderr}`);
+  if (failed) throw new SetupError(`${name} failed:\n${stderr || code}`);
 }
 
 async function copyMedia(from: Storage, to: Storage): Promise<number> {
