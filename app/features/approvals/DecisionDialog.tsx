@@ -85,7 +85,7 @@ export function DecisionDialog({
           multiline
           label={t(wantsChanges && !hasCommented ? 'whatToChange' : 'note')}
           hint={wantsChanges && hasCommented ? t('commentsGoAlong') : undefined}
-          error={error?.field === 'note' ? error.message : undefined}
+          error={error?.field === 'note' && !notes[action].trim() ? error.message : undefined}
           maxLength={limits.noteLength}
           value={notes[action]}
           onChangeText={(note) => setNotes({ ...notes, [action]: note })}

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { showToast } from '@components/toast';
 import type { ApprovalRequest } from '@core/approvals/round.schema';
+import { errorMessage } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
 import { linkCall, type PersonalLink } from './linkCall';
 
@@ -10,7 +12,7 @@ const askAgainMs = 1500;
 /** The download action. The file is asked for ahead, since browsers open an address only during a tap. */
 export function useApprovedFile(link: PersonalLink, { canDownload, versionId }: ApprovalRequest) {
   const { t } = useTranslation('decision');
-  const { data, isError, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['approved file', link.linkToken, versionId],
     queryFn: ({ signal }) => lightApi('POST /review/:token/approval/download', { ...linkCall(link), signal }),
     enabled: canDownload,
@@ -19,5 +21,10 @@ export function useApprovedFile(link: PersonalLink, { canDownload, versionId }: 
   const url = data?.downloadUrl;
   if (url) return { label: t('download'), onPress: () => void Linking.openURL(url) };
   const percent = Math.floor((data?.progress ?? 0) * 100);
-  return { label: isError ? t('downloadAgain') : t('preparing', { percent }), onPress: () => void refetch() };
+  if (!error) return { label: t('preparing', { percent }), onPress: () => showToast(t('preparingHint')) };
+  async function retry() {
+    const again = await refetch();
+    if (again.error) showToast(errorMessage(again.error), { tone: 'error' });
+  }
+  return { label: t('downloadAgain'), onPress: retry };
 }

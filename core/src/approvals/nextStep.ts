@@ -1,6 +1,6 @@
 import type { RoundStatus } from './options';
 
-export interface ProjectProgress {
+interface ProjectProgress {
   currentVersionNumber: number;
   /** The project's latest round. */
   round: { status: RoundStatus; versionNumber: number; isStalled: boolean; awaitsMe: boolean } | null;
@@ -11,7 +11,7 @@ export interface ProjectProgress {
   linksBehind: number;
 }
 
-export type NextStep =
+type NextStep =
   | 'decide'
   | 'fix_stage'
   | 'nudge'

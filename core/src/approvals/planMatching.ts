@@ -47,7 +47,7 @@ export function continuedStageIds(stored: (Stage & { id: string })[], sent: Stag
   return sent.map((stage, index) => byId[index] ?? claim((old) => isSameName(old.name, stage.name)));
 }
 
-export interface PlanProblem {
+interface PlanProblem {
   code: 'duplicateStage' | 'duplicateApprover' | 'codeNeedsEmail';
   /** The field at fault, as a path joined with dots. */
   field: string;

@@ -19,4 +19,3 @@ export const projectStatusSchema = z.object({
   stageName: z.string().nullable(),
   dueAt: timestamp.nullable(),
 });
-export type ProjectStatus = z.input<typeof projectStatusSchema>;

@@ -1,4 +1,7 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { HttpError } from '../core/errors';
+import type { Database } from '../data/database';
+import { exportJobs } from '../data/schema/render';
 import type { Router } from '../http/router';
 import { ensureExport } from '../render/exports/exportRuns';
 import { sendExport } from '../render/exports/presentExport';
@@ -9,6 +12,19 @@ import { loadApprovals } from './records';
 
 const notAllowed = () => new HttpError(403, 'approvals:downloadNotAllowed');
 
+/** An open page keeps asking, so an export that keeps failing must not be started again each time. */
+async function fileOf(services: Services, tx: Database, version: { id: string; projectId: string }) {
+  const file = await ensureExport(services, tx, version);
+  const failedLately = and(
+    eq(exportJobs.versionId, version.id),
+    eq(exportJobs.status, 'failed'),
+    gt(exportJobs.createdAt, sql`now() - interval '10 minutes'`),
+  );
+  if (file.status === 'queued' && (await tx.$count(exportJobs, failedLately)) > 1)
+    throw new HttpError(409, 'approvals:downloadFailed');
+  return file;
+}
+
 export function approvedFileRoutes(services: Services, router: Router): void {
   router.handle('POST /review/:token/approval/download', async ({ projectId, link, viewer }) => {
     const approvals = await loadApprovals(services.db, projectId);
@@ -16,7 +32,7 @@ export function approvedFileRoutes(services: Services, router: Router): void {
     const round = approver && roundsReaching(approvals, approver).find(({ status }) => status === 'approved');
     if (!round || !approvals.plan?.allowDownload) throw notAllowed();
     const file = await services.db.transaction((tx) =>
-      ensureExport(services, tx, { id: round.versionId, projectId }),
+      fileOf(services, tx, { id: round.versionId, projectId }),
     );
     const downloadUrl =
       file.status === 'done' ? documentAddress(services, viewer, 'approved-file', file) : null;

@@ -79,8 +79,8 @@ export function approverRoutes(services: Services, router: Router): void {
     const round = roundToAnswer(approvals, approver, body.versionId);
     if (needsCode(visit, round)) throw new HttpError(403, 'approvals:codeNeeded');
     const actor = { actorName: approver.name ?? undefined, actorUserId: approver.userId ?? undefined };
-    // The link's label is the name that the page offered.
-    const enteredName = [approver.name, link.label].includes(reviewer.name) ? undefined : reviewer.name;
+    // Only for guests: this part of an entry could not be blanked with a deleted account.
+    const enteredName = approver.userId || reviewer.name === approver.name ? undefined : reviewer.name;
     return { visit, round, change: { services, tx, approvals, actor, enteredName } };
   }
 

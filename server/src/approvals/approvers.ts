@@ -1,4 +1,5 @@
 import type { SentApprover } from '@core/approvals/plan.schema';
+import { reachedStageOf } from '@core/approvals/roundQueries';
 import { eq } from 'drizzle-orm';
 import { found, HttpError } from '../core/errors';
 import type { Database } from '../data/database';
@@ -6,6 +7,7 @@ import { users } from '../data/schema/accounts';
 import { approvers, type HistoryRow } from '../data/schema/approvals';
 import { projectMembers } from '../data/schema/projects';
 import { createLink, revokeLink } from '../review/links';
+import { mailApprovers } from './approverMail';
 import { inRound, record } from './history';
 import { openRoundOf, type Approver } from './records';
 import type { Change } from './roundEffects';
@@ -64,6 +66,18 @@ export async function addApprover(
   );
   await recordPlanEdit(change, { kind: 'approver_added', stageName: stage.name, approverId: id });
   return id;
+}
+
+/** A guest whose decision is awaited gets the request that could not be mailed before. */
+export async function addAddress(
+  { services, tx, approvals }: Change,
+  guest: Approver,
+  email: string,
+): Promise<void> {
+  await tx.update(approvers).set({ guestEmail: email }).where(eq(approvers.id, guest.id));
+  const round = openRoundOf(approvals);
+  if (round && reachedStageOf(round, guest.id))
+    await mailApprovers(services, tx, 'request', round, [{ ...guest, email }]);
 }
 
 export async function revokeApprover(

@@ -18,12 +18,12 @@ export const roundsReaching = ({ rounds }: Approvals, { id }: Approver): RoundRo
 
 /** The round that a decision on this version belongs to. A page that shows an older version is told so. */
 export function roundToAnswer(approvals: Approvals, approver: Approver, versionId: string): RoundRow {
-  const [latest, ...earlier] = roundsReaching(approvals, approver);
-  if (latest?.versionId === versionId) return latest;
-  const stale = earlier.find((round) => round.versionId === versionId);
-  throw stale
-    ? new HttpError(409, 'approvals:superseded', { number: stale.versionNumber })
-    : new HttpError(409, 'approvals:notAsked');
+  const reaching = roundsReaching(approvals, approver);
+  const round = reaching.find((candidate) => candidate.versionId === versionId.toLowerCase());
+  if (!round) throw new HttpError(409, 'approvals:notAsked');
+  if (round !== reaching[0])
+    throw new HttpError(409, 'approvals:superseded', { number: round.versionNumber });
+  return round;
 }
 
 export const commentsOnLink = (linkId: string) =>

@@ -1,4 +1,6 @@
+import { inArray } from 'drizzle-orm';
 import type { Database } from '../data/database';
+import { shareLinks } from '../data/schema/review';
 import type { Services } from '../services';
 import type { Actor } from './history';
 import { removeApprover } from './plans';
@@ -11,7 +13,11 @@ export async function dismissMember(
   { projectId, userId, actor }: { projectId: string; userId: string; actor: Actor },
 ): Promise<void> {
   const { people } = await lockApprovals(tx, projectId);
-  for (const { id } of people.filter((person) => person.userId === userId && !person.revokedAt)) {
+  const seats = people.filter((person) => person.userId === userId);
+  for (const { id } of seats.filter(({ revokedAt }) => !revokedAt)) {
     await removeApprover({ services, tx, actor, approvals: await lockApprovals(tx, projectId) }, id);
   }
+  // The label is a copy of their name.
+  const linkIds = seats.map(({ linkId }) => linkId);
+  await tx.update(shareLinks).set({ label: '' }).where(inArray(shareLinks.id, linkIds));
 }

@@ -3,11 +3,10 @@ import { continuedStageIds, continuesApprover, planProblems } from '@core/approv
 import type { PlannedStage } from '@core/approvals/round.types';
 import type { Language } from '@core/languages';
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { HttpError } from '../core/errors';
 import { translator, type Translate } from '../core/i18n';
-import { approvalPlans, approvers, type PlanRow } from '../data/schema/approvals';
-import { addApprover, recordPlanEdit, revokeApprover, withAccountDetails } from './approvers';
+import { approvalPlans, type PlanRow } from '../data/schema/approvals';
+import { addAddress, addApprover, recordPlanEdit, revokeApprover, withAccountDetails } from './approvers';
 import { formatMoment } from './formatMoment';
 import { loadApprovals, openRoundOf, peopleAmong, type Approvals } from './records';
 import type { Change } from './roundEffects';
@@ -59,15 +58,14 @@ async function storePlan(change: Change, plan: Omit<PlanRow, 'updatedAt'>): Prom
 }
 
 async function seatApprovers(change: Change, stage: SentStage & { id: string }): Promise<string[]> {
-  const { tx, approvals } = change;
+  const { approvals } = change;
   const seated = approvals.plan?.stages.find(({ id }) => id === stage.id)?.approverIds ?? [];
   const candidates = new Set(peopleAmong(approvals, seated));
   const ids: string[] = [];
   for (const sent of stage.approvers) {
     const kept = [...candidates].find((stored) => continuesApprover(stored, sent));
     if (kept) candidates.delete(kept);
-    if (kept && kept.email !== sent.email)
-      await tx.update(approvers).set({ guestEmail: sent.email }).where(eq(approvers.id, kept.id));
+    if (kept && !kept.email && sent.email) await addAddress(change, kept, sent.email);
     ids.push(kept?.id ?? (await addApprover(change, stage, sent)));
   }
   return ids;

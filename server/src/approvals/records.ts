@@ -50,6 +50,6 @@ export const peopleAmong = ({ people }: Approvals, ids: string[]): Approver[] =>
   ids.flatMap((id) => people.find((person) => person.id === id) ?? []);
 
 export const lastRoundOn = ({ rounds }: Approvals, versionId: string) =>
-  rounds.find((round) => round.versionId === versionId);
+  rounds.find((round) => round.versionId === versionId.toLowerCase());
 
 export const openRoundOf = ({ rounds }: Approvals) => rounds.find(({ status }) => status === 'pending');

@@ -75,3 +75,19 @@ test('the approved file can be downloaded after the last approval, for as long a
   await editor.put(`/projects/${project.id}/approval-plan`, { stages, allowDownload: false });
   expect([(await ask()).status, (await server.anonymous.call('GET', url)).status]).toEqual([403, 403]);
 });
+
+test('an approved file that keeps failing is reported, and not started again', async () => {
+  const { project, version, people } = await inReview(server, editor, [stage('Client', ['Rin'])], {
+    allowDownload: true,
+  });
+  await people.Rin.approve(version);
+  await server.sql(
+    `insert into export_jobs (project_id, version_id, resolution, status) select $1, $2, '1080p', 'failed' from generate_series(1, 2)`,
+    [project.id, version.id],
+  );
+  expect(refusalOf(await people.Rin.client.call('POST', `${people.Rin.path}/approval/download`))).toEqual([
+    409,
+    'downloadFailed',
+  ]);
+  expect((await editor.get(`/projects/${project.id}/exports`)).items).toHaveLength(2);
+});
