@@ -4,7 +4,7 @@ import type { Demand, Reading } from '../playback';
 import type { Take } from './reel';
 
 /** A deck's picture runs ahead of its clock, so this long before a cut it would show a frame that was cut. */
-const pictureLeadSeconds = 0.028;
+const pictureLeadSeconds = 0.04;
 
 interface Slot<AnyDeck> {
   deck: AnyDeck;
