@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect } from 'react';
+import { Suspense, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading } from '@components/EmptyState';
 import { QueryState } from '@components/QueryState';
@@ -7,11 +7,7 @@ import { InactiveLink } from './components/InactiveLink';
 import { NamePrompt } from './components/NamePrompt';
 import { usePageFrame } from './hooks/usePageFrame';
 import { useReviewLink } from './hooks/useReviewLink';
-import { preloadPlayer } from './preloadPlayer';
-
-// One chunk for all that follows the name prompt, which therefore works early on a slow line.
-const loadRoom = () => import('./components/ReviewRoom');
-const ReviewRoom = lazy(loadRoom);
+import { preloadRoom, ReviewRoom } from './lazyRoom';
 
 interface Props {
   token: string;
@@ -25,12 +21,7 @@ export default function ReviewPage({ token, server, onBack }: Props) {
   const { query, call, inactive, join } = useReviewLink(token, server);
   const review = inactive ? undefined : query.data;
   usePageFrame(review?.title);
-  // A failure shows when the room is rendered.
-  useEffect(() => void loadRoom().catch(() => undefined), []);
-  const opens = review !== undefined;
-  useEffect(() => {
-    if (opens) preloadPlayer();
-  }, [opens]);
+  useEffect(preloadRoom, []);
 
   const frame = { title: onBack && (review?.title ?? ''), onBack };
   if (review?.reviewer && review.version)
