@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
   rounded: { borderRadius: radius.base },
   withButton: { paddingRight: space.xs },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.md },
 });

@@ -19,7 +19,7 @@ const limitValues = {
 
 type Refusal = 'too_many_clips' | 'too_long' | 'too_many_texts' | 'too_many_speech' | 'last_clip' | 'at_cut';
 
-export const explainRefusal = (refusal: Refusal) =>
+const explainRefusal = (refusal: Refusal) =>
   showToast(i18n.t(`editor:refusal.${refusal}`, limitValues), { tone: 'error' });
 
 /** Short, yet random enough that two people's drafts never use the same one. */
@@ -41,15 +41,24 @@ export function createCommands(store: EditorStore, playback: Playback) {
     return true;
   }
 
+  /** Moves the playhead, if need be, to where the text is fully faded in. */
   function showText(id: string) {
     const text = store.getState().settled.texts.find((candidate) => candidate.id === id);
-    if (text && (playheadMs() < text.startMs || playheadMs() >= text.endMs))
-      playback.seek(text.startMs + Math.min(text.fadeMs ?? 0, (text.endMs - text.startMs) / 2));
+    if (!text) return;
+    const fadeMs = Math.min(text.fadeMs ?? 0, (text.endMs - text.startMs) / 2);
+    if (playheadMs() < text.startMs + fadeMs || playheadMs() >= text.endMs - fadeMs)
+      playback.seek(text.startMs + fadeMs);
+  }
+
+  function showClip(id: string) {
+    const placed = placeClips(store.getState().settled).find(({ clip }) => clip.id === id);
+    if (placed) playback.seek(placed.startMs);
   }
 
   return {
     attempt,
     showText,
+    showClip,
 
     split() {
       playback.pause();
@@ -80,13 +89,14 @@ export function createCommands(store: EditorStore, playback: Playback) {
       const { settled } = store.getState();
       const id = newItemId();
       const clip = settled.clips.find((candidate) => candidate.id === target?.id);
-      if (clip)
+      if (clip) {
         attempt(
           (timeline) => duplicateClip(timeline, clip.id, id),
           clipRefusal(settled, clip) ?? 'too_long',
           { kind: 'clip', id },
         );
-      else if (target?.kind === 'text') {
+        showClip(id);
+      } else if (target?.kind === 'text') {
         attempt((timeline) => duplicateText(timeline, target.id, id), 'too_many_texts', { kind: 'text', id });
         showText(id);
       }

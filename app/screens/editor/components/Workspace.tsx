@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@components/EmptyState';
@@ -56,6 +56,7 @@ export function Workspace({ base, importer }: Props) {
     (file, kind) => importer.take(file, kind === 'audio' ? 'music' : 'add'),
     !readOnly,
   );
+  const addVideo = useCallback(() => importer.choose('add'), [importer]);
   const { showPanel } = store.getState();
 
   useEffect(() => {
@@ -105,6 +106,7 @@ export function Workspace({ base, importer }: Props) {
       {timelineHeight > 0 && (
         <TimelineView
           centred={!wide}
+          onAddVideo={addVideo}
           height={timelineHeight}
           pins={pins}
           selectedId={selectedId}
@@ -112,15 +114,17 @@ export function Workspace({ base, importer }: Props) {
         />
       )}
       {!wide && panel && (
-        <PullUpPanel
-          title={t(`tool.${panel}`)}
-          scroll={false}
-          key={String(panel === 'feedback')}
-          initialHeight={panel === 'feedback' ? 380 : 304}
-          onClose={() => showPanel(undefined)}
-        >
-          {panels[panel]}
-        </PullUpPanel>
+        <View style={[styles.pullUp, cramped && styles.low]}>
+          <PullUpPanel
+            title={t(`tool.${panel}`)}
+            scroll={false}
+            key={String(panel === 'feedback')}
+            initialHeight={panel === 'feedback' ? 380 : 304}
+            onClose={() => showPanel(undefined)}
+          >
+            {panels[panel]}
+          </PullUpPanel>
+        </View>
       )}
       {!wide && !panel && toolBar}
       {dropping && (
@@ -135,6 +139,9 @@ export function Workspace({ base, importer }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   upper: { flex: 1, minHeight: 90, flexDirection: 'row' },
+  pullUp: { flexShrink: 1 },
+  // Just the tabs and one field, which leaves the stage the rest of what a keyboard does not cover.
+  low: { maxHeight: 196 },
   sidePanel: { width: size.sidePanel, borderLeftWidth: 1, borderColor: colors.divider },
   sideTitle: {
     paddingHorizontal: space.lg,

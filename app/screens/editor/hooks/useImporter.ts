@@ -4,7 +4,6 @@ import { showToast } from '@components/toast';
 import type { MediaAsset } from '@core/api/media.routes';
 import { clipRefusal, insertClip, replaceFootage, wholeClip } from '@core/editing/arrange';
 import { setMusic } from '@core/editing/music';
-import { placeClips } from '@core/timeline/placement';
 import { errorMessage } from '@features/api/ApiError';
 import { refreshQueries } from '@features/api/queryClient';
 import type { PickedFile } from '@features/uploads/pickedFile';
@@ -25,7 +24,7 @@ export interface Importer {
 
 export type ImportState = { name: string; progress: UploadProgress } | { error: string } | undefined;
 
-function place({ store, playback, commands }: EditorSession, asset: MediaAsset, purpose: Purpose) {
+function place({ store, commands }: EditorSession, asset: MediaAsset, purpose: Purpose) {
   const { settled, selection, edit, undo } = store.getState();
   if (purpose === 'music') return edit((timeline) => setMusic(timeline, asset.id));
 
@@ -38,10 +37,8 @@ function place({ store, playback, commands }: EditorSession, asset: MediaAsset, 
   }
   const index = settled.clips.findIndex(({ id }) => id === selection?.id) + 1 || settled.clips.length;
   const refusal = clipRefusal(settled, clip) ?? 'too_long';
-  if (
-    commands.attempt((timeline) => insertClip(timeline, clip, index), refusal, { kind: 'clip', id: clip.id })
-  )
-    playback.seek(placeClips(store.getState().settled)[index]?.startMs ?? 0);
+  commands.attempt((timeline) => insertClip(timeline, clip, index), refusal, { kind: 'clip', id: clip.id });
+  commands.showClip(clip.id);
 }
 
 /** Uploads a video or a track while editing goes on, and puts it on the timeline when it is ready. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useEditor, useEditorSession, useSources } from '../editorContext';
+import { AddVideoButton } from './AddVideoButton';
 import { Bars } from './Bars';
 import { CarriedClips } from './CarriedClips';
 import { CommentPins, type PinProps } from './CommentPins';
@@ -19,9 +20,10 @@ interface Props extends PinProps {
   /** The playhead stays in the middle, as on a phone. */
   centred: boolean;
   height: number;
+  onAddVideo: () => void;
 }
 
-export const TimelineView = memo(function TimelineView({ centred, height, ...pinProps }: Props) {
+export const TimelineView = memo(function TimelineView({ centred, height, onAddVideo, ...pinProps }: Props) {
   const { t } = useTranslation('editor');
   const session = useEditorSession();
   const { viewport, playback, readOnly } = session;
@@ -80,38 +82,43 @@ export const TimelineView = memo(function TimelineView({ centred, height, ...pin
   }
 
   return (
-    <GestureDetector gesture={gestures}>
-      <View
-        ref={surface}
-        role="group"
-        aria-label={t('timeline.name')}
-        onLayout={measure}
-        style={[styles.surface, { height }]}
-      >
-        {/* Bars come and go during a drag, so the surface alone takes the pointer. */}
-        <View style={styles.content} pointerEvents="none">
-          <View style={styles.lanes}>
-            {!readOnly && (
-              <Scrolled y>
-                <EmptyLanes layout={layout} />
+    <View>
+      <GestureDetector gesture={gestures}>
+        <View
+          ref={surface}
+          role="group"
+          aria-label={t('timeline.name')}
+          onLayout={measure}
+          style={[styles.surface, { height }]}
+        >
+          {/* Bars come and go during a drag, so the surface alone takes the pointer. */}
+          <View style={styles.content} pointerEvents="none">
+            <View style={styles.lanes}>
+              {!readOnly && (
+                <Scrolled y>
+                  <EmptyLanes layout={layout} />
+                </Scrolled>
+              )}
+              <Scrolled x y>
+                <Bars timeline={timeline} layout={layout} />
+                <SelectionFrame layout={layout} />
               </Scrolled>
-            )}
-            <Scrolled x y>
-              <Bars timeline={timeline} layout={layout} />
-              <SelectionFrame layout={layout} />
+              <LaneScrollBar contentHeight={layout.height} room={height - rulerHeight} />
+            </View>
+            <Scrolled x>
+              <Ruler durationMs={layout.durationMs} />
+              <CommentPins {...pinProps} />
             </Scrolled>
-            <LaneScrollBar contentHeight={layout.height} room={height - rulerHeight} />
+            <SnapLine />
+            <Playhead />
+            <CarriedClips />
           </View>
-          <Scrolled x>
-            <Ruler durationMs={layout.durationMs} />
-            <CommentPins {...pinProps} />
-          </Scrolled>
-          <SnapLine />
-          <Playhead />
-          <CarriedClips />
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      {!readOnly && height > rulerHeight && (
+        <AddVideoButton durationMs={layout.durationMs} onPress={onAddVideo} />
+      )}
+    </View>
   );
 });
 

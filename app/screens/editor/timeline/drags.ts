@@ -12,7 +12,10 @@ import { clipHeight, type Bar, type Hit, type TimelineLayout } from './layout';
 import { clamp, limitScroll, timeAt } from './viewport';
 
 /** The functions give what is current, which changes between renders. */
-export interface TimelineContext extends Pick<EditorSession, 'store' | 'viewport' | 'playback' | 'readOnly'> {
+export interface TimelineContext extends Pick<
+  EditorSession,
+  'store' | 'viewport' | 'playback' | 'commands' | 'readOnly'
+> {
   layout: () => TimelineLayout;
   pins: () => PinProps;
   sourceMs: (assetId: string) => number | undefined;
@@ -97,7 +100,7 @@ function dragClipEdge(context: TimelineContext, bar: Bar, edge: Edge, fromX: num
 }
 
 /** Clips shrink to a row of equal tiles while one is carried, so that a long video is reordered in one move. */
-function carryClip({ store, viewport, playback }: TimelineContext, bar: Bar, fromX: number): Drag {
+function carryClip({ store, viewport, commands }: TimelineContext, bar: Bar, fromX: number): Drag {
   const { clips } = store.getState().settled;
   const startX = fromX - (clips.findIndex(({ id }) => id === bar.id) + 0.5) * carriedTileStep;
   const { width } = viewport.getState();
@@ -117,7 +120,7 @@ function carryClip({ store, viewport, playback }: TimelineContext, bar: Bar, fro
       const toIndex = viewport.getState().carried?.toIndex;
       if (toIndex === undefined || clips[toIndex]?.id === bar.id) return;
       store.getState().edit((timeline) => moveClip(timeline, bar.id, toIndex));
-      playback.seek(placeClips(store.getState().timeline)[toIndex]?.startMs ?? 0);
+      commands.showClip(bar.id);
     },
   };
 }

@@ -74,7 +74,7 @@ export function createTimelineControl(context: TimelineContext) {
     const [pin, lane, bar] = [pinAt(context, point), emptyLaneAt(context, point), barAt(context, point)?.bar];
     if (pin) return context.pins().onPinPress(pin);
     if (point.y >= rulerHeight) select(bar && { kind: bar.kind, id: bar.id });
-    if (lane) return showPanel(toolFor(lane));
+    if (lane) return lane.kind === 'text' ? context.commands.addText() : showPanel(toolFor(lane));
     if (bar && isSelected(bar, selection) && !readOnly) showPanel(toolFor(bar));
 
     const tappedMs = clamp(timeAt(state, point.x), 0, scroller.duration());

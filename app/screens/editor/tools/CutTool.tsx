@@ -21,7 +21,7 @@ import { TimeField } from './TimeField';
 
 function ClipControls({ placed: { clip, index } }: { placed: PlacedClip }) {
   const { t } = useTranslation(['editor', 'common']);
-  const { store, playback, commands } = useEditorSession();
+  const { store, commands } = useEditorSession();
   const total = useEditor(({ timeline }) => timeline.clips.length);
   const asset = useSources().assets.get(clip.assetId);
   const target = { kind: 'clip', id: clip.id } as const;
@@ -30,7 +30,7 @@ function ClipControls({ placed: { clip, index } }: { placed: PlacedClip }) {
   function moveTo(toIndex: number) {
     edit((timeline) => moveClip(timeline, clip.id, toIndex));
     select(target);
-    playback.seek(placeClips(store.getState().timeline)[toIndex]?.startMs ?? 0);
+    commands.showClip(clip.id);
   }
 
   return (

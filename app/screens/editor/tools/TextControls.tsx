@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { OptionChips } from '@components/OptionChips';
 import { Text } from '@components/Text';
 import { changeText, titleSizePt, trimText } from '@core/editing/items';
+import { limits } from '@core/limits';
 import { msOfFrame } from '@core/timeline/frames';
 import { fontIds, textAlignments, textBackings, textDefaults } from '@core/timeline/options';
 import { durationOf } from '@core/timeline/placement';
@@ -142,7 +143,7 @@ export function TextPlace({ text }: Props) {
 
 export function TextTiming({ text }: Props) {
   const { t } = useTranslation('editor');
-  const { store, playback } = useEditorSession();
+  const { store, playback, commands } = useEditorSession();
   const { edit } = store.getState();
   const durationMs = useEditor(({ settled }) => durationOf(settled));
   const frameMs = useEditor(({ settled }) => msOfFrame(1, settled.canvas.fps));
@@ -170,7 +171,9 @@ export function TextTiming({ text }: Props) {
         label={t('text.fade')}
         value={text.fadeMs ?? textDefaults.fadeMs}
         defaultValue={textDefaults.fadeMs}
-        {...rangeOf(shape.fadeMs.unwrap())}
+        min={0}
+        max={Math.min(limits.fadeMs, Math.max(text.fadeMs ?? 0, Math.ceil((endMs - startMs) / 200) * 100))}
+        onSettled={() => commands.showText(id)}
         {...seconds}
         apply={setting(text, 'fadeMs')}
       />
