@@ -56,3 +56,25 @@ jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn(async () => ({})) },
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  ...Object.fromEntries(
+    [
+      'setNotificationHandler',
+      'setNotificationChannelAsync',
+      'requestPermissionsAsync',
+      'scheduleNotificationAsync',
+      'dismissAllNotificationsAsync',
+      'getLastNotificationResponse',
+      'clearLastNotificationResponse',
+    ].map((name) => [name, jest.fn()]),
+  ),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));

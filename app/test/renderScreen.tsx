@@ -14,6 +14,7 @@ export const user = {
   id: '00000000-0000-4000-8000-000000000001',
   email: 'editor@example.com',
   displayName: 'Editor',
+  hasPassword: false,
   createdAt: '2026-01-01T00:00:00.000Z',
   deleteRequestedAt: null,
 };

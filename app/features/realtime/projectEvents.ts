@@ -11,6 +11,14 @@ export function onProjectEvent(listener: (event: ProjectEvent) => void): () => v
   return () => void listeners.delete(listener);
 }
 
+const connectionListeners = new Set<() => void>();
+
+/** Hears of each connection, before which events may have been missed. */
+export function onConnected(listener: () => void): () => void {
+  connectionListeners.add(listener);
+  return () => void connectionListeners.delete(listener);
+}
+
 const burstMs = 250;
 let burst: { more: boolean } | undefined;
 
@@ -37,6 +45,7 @@ export function followProjects(token: string): () => void {
     hello: { token },
     onMessage(message) {
       void refreshSoon();
+      if (message.type === 'ready') connectionListeners.forEach((listener) => listener());
       if ('projectId' in message) listeners.forEach((listener) => listener(message));
     },
     onEnded: () => endpoint.onUnauthorized?.(),

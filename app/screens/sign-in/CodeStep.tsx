@@ -10,16 +10,24 @@ import { mailedCode } from '@core/api/accounts.routes';
 import { api } from '@features/api/api';
 import { errorMessage } from '@features/api/ApiError';
 import { useApiMutation } from '@features/api/hooks';
+import { newPasswordProblem, PasswordField } from '@features/auth/PasswordField';
 import { startSession } from '@features/auth/session';
+import type { SentCode } from './EmailStep';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+export function CodeStep({ email, resetsPassword, onBack }: SentCode & { onBack: () => void }) {
   const { t } = useTranslation('auth');
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
+  const [password, setPassword] = useState('');
+  const [passwordError, setPasswordError] = useState<string>();
 
   const verify = useMutation({
     mutationFn: async (code: string) =>
-      startSession(await api('POST /auth/verify', { body: { email, code } })),
+      startSession(
+        resetsPassword
+          ? await api('POST /auth/password/reset', { body: { email, code, password } })
+          : await api('POST /auth/verify', { body: { email, code } }),
+      ),
     onError: (failure) => setError(errorMessage(failure)),
   });
   const resend = useApiMutation('POST /auth/code', {
@@ -34,7 +42,9 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     const code = mailedCode.safeParse(typed).data ?? '';
     const complete = /^\d{6}$/.test(code);
     setError(complete ? undefined : t('badCode'));
-    if (complete && !verify.isPending) verify.mutate(code);
+    const problem = resetsPassword ? newPasswordProblem(password) : undefined;
+    setPasswordError(problem);
+    if (complete && !problem && !verify.isPending) verify.mutate(code);
   }
 
   return (
@@ -58,7 +68,21 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         enterKeyHint="go"
         style={styles.code}
       />
-      <Button label={t('signIn')} busy={verify.isPending} onPress={submit} />
+      {resetsPassword && (
+        <PasswordField
+          isNew
+          label={t('newPassword')}
+          error={passwordError}
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={submit}
+        />
+      )}
+      <Button
+        label={t(resetsPassword ? 'saveAndSignIn' : 'signIn')}
+        busy={verify.isPending}
+        onPress={submit}
+      />
       <View style={styles.links}>
         <Button variant="plain" label={t('otherEmail')} onPress={onBack} />
         <Button

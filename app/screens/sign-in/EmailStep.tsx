@@ -1,38 +1,68 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { Text } from '@components/Text';
 import { TextField } from '@components/TextField';
 import { emailAddress } from '@core/fields';
 import { api } from '@features/api/api';
-import { errorMessage } from '@features/api/ApiError';
+import { ApiError, errorMessage } from '@features/api/ApiError';
+import { PasswordField } from '@features/auth/PasswordField';
+import { startSession } from '@features/auth/session';
+import { PasskeyButton } from './PasskeyButton';
 import { useServerField } from './useServerField';
+
+export interface SentCode {
+  email: string;
+  resetsPassword: boolean;
+}
 
 interface Props {
   email: string;
   onEmailChange: (email: string) => void;
-  onCodeSent: (email: string) => void;
+  onCodeSent: (sent: SentCode) => void;
 }
+
+type Way = 'code' | 'password' | 'reset';
 
 export function EmailStep({ email, onEmailChange, onCodeSent }: Props) {
   const { t } = useTranslation('auth');
   const server = useServerField();
-  // The code that signs in also creates the account, so only the words differ.
-  const [isNew, setIsNew] = useState(false);
-  const [error, setError] = useState<string>();
+  // The code that signs in also creates the account, so for signing up only the words differ.
+  const [mode, setMode] = useState<'code' | 'password' | 'signUp'>('code');
+  const [password, setPassword] = useState('');
+  const [errors, setErrors] = useState<{ email?: string; password?: string }>({});
+  const byPassword = mode === 'password';
+  const isNew = mode === 'signUp';
 
   const send = useMutation({
-    async mutationFn() {
+    async mutationFn(way: Way) {
       const { data: address } = emailAddress.safeParse(email);
-      setError(address ? undefined : t('badEmail'));
-      if (!(await server.connect()) || !address) return;
+      const lacksPassword = way === 'password' && !password;
+      setErrors({
+        email: address ? undefined : t('badEmail'),
+        password: lacksPassword ? t('noPassword') : undefined,
+      });
+      if (!(await server.connect()) || !address || lacksPassword) return;
+      if (way === 'password')
+        return startSession(await api('POST /auth/password', { body: { email: address, password } }));
       await api('POST /auth/code', { body: { email: address } });
-      onCodeSent(address);
+      onCodeSent({ email: address, resetsPassword: way === 'reset' });
     },
-    onError: (failure) => setError(errorMessage(failure)),
+    onError(failure, way) {
+      const aboutEmail = way !== 'password' || (failure instanceof ApiError && failure.field === 'email');
+      setErrors({ [aboutEmail ? 'email' : 'password']: errorMessage(failure) });
+    },
   });
-  const submit = () => send.isPending || send.mutate();
+  const start = (way: Way) => send.isPending || send.mutate(way);
+  const submit = () => start(byPassword ? 'password' : 'code');
+  const isResetting = send.isPending && send.variables === 'reset';
+
+  function switchTo(next: typeof mode) {
+    setMode(next);
+    setErrors({});
+  }
 
   return (
     <>
@@ -42,8 +72,8 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: Props) {
       {server.field}
       <TextField
         label={t('email')}
-        hint={t('emailHint')}
-        error={error}
+        hint={byPassword ? undefined : t('emailHint')}
+        error={errors.email}
         value={email}
         onChangeText={onEmailChange}
         onSubmitEditing={submit}
@@ -54,8 +84,43 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: Props) {
         autoCorrect={false}
         enterKeyHint="send"
       />
-      <Button label={t('sendCode')} busy={send.isPending} onPress={submit} />
-      <Button variant="plain" label={t(isNew ? 'toSignIn' : 'toSignUp')} onPress={() => setIsNew(!isNew)} />
+      {byPassword && (
+        <PasswordField
+          label={t('password')}
+          error={errors.password}
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={submit}
+          autoFocus={!!email}
+        />
+      )}
+      <Button
+        label={t(byPassword ? 'signIn' : 'sendCode')}
+        busy={send.isPending && !isResetting}
+        onPress={submit}
+      />
+      {!isNew && <PasskeyButton connect={server.connect} />}
+      <View style={styles.links}>
+        {!isNew && (
+          <Button
+            variant="plain"
+            label={t(byPassword ? 'useCode' : 'usePassword')}
+            onPress={() => switchTo(byPassword ? 'code' : 'password')}
+          />
+        )}
+        {byPassword && (
+          <Button variant="plain" label={t('forgot')} busy={isResetting} onPress={() => start('reset')} />
+        )}
+        <Button
+          variant="plain"
+          label={t(isNew ? 'toSignIn' : 'toSignUp')}
+          onPress={() => switchTo(isNew ? 'code' : 'signUp')}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -8,13 +8,13 @@ import { Text } from '@components/Text';
 import { radius, size, space } from '@design/tokens';
 import { useSession } from '@features/auth/session';
 import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
+import { EmailStep, type SentCode } from './EmailStep';
 
 export default function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const expired = useSession((session) => session.expired);
   const [email, setEmail] = useState('');
-  const [sentTo, setSentTo] = useState<string>();
+  const [sent, setSent] = useState<SentCode>();
 
   return (
     <Screen offlineMessage={t('offline')}>
@@ -29,10 +29,10 @@ export default function SignInScreen() {
           </Text>
         </View>
         {expired && <Banner message={t('expired')} />}
-        {sentTo ? (
-          <CodeStep email={sentTo} onBack={() => setSentTo(undefined)} />
+        {sent ? (
+          <CodeStep {...sent} onBack={() => setSent(undefined)} />
         ) : (
-          <EmailStep email={email} onEmailChange={setEmail} onCodeSent={setSentTo} />
+          <EmailStep email={email} onEmailChange={setEmail} onCodeSent={setSent} />
         )}
       </View>
     </Screen>

@@ -2,7 +2,7 @@ import { lt, sql } from 'drizzle-orm';
 import type { Capability } from '../capability';
 import { defineQueue } from '../data/jobs';
 import { readModelStates } from '../data/modelStates';
-import { sessions } from '../data/schema/accounts';
+import { passkeySteps, sessions } from '../data/schema/accounts';
 import { idempotentRequests, mailedCodes, rateLimitHits } from '../data/schema/system';
 
 const sweepQueue = defineQueue('sweep-expired');
@@ -21,7 +21,7 @@ export const system: Capability = ({ db, jobs }) => ({
 
   workers: () =>
     jobs.repeat(sweepQueue, '17 * * * *', async () => {
-      for (const table of [rateLimitHits, mailedCodes, sessions])
+      for (const table of [rateLimitHits, mailedCodes, passkeySteps, sessions])
         await db.delete(table).where(lt(table.expiresAt, sql`now()`));
       // Long enough for a phone that saved offline and stayed away.
       await db
