@@ -15,7 +15,7 @@ const pause = Buffer.alloc(300 * samplesPerMs * bytesPerValue);
 const spokenLevel = 0.125;
 
 async function withoutSilence(path: string, signal: AbortSignal): Promise<Float32Array> {
-  const bytes = await runFfmpeg([...guardedInput(path), ...rawSound, 'pipe:1'], { signal });
+  const bytes = await runFfmpeg([...guardedInput(path), ...rawSound, 'pipe:1'], { signal, urgent: true });
   const sound = new Float32Array(new Uint8Array(bytes).buffer);
   const isAudible = (value: number) => Math.abs(value) > audible;
   const first = sound.findIndex(isAudible);
@@ -45,5 +45,9 @@ export async function joinSpeech(parts: string[], output: string, signal: AbortS
   if (heard.length === 0) throw new SpeechRefusal('speech:nothing_to_say');
   const input = Readable.from(heard.flatMap((phrase) => [pause, Buffer.from(phrase.buffer)]).slice(1));
   const level = `volume=${gainToLevel(heard)}`;
-  await runFfmpeg([...rawSound, '-i', 'pipe:0', '-af', level, '-bitexact', output], { input, signal });
+  await runFfmpeg([...rawSound, '-i', 'pipe:0', '-af', level, '-bitexact', output], {
+    input,
+    signal,
+    urgent: true,
+  });
 }

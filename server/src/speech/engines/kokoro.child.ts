@@ -1,4 +1,3 @@
-import { setPriority } from 'node:os';
 import { join } from 'node:path';
 import { getEachMessage, sendMessage } from 'execa';
 import { KokoroTTS, TextSplitterStream, type GenerateOptions } from 'kokoro-js';
@@ -9,11 +8,6 @@ const longestPhrase = 250;
 /** The model drops what comes after this, and a short text of numbers can reach it. */
 const mostPhonemes = 509;
 
-try {
-  setPriority(5);
-} catch {
-  // The server itself runs at a lower priority.
-}
 const messages = getEachMessage();
 const loading = KokoroTTS.from_pretrained(process.argv[2] ?? '', { dtype: 'fp32', device: 'cpu' });
 
