@@ -5,7 +5,13 @@ test.use(phone);
 
 test('an editor adjusts, approves, previews and applies suggestions', async ({ page, server, editor }) => {
   const video = await promo(editor);
-  const circle = [[0.3, 0.66], [0.7, 0.66], [0.7, 0.74], [0.3, 0.74], [0.3, 0.66]];
+  const circle = [
+    [0.3, 0.66],
+    [0.7, 0.66],
+    [0.7, 0.74],
+    [0.3, 0.74],
+    [0.3, 0.66],
+  ];
   const annotation = { strokes: [{ color: '#FF3B30', width: 8, points: circle }] };
   const drawn = await video.comment(9500, 'this is too small', { annotation });
   await video.comment(1000, 'music is too loud');
@@ -28,7 +34,8 @@ test('an editor adjusts, approves, previews and applies suggestions', async ({ p
   await expect(page.getByText('Needs a person (1)')).toBeVisible();
 
   await page.getByRole('button', { name: 'Preview', exact: true }).click();
-  await expect.poll(() => page.evaluate(() => document.querySelector('video')?.currentTime)).toBeGreaterThan(0.2);
+  const preview = page.getByRole('dialog').locator('video');
+  await expect.poll(() => preview.evaluateAll(([player]) => player?.currentTime ?? 0)).toBeGreaterThan(0.2);
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Apply approved (1)' }).click();

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionChips } from '@components/OptionChips';
+import { QueryState } from '@components/QueryState';
 import type { Suggestion, SuggestionBoard } from '@core/api/suggestions.routes';
 import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
@@ -15,7 +16,15 @@ export type Showing = { cardId: string } | { approved: true } | { timeMs: number
 
 const leadInMs = 1000;
 
-function Player({ source, fromMs, autoPlay }: { source: Parameters<typeof StreamPlayer>[0]['source']; fromMs: number; autoPlay: boolean }) {
+function Player({
+  source,
+  fromMs,
+  autoPlay,
+}: {
+  source: Parameters<typeof StreamPlayer>[0]['source'];
+  fromMs: number;
+  autoPlay: boolean;
+}) {
   const styles = useStyles();
   const playback = usePlayback();
   useEffect(() => {
@@ -37,16 +46,28 @@ export function ChangePlayer({ projectId, board, showing }: Props) {
   const styles = useStyles();
   const [before, setBefore] = useState<Showing>();
   const showsApproved = 'approved' in showing && board.items.some(isReadyToApply);
-  const approved = useApi('GET /projects/:id/suggestions/preview', { params: { id: projectId } }, { enabled: showsApproved, gcTime: 0 });
-  const card: Suggestion | undefined = board.items.find(({ id }) => 'cardId' in showing && id === showing.cardId);
+  const approved = useApi(
+    'GET /projects/:id/suggestions/preview',
+    { params: { id: projectId } },
+    { enabled: showsApproved, gcTime: 0 },
+  );
+  const card: Suggestion | undefined = board.items.find(
+    ({ id }) => 'cardId' in showing && id === showing.cardId,
+  );
   const after = showsApproved ? approved.data : card?.preview;
   const { ratio, fps, streamUrl, durationMs, posterUrl } = board.video;
   const stream = after && before !== showing ? after : { streamUrl, durationMs, posterUrl };
   const fromMs = 'timeMs' in showing ? showing.timeMs : Math.max(0, (card?.preview?.timeMs ?? 0) - leadInMs);
 
+  if (showsApproved && !after) return <QueryState query={approved}>{() => null}</QueryState>;
   return (
     <View style={styles.fill}>
-      <Player key={stream.streamUrl} source={{ ...stream, ratio, fps }} fromMs={fromMs} autoPlay={Boolean(after)} />
+      <Player
+        key={stream.streamUrl}
+        source={{ ...stream, ratio, fps }}
+        fromMs={fromMs}
+        autoPlay={Boolean(after)}
+      />
       {after && (
         <View style={styles.choice}>
           <OptionChips

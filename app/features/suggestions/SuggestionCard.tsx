@@ -61,19 +61,40 @@ export function SuggestionCard({ card, ratio, overruledBy, selected, onPlay, chi
           </Text>
         )}
       </View>
-      {status !== 'rejected' && target !== 'same' && <Banner tone="warning" message={t(`target.${target}`)} />}
+      {status !== 'rejected' && target !== 'same' && (
+        <Banner tone="warning" message={t(`target.${target}`)} />
+      )}
       {!!overruledBy && <Banner tone="warning" message={t('conflict.overruled', { winner: overruledBy })} />}
       {preview &&
         (card.audible ? (
-          <Button label={t('listen')} accessibilityLabel={`${t('listen')}: ${summary}`} icon="volume-medium-outline" variant="secondary" style={styles.listen} onPress={onPlay} />
+          <Button
+            label={t('listen')}
+            accessibilityLabel={`${t('listen')}: ${summary}`}
+            icon="volume-medium-outline"
+            variant="secondary"
+            style={styles.listen}
+            onPress={onPlay}
+          />
         ) : (
-          <BeforeAfter preview={preview} ratio={ratio} isCut={patch.op === 'cut'} label={`${t('play')}: ${summary}`} onPress={onPlay} />
+          <BeforeAfter
+            preview={preview}
+            ratio={ratio}
+            isCut={patch.op === 'cut'}
+            label={`${t('play')}: ${summary}`}
+            onPress={onPlay}
+          />
         ))}
       {adjusting && adjustable && <AdjustControls card={card} />}
       {children}
       {decided ? (
         <View style={[styles.buttons, styles.apart]}>
-          {status === 'approved' ? <Badge tone="success" icon="checkmark" label={t('approved')} /> : <Badge label={t('rejected')} />}
+          <View>
+            {status === 'approved' ? (
+              <Badge tone="success" icon="checkmark" label={t('approved')} />
+            ) : (
+              <Badge label={t('rejected')} />
+            )}
+          </View>
           {decision('undo', 'plain')}
         </View>
       ) : (

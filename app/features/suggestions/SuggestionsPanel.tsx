@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { Button } from '@components/Button';
-import { Dialog } from '@components/Dialog';
+import { IconButton } from '@components/IconButton';
 import { QueryState } from '@components/QueryState';
+import { Screen } from '@components/Screen';
 import type { Version } from '@core/api/projects.routes';
 import type { SuggestionBoard } from '@core/api/suggestions.routes';
 import { useOnline } from '@data/connectivity';
@@ -20,7 +21,7 @@ interface Props {
   /** A comment was tapped; the time is the newest version's. */
   onSeek?: (timeMs: number, commentId: string) => void;
   onApplied?: (version: Version) => void;
-  /** A player beside the panel. Without one, previews open in a dialog. */
+  /** A player beside the panel. Without one, previews fill the screen. */
   stage?: { showing: Showing; show: (showing: Showing) => void };
 }
 
@@ -28,21 +29,22 @@ function LoadedPanel({ projectId, onSeek, onApplied, stage, board }: Props & { b
   const { t } = useTranslation(['suggestions', 'common']);
   const styles = useStyles();
   const online = useOnline();
-  const { height } = useWindowDimensions();
-  const [inDialog, setInDialog] = useState<Showing>();
+  const [fullScreen, setFullScreen] = useState<Showing>();
   const [applied, setApplied] = useState<Version>();
   const { apply, busy } = useApply(projectId, board, (version) => {
     setApplied(version);
     onApplied?.(version);
   });
-  const show = stage?.show ?? setInDialog;
+  const show = stage?.show ?? setFullScreen;
   const count = board.items.filter(isReadyToApply).length;
   const blocked = count === 0 || !online;
-  const close = () => setInDialog(undefined);
+  const close = () => setFullScreen(undefined);
 
   return (
     <View style={styles.fill}>
-      {applied && <SendVersionOffer strip projectId={projectId} versionId={applied.id} versionNumber={applied.number} />}
+      {applied && (
+        <SendVersionOffer strip projectId={projectId} versionId={applied.id} versionNumber={applied.number} />
+      )}
       <SuggestionList
         board={board}
         header={<GenerateBar projectId={projectId} board={board} />}
@@ -52,7 +54,13 @@ function LoadedPanel({ projectId, onSeek, onApplied, stage, board }: Props & { b
       />
       {board.items.some(({ status }) => status !== 'rejected') && (
         <View style={styles.footer}>
-          <Button label={t('preview')} icon="play-outline" variant="secondary" disabled={blocked} onPress={() => show({ approved: true })} />
+          <Button
+            label={t('preview')}
+            icon="play-outline"
+            variant="secondary"
+            disabled={blocked}
+            onPress={() => show({ approved: true })}
+          />
           <Button
             label={count > 0 ? t('applyCount', { count }) : t('apply')}
             busy={busy}
@@ -62,23 +70,33 @@ function LoadedPanel({ projectId, onSeek, onApplied, stage, board }: Props & { b
           />
         </View>
       )}
-      <Dialog
-        visible={inDialog !== undefined}
-        title={t('preview')}
-        onClose={close}
-        buttons={[<Button key="close" variant="secondary" label={t('common:close')} onPress={close} />]}
-      >
-        <View style={{ height: Math.min(height * 0.85 - 150, 360 / board.video.ratio + 170) }}>
-          {inDialog && <ChangePlayer projectId={projectId} board={board} showing={inDialog} />}
-        </View>
-      </Dialog>
+      {fullScreen && (
+        <Modal
+          aria-label={t('preview')}
+          onRequestClose={close}
+          supportedOrientations={['portrait', 'landscape']}
+        >
+          <Screen
+            title={t('preview')}
+            scroll={false}
+            fullWidth
+            actions={<IconButton icon="close" label={t('common:close')} onPress={close} />}
+          >
+            <ChangePlayer projectId={projectId} board={board} showing={fullScreen} />
+          </Screen>
+        </Modal>
+      )}
     </View>
   );
 }
 
 /** Generates, decides on and applies a project's suggestions. It fills a flex parent, and scrolls by itself. */
 export function SuggestionsPanel(props: Props) {
-  return <QueryState query={useBoard(props.projectId)}>{(board) => <LoadedPanel {...props} board={board} />}</QueryState>;
+  return (
+    <QueryState query={useBoard(props.projectId)}>
+      {(board) => <LoadedPanel {...props} board={board} />}
+    </QueryState>
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -1,4 +1,5 @@
 import type { Ask, Intent } from '../intent';
+import { subjectOf } from '../reading/subjects';
 import type { Scene } from '../scene';
 import { editDistance, fold } from '../words/terms';
 import { answerSchema, labelledAsks, remedies, type Answer } from './answer.schema';
@@ -10,7 +11,17 @@ export interface AnswerToken {
 }
 
 /** Below this, a small model is guessing, and a wrong card costs more than a missing one. */
-const leastConfidence = 0.5;
+const leastConfidence = { onTopic: 0.3, unprompted: 0.55, offTopic: 0.9 };
+
+/** A guess needs less confidence where the comment names the thing that it would change. */
+function neededFor(ask: Ask | undefined, scene: Scene): number {
+  const subject = subjectOf(fold(scene.text), scene);
+  const topic = subject === 'hint' ? 'text' : subject === 'shot' ? 'picture' : subject;
+  if (!ask || topic === undefined || topic === 'unknown') return leastConfidence.unprompted;
+  if (topic === ask.about) return leastConfidence.onTopic;
+  const related = topic === 'picture' || (topic === 'voiceover' && ask.about === 'music');
+  return related ? leastConfidence.unprompted : leastConfidence.offTopic;
+}
 
 /** How sure the model was of each entry of its list, the choice to add the entry included. */
 function confidences(tokens: AnswerToken[]): number[] {
@@ -20,7 +31,7 @@ function confidences(tokens: AnswerToken[]): number[] {
     json += text;
     const outsideStrings = json.replace(/"(?:[^"\\]|\\.)*(?:"|$)/g, '').replace(/\{[^}]*(?:\}|$)/g, '');
     const index = outsideStrings.split(',').length - 1;
-    if (!outsideStrings.includes(']')) entries[index] = (entries[index] ?? 1) * probability;
+    if (!/^["}\s]*\]/.test(text)) entries[index] = (entries[index] ?? 1) * probability;
   }
   return entries;
 }
@@ -55,12 +66,11 @@ export function readAnswer(tokens: AnswerToken[], scene: Scene): { intents: Inte
   const answer = parseAnswer(tokens);
   if (!answer) return { intents: [], droppedCount: 1 };
   const sureOf = confidences(tokens);
-  const asks = answer
-    .filter(
-      (entry, index) =>
-        (sureOf[index] ?? 1) >= leastConfidence && (typeof entry !== 'string' || askOf(entry)),
-    )
-    .map((entry) => (typeof entry === 'string' ? askOf(entry) : wordedAsk(entry, scene)));
+  const asks = answer.flatMap((entry, index) => {
+    const ask = typeof entry === 'string' ? askOf(entry) : wordedAsk(entry, scene);
+    const asksNothing = typeof entry === 'string' && !ask;
+    return asksNothing || (sureOf[index] ?? 1) < neededFor(ask, scene) ? [] : [ask];
+  });
   const intents = asks.flatMap((ask) => (ask ? [{ ...ask, said: scene.text, named: scene.text }] : []));
   return { intents, droppedCount: asks.length - intents.length };
 }

@@ -1,5 +1,6 @@
 import { scales, type Pole, type Scale } from '../words/scales';
 import { findAll, type Found } from '../words/terms';
+import { asking } from '../words/tone';
 import { plainness } from './statement';
 
 export interface Leaning {
@@ -40,21 +41,26 @@ function readState(cue: string, { start, end, text }: Found): { wanted: boolean;
 }
 
 function readPole(cue: string, scale: Scale, more: boolean, { wish, state, symptom }: Pole): Leaning[] {
-  const wishes = findAll(wish, cue).map((words) => {
-    // "The music is louder than her voice" describes, and "is louder possible?" asks.
-    const describes =
-      /er$/.test(words.text) &&
-      new RegExp(`.(?:\\b(?:is|are|was|looks?|seems?|feels?|sounds?|gets?)|'s) ${hedges}$`).test(
-        cue.slice(0, words.start),
-      ) &&
-      !/\b(?:if|so (?:it|that|the)|until|sure|make)\b/.test(cue);
-    return {
-      scale,
-      words,
-      more: more !== describes,
-      plainness: describes ? plainness.description : plainness.request,
-    };
-  });
+  const wishes = findAll(wish, cue)
+    .filter(({ start }) => !/\bnot (?:any )?$/.test(cue.slice(0, start)))
+    .map((words) => {
+      // "The music is louder than her voice" describes, and "is louder possible?" asks.
+      const compares =
+        cue.startsWith(' than', words.end) && !asking.test(cue) && !/\b(?:it|be|go)\b/.test(cue);
+      const describes =
+        compares ||
+        (/er$/.test(words.text) &&
+          new RegExp(`.(?:\\b(?:is|are|was|looks?|seems?|feels?|sounds?|gets?)|'s) ${hedges}$`).test(
+            cue.slice(0, words.start),
+          ) &&
+          !/\b(?:if|so (?:it|that|the)|until|sure|make)\b/.test(cue));
+      return {
+        scale,
+        words,
+        more: more !== describes,
+        plainness: describes ? plainness.description : plainness.request,
+      };
+    });
   const states = (state ? findAll(state, cue) : []).flatMap((words) => {
     const [before, after] = [cue.slice(0, words.start), cue.slice(words.end)];
     if (/\bas $/.test(before) && after.startsWith(' as')) return [];

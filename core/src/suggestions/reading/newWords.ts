@@ -39,12 +39,12 @@ export function oldWords(folded: string, span: Span, lines: Line[]): { line: Lin
       )?.[1],
       false,
     ),
-    ...runs(/^(.*?)[にと]なって/.exec(before)?.[1], false),
+    ...runs(/^(.*?)(?:[にと]なって|って|と言)/.exec(before)?.[1], false),
   ].filter(
     (old) =>
       /[^ぁ-ゟ]/.test(old) &&
       (old.length > 1 || /[\d一-鿿]/.test(old)) &&
-      !/^(?:it|this|that|is|here|the)$/.test(old),
+      !/^(?:it|this|that|is|here|the|to|a|and|for|on|of|in|us|we)$/.test(old),
   );
   for (const old of candidates) {
     const line = lines.find(({ content }) => holds(content, old));
@@ -73,9 +73,10 @@ function quotedWords(folded: string, lines: Line[]): Span | undefined {
       ) ||
       (/\b(?:the|that) $/.test(before) && /^ [a-z]+ (?:is|should|needs|looks|[a-z]+er)\b/.test(after));
     const scares =
-      /\b(?:more|make it|feels?|looks?|too|so|very|bit|less) $/.test(before) &&
-      !text.includes(' ') &&
-      !/\d/.test(text);
+      (/\b(?:more|make it|feels?|looks?|too|so|very|bit|less) $/.test(before) &&
+        !text.includes(' ') &&
+        !/\d/.test(text)) ||
+      /\b(?:reads as|screams|feels like|looks like|sounds like) $/.test(before);
     return !names && !scares && !/(?:感|っぽさ)」$/.test(text);
   });
   const last = fresh.at(-1);
@@ -96,22 +97,25 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
     'sure',
   ],
   [/\b(?:spelled|spelt)(?: as)?:? (?<words>(?!wrong|incorrect|right|correct|with).+)/, 'plain'],
-  [/\b(?:add|put|insert|include|needs?|needed|want|new)\b[^:]*?(?:: | - )(?<words>.+)/, 'plain'],
+  [
+    /\b(?:add|put|insert|include|needs?|needed|want|new|some text|a caption)\b[^:]*?(?:: | - )(?<words>.+)/,
+    'plain',
+  ],
   [
     /\b(?:change|replace|swap|switch|update|correct|rename|reword|rewrite|shorten|fix)\b.*? (?:to|with|for|into|as):? (?<words>.+)/,
     'loose',
   ],
   [
-    /\b(?:add|put|insert|write)(?: the| a| some)?(?: text| caption| title| words)? (?<words>.+?)(?: as (?:a |an )?(?:text|caption|title)| on[ -]?screen| here| at the| to the|$)/,
+    /\b(?:add|put|insert|write|say|show)(?: the| a| some)?(?: text| caption| title| words)? (?<words>.+?)(?: as (?:a |an )?(?:text|caption|title)| on[ -]?screen| here| at the| to the|$)/,
     'loose',
   ],
   [/(?:\b(?:should|must|meant to|supposed to|needs to) be|is called|→|->|=>):? ?(?<words>.+)/, 'loose'],
   [
-    /\bsays .* (?:but|when) (?:it'?s|it is|we'?re|we are)(?: actually)?(?: on| in| at| called| the)? (?<words>.+)/,
+    /\bsays .*(?:,| but| when) (?:it'?s|it is|we'?re|we are)(?: actually)?(?: on| in| at| called| the)? (?<words>.+)/,
     'loose',
   ],
   [
-    /(?:^|[,:] |\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )(?:the |on |a )?(?<words>(?:(?!\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )[^,:])+?)(?: we'?re [a-z ]+)?,? (?:not|instead of|rather than) /,
+    /(?:^|[,:] |\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )(?:the |on |a )?(?<words>(?:(?!\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )[^,:])+?)(?: we'?re [a-z ]+)?,? (?:not(?! to )|instead of|rather than) /,
     'loose',
   ],
   [
@@ -120,10 +124,10 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
   ],
   [/[をは]、?(?<words>[^をは、]+?)(?:[にへ](?:変更|変え|修正|訂正|直し|差し替)|の(?:間違|誤))/, 'plain'],
   [/(?:追加|入れ|テロップ)[^:]*: ?(?<words>.+)/, 'plain'],
-  [/ (?<words>[^ ]+) (?:の|と|って|を)/, 'plain'],
+  [/(?:^| )(?<words>[^ ]+) (?:の|と|って|を)/, 'plain'],
   [/(?:^|[に、])(?<words>[^に、]+?)(?:という|っていう|って|と)(?:テロップ|文字|一言|入れ)/, 'plain'],
 ];
-const respelledInJapanese = /(?:^|[ 、]|は)(?<words>[一-鿿゠-ヿ]+)(?:です|かと|では|だと)/;
+const respelledInJapanese = /(?:^|[ 、]|は)(?<words>[一-鿿゠-ヿ]+)(?:のみ|だけ)?(?:です|かと|では|だと|なん)/;
 const afterthought =
   /,? (?:instead|not |rather than|please|thanks|(?<!book |order |shop |call |apply |buy |join )now\b|here\b|though|at the (?:end|start|top|bottom))|,(?!\d)| -+ | and (?:make|move|turn|also|then|the|it|can|put)\b| (?:because|so |since (?!\d))|\s?\p{Extended_Pictographic}/u;
 const placeholder =

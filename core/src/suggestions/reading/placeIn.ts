@@ -19,7 +19,7 @@ const toward = [
   new RegExp(
     String.raw`\b(?:left|right)wards?\b|\bup top$|^(?:maybe |try )?${side}\b.*(?:instead|better|please|corner)`,
   ),
-  /(?:[左右][上下]?|[上下](?:部|段|側|端|の方|のほう)|(?<=番|ん|画面|画面の)[上下])(?:側|端|の方|のほう|隅|の隅)?(?=に(?!ある|あっ|寄りすぎ|出てい)|へ|寄せ|が.{0,6}[い良見]|でお|で$)/,
+  /(?:[左右][上下]?|[上下](?:部|段|側|端|の方|のほう)|(?<=番|ん|画面|画面の)[上下])(?:側|端|の方|のほう|隅|の隅)?(?=に(?!ある|あっ|寄りすぎ|出てい)|へ|寄せ|が.{0,6}[い良見]|でお|で?$)/,
 ];
 /** Words that are a destination in a request, and otherwise say which text is meant. */
 const located = new RegExp(

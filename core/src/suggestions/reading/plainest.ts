@@ -1,6 +1,7 @@
 import type { Ask, Intent } from '../intent';
 import type { Scene } from '../scene';
 import { findTexts } from '../targets/findTexts';
+import { colorsIn } from '../words/colors';
 import { isHeard, plainness } from './statement';
 
 export interface Candidate {
@@ -18,8 +19,13 @@ const axes = [
 ];
 const axisOf = ({ change }: Ask) => axes.find((changes) => changes.includes(change))?.[0] ?? change;
 
-/** "Too early, give it a second": a time is read best with the direction that another clause gives. */
-const rankOf = ({ intent, plainness: plain }: Candidate) => (intent.change === 'retime' ? -1 : plain);
+/** "Too early, give it a second": a time is read best with the direction that another clause gives. A named color beats "darker". */
+const rankOf = ({ intent, plainness: plain }: Candidate) =>
+  intent.change === 'retime'
+    ? -1
+    : intent.change === 'color' && colorsIn(intent.to).length > 0
+      ? plain + 0.5
+      : plain;
 
 /** "Too dark, brighten it" is one request, and so is "I can't read it, make it white". */
 export function plainest(candidates: Candidate[], scene: Scene): Intent[] {
@@ -49,6 +55,7 @@ export function plainest(candidates: Candidate[], scene: Scene): Intent[] {
     return (
       sameTarget ||
       winner.said === intent.said ||
+      (winner.change === intent.change && intent.change === 'move') ||
       ofSight ||
       (isHeard(winner.about) && (isHeard(intent.about) || winner.change === 'remove'))
     );

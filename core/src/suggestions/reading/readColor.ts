@@ -17,17 +17,19 @@ function wantedColor({ cue, scene }: Statement): string | undefined {
   if (/black (?:and|&) white/.test(cue)) return undefined;
   const wanted = colorsIn(cue).filter(({ start, end, text, hex }) => {
     const [before, after] = [cue.slice(0, start), cue.slice(end)];
-    if (text.startsWith('#')) return true;
+    if (/[#\d]/.test(text)) return true;
     if (/[ぁ-鿿]/.test(text))
       return /^(?:系|っぽい色|い色|の?文字|字|抜き)?(?:に|へ|で(?!す|は)|く(?!て)|が[い良]|の(?:方|ほう)|とか|など|は(?:どう|いかが)|$)/.test(
         after,
       );
     const complainedOf =
-      /\b(?:from|not|of|than|on|against|over|too|(?:is|are|it'?s|looks?|seems?)(?: (?!be|in|to)[a-z]+)?)(?: the| that)? $/.test(
+      /\b(?:from|not|of|than|on|against|over|too|keep (?:it|the [a-z]+)|(?:is|are|(?:is|are)n'?t|it'?s|looks?|seems?)(?: (?!be|in|to)[a-z]+)?)(?: the| that)? $/.test(
         before,
       ) && !/\bbrand\b/.test(before);
     const describes =
-      /^ (?:on|is|isn'?t|doesn'?t|background|box|outline|border|looks|feels)\b(?! better)/.test(after);
+      /^ (?:on|is|reads|disappears|isn'?t|doesn'?t|background|box|outline|border|looks|feels)\b(?! better)/.test(
+        after,
+      );
     const isShown = textsInView(scene).some(({ color }) => colorDistance(color, hex) < 0.15);
     const picksOut =
       isShown &&
@@ -45,7 +47,7 @@ function wantedColor({ cue, scene }: Statement): string | undefined {
   return (
     color &&
     (/(?:dark|deep|light|pale)(?:er)? $|(?:濃い|薄い|淡い)$/.exec(cue.slice(0, color.start))?.[0] ?? '') +
-      color.text
+      (/\d/.test(color.text) ? color.hex : color.text)
   );
 }
 

@@ -153,6 +153,9 @@ export function readPhrases(given: Scene): PhraseReading {
   );
   const intents = kept.map((intent) => ({ ...intent, aside: spare.map(({ said }) => said).join(', ') }));
   const understood = intents.length > 0 || settled || clauses.some(({ cue }) => beyondTools.test(cue));
-  const unread = spare.length === all.length ? scene.text : spare.map(({ said }) => said).join(', ');
+  const doubtful = spare.filter(
+    ({ sentence }) => !pleased || !clauses.some((other) => other.praise && other.sentence === sentence),
+  );
+  const unread = doubtful.length === all.length ? scene.text : doubtful.map(({ said }) => said).join(', ');
   return { intents, beyondTools: outOfReach, unread: understood ? undefined : unread };
 }

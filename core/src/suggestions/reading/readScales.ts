@@ -2,7 +2,7 @@ import type { Ask } from '../intent';
 import { textsInView } from '../scene';
 import { qualities, type Scale } from '../words/scales';
 import { fold, terms } from '../words/terms';
-import { arriving, leaving, moving, staying } from '../words/verbs';
+import { arriving, describing, leaving, moving, staying } from '../words/verbs';
 import { leaningsOf, type Leaning } from './leanings';
 import { isHeard, plainness, type Reading, type Statement } from './statement';
 
@@ -14,7 +14,7 @@ const pictureChanges = {
 const isOfPicture = (scale: Scale): scale is keyof typeof pictureChanges => scale in pictureChanges;
 
 const aboutHearing = terms(
-  'loud[a-z]*|quiet[a-z]*|deaf[a-z]*|hear|inaudible|volume|ears?|mumbl[a-z]+|saying|says|said|turn',
+  'loud[a-z]*|quiet[a-z]*|deaf[a-z]*|hear|(?:in)?audible|volume|ears?|mumbl[a-z]+|saying|says|said|turn',
   '聞|うるさ|音|ボリューム|静か',
 );
 const theMusic = terms('music|song|track|bgm|beat', '曲|音楽');
@@ -22,6 +22,10 @@ const people = terms('faces?|background|person|people|guy|man|woman|girl|lady', 
 const thisMoment = terms('here|this|he|she|they|her|him|them|hear', 'ここ|この|聞');
 /** Words that speak of color only where color is the topic. */
 const maybeColor = /^(?:濃|薄|淡|intense|fake|unnatural|不自然|pop|over the top|派手|地味|gr[ae]y|bland)/;
+
+/** Verbs whose "up" and "down" are no direction. */
+const phrasal =
+  /\b(?:comes?|came|stay|keep|leave|left|show|pop|turn|flash|take|tak|throw|tone|calm|slow|mess|mix|be|is|been|only|still|line|need)[a-z]*\b(?: [^ ]+){0,4} up\b|\b(?:take|tone|calm|slow|write)\b.* down\b|\b(?:up|down) (?:for|there|here|until|till)\b/;
 
 function askOfSound(
   { cue, subject, scene }: Statement,
@@ -78,10 +82,7 @@ function askOfText({ cue }: Statement, { scale, more, words, plainness: plain }:
     case 'level': {
       if (/increase|reduce|boost|bump|half|halve|半分|控えめ/.test(words.text))
         return text('bigger', 'smaller');
-      const travels =
-        (moving.test(cue) ||
-          /^(?:(?:a|just|bit|little|slightly|it|§+) )*(?:up|down)|further|(?:come|drop|lift) /.test(cue)) &&
-        !/comes? up/.test(cue);
+      const travels = (moving.test(cue) || !describing.test(cue)) && !phrasal.test(cue);
       const upright = /^(?:up|down)$/.test(words.text)
         ? travels
         : /^(?:raise|high|lift|low|drop|上げ|下げ|あげ|さげ|高|低)/.test(words.text);
@@ -125,6 +126,8 @@ function askOf(statement: Statement, leaning: Leaning): Ask | undefined {
       (quality === 'light' ||
         quality === 'contrast' ||
         terms('here|this|whole|overall|everything', 'ここ|全体|この').test(cue));
+    const ofInk = scale === 'light' && /(?:dark|light)(?:er)? (?:colou?r|shade|ink)\b/.test(cue);
+    if (ofInk) return askOfText(statement, leaning);
     if (subject !== 'text' || movesOn) return askOfPicture(statement, leaning, scale);
   }
   if (vague && /make out/.test(word) && theMusic.test(fold(scene.text))) return undefined;

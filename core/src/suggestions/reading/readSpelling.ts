@@ -4,7 +4,7 @@ import { editDistance, findAll, fold, terms } from '../words/terms';
 
 export const misspelling = terms(
   "typos?|(?:mis)?spel[a-z]+|sp|(?:missing|extra|has|needs) (?:an? |another )?(?:letter|[b-z]|'[a-z]')|(?:two|double|one) [a-z]'?s?",
-  '誤字|誤変換|変換ミス|漢字|[にと]なって(?:ます|います|る)|\\*[a-z]',
+  '誤字|誤変換|変換ミス|漢字|[にと]なって(?:ます|います|る)|(?:って|と)(?:言って|書いて|笑|w)|\\*[a-z]',
 );
 
 const wordsOf = (text: string) => findAll(/[a-z]{4,}/, fold(text)).map((word) => word.text);

@@ -87,7 +87,9 @@ function askFor(sentence: string, span: Span, scene: Scene, lines: Line[], spoke
     (namesOne ||
       (isThere &&
         (replacing.test(whole) ||
-          /\b(?:say|read|make it|wording|prefer|go with)\b|にして|に$|でいき|のほう|の方/.test(around) ||
+          /\b(?:say(?!.*on screen)|read|make it|wording|prefer|go with)\b|にして|に$|でいき|のほう|の方/.test(
+            around,
+          ) ||
           readDrawing(scene).marked.length > 0)));
   // Naming the old value leads the next step to the line that has it.
   const value = similar && correctedValue(similar.content, words);
@@ -126,9 +128,11 @@ export function readWording(sentence: string, scene: Scene): Wording | undefined
     spoken ||
     mentionWeight(content, whole) > 0 ||
     (factual && (about === 'text' ? inView.includes(content) : speechIsPlaying(scene)));
-  for (const { about, content } of adding.test(folded) && !corrects ? [] : lines.filter(isMeant)) {
+  for (const line of adding.test(folded) && !corrects ? [] : lines) {
+    const { about, content } = line;
     const value = correctedValue(content, sentence);
-    if (value) return { ask: { about, change: 'reword', old: value.old, new: value.new }, span: value };
+    if (value && (value.quotesOld || isMeant(line)))
+      return { ask: { about, change: 'reword', old: value.old, new: value.new }, span: value };
   }
   const [contact] = findAll(contactDetail, folded).filter(
     ({ text }) => !lines.some(({ content }) => fold(content).includes(text)),

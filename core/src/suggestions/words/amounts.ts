@@ -21,6 +21,11 @@ export function factorIn(folded: string): number | undefined {
   return terms('half(?! a sec)|halve', '半分').test(folded) ? 0.5 : undefined;
 }
 
+const directing = terms(
+  'by|up|down|[a-z]+er|more|less|reduce|increase|boost|raise|drop|cut|shrink',
+  '[上下]げ|[大小][きさ]|アップ|ダウン',
+);
+
 /** A percentage as a share, and whether it is the level to reach ("to 30%") or the size of the change. */
 export function percentIn(folded: string): { share: number; level: boolean } | undefined {
   const match = /(\d+(?:\.\d+)?) ?(%|percent|パーセント|割)/.exec(folded);
@@ -31,7 +36,8 @@ export function percentIn(folded: string): { share: number; level: boolean } | u
     level:
       !/^ (?:[a-z]+er|more|less)\b/.test(after) &&
       (/\b(?:to|at|be|least|around|about|than) (?:about |around |like |maybe |roughly )?$/.test(before) ||
-        /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after)),
+        /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after) ||
+        !directing.test(folded)),
   };
 }
 

@@ -21,11 +21,15 @@ const namedColors: Record<string, [hex: string, names: RegExp]> = {
 
 export const colorsIn = (folded: string): (Found & { hex: string })[] =>
   [
-    ...findAll(/#(?:[\da-f]{6}|[\da-f]{3})(?![\da-z])/, folded).map((found) => ({
-      ...found,
-      hex: found.text.toUpperCase(),
-    })),
-    ...Object.values(namedColors).flatMap(([hex, names]) => findAll(names, folded).map((found) => ({ ...found, hex }))),
+    ...findAll(/(?:#(?:[\da-f]{6}|[\da-f]{3})|(?<=\bhex\b.* )[\da-f]{6})(?![\da-z])/, folded).map(
+      (found) => ({
+        ...found,
+        hex: found.text.replace(/^#?/, '#').toUpperCase(),
+      }),
+    ),
+    ...Object.values(namedColors).flatMap(([hex, names]) =>
+      findAll(names, folded).map((found) => ({ ...found, hex })),
+    ),
   ].sort((a, b) => a.start - b.start);
 
 function channelsOf(hex: string): number[] {
@@ -49,6 +53,8 @@ export function mixColors(from: string, to: string, share: number): string {
 
 /** The English name of the nearest named color. */
 export function colorNameOf(hex: string): string {
-  const [nearest] = Object.entries(namedColors).sort(([, [a]], [, [b]]) => colorDistance(a, hex) - colorDistance(b, hex));
+  const [nearest] = Object.entries(namedColors).sort(
+    ([, [a]], [, [b]]) => colorDistance(a, hex) - colorDistance(b, hex),
+  );
   return nearest?.[0] ?? '';
 }

@@ -1,7 +1,7 @@
 import { terms } from './terms';
 
 /** Words that set one text against another. The other is a landmark, and never the target. */
-const english = String.raw`\b(?:than|under(?:neath)?|below|above|beneath|next to|beside|match(?:es|ing)?|same [a-z ]{0,12}?as|as [a-z]+ as|like the|with the|away from|closer to|after the|before the)\b(?<after>[^,.;]*)`;
+const english = String.raw`\b(?:than|under(?:neath)?|below|above|beneath|next to|beside|match(?:es|ing)?|same [a-z ]{0,12}?as|as [a-z]+ as|(?<!'d |would |i |we |n't |really )like the|with the|away from|closer to|after the|before the)\b(?<after>[^,.;]*)`;
 const japanese =
   '(?<before>[^、。をはも]*)(?:より|と(?:同じ|同時|一緒|揃|そろ|合わせ)|に(?:合わせ|揃|そろ)|の(?:すぐ|真)?[上下]に(?!あ))';
 const comparison = new RegExp(`${english}|${japanese}`);

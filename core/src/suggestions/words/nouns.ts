@@ -7,7 +7,7 @@ export const textRoles = {
     '(?:opening|first|intro) (?:title|text|caption|line)',
     '(?:最初|冒頭)の(?:タイトル|文字|テロップ)',
   ),
-  name: terms('name', '名前|品名|メニュー名|料理名'),
+  name: terms('name', '名前|[一-鿿゠-ヿ]名(?![一-鿿])'),
   price: terms('prices?|pricing|costs?|how much|offer|deal|discount', '価格|値段|金額|料金|プライス'),
   date: terms('dates?|deadline|expiry', '日付|日程|日時|期限|締め?切|開催日'),
   hours: terms('hours|(?:opening|closing) times?', '営業時間|時間帯|開店|閉店'),
@@ -21,7 +21,7 @@ export const textRoles = {
 };
 
 export const textNouns = terms(
-  `texts?|captions?|subtitles?|words?|wording|lettering|letters|font|type|writing|copy|label|overlay|super|address|(?:that|this|the) (?:[a-z]+ )?line|line(?= (?:is|should|needs))`,
+  `texts?|captions?|subtitles?|words?|wording|lettering|letters|font|type|writing|copy|label|overlay|super|address|(?:that|this|the) (?!vo|spoken|narrat)(?:[a-z]+ )?line|line(?= (?:is|should|needs))`,
   '文字|テロップ|テキスト|字幕|文言|フォント|表記|一文|文章|キャプション|の行|(?<![誤数赤])字',
 );
 
@@ -38,7 +38,7 @@ export const subjectNouns = {
   /** The voiceover where there is one at that moment, and otherwise someone in the footage. */
   voice: terms('voices?', '(?<![音し歓])声|セリフ|台詞'),
   sound: terms(
-    `audio|sound(?!s)|noises?|dialog(?:ue)?|talking|speaking|interview|mic|chatter|ambien(?:ce|t)|wind|traffic|hum|hiss|
+    `audio|sound(?!s)|noises?|dialog(?:ue)?|talking|speaking|interview|mic(?:rophone)?|chatter|ambien(?:ce|t)|wind|traffic|hum|hiss|
      (?:he|she|they)(?:'s| is|'re| are)? (?:saying|says?)`,
     '音声|話し?声|歓声|会話|話して|インタビュー|ノイズ|音(?![楽量])',
   ),

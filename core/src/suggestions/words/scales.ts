@@ -14,7 +14,7 @@ export interface Pole {
 const asked = (stems: string) =>
   `(?:${stems})(?:く(?!て|な[いりっかく]|あり|感じ|見え|、?読[みめ])|め|目|い(?:ほう|方)が|くても|くて(?:大丈夫|ok))`;
 const described = (stems: string) =>
-  `(?:${stems})(?:い(?!ほう|方)|くて(?!も|大丈夫|ok)|すぎ|過ぎ|く(?:感じ|見え|なくて|ない|ありません|なって)|かった|っ|$)`;
+  `(?:${stems})(?:い(?!ほう|方)|くて(?!も|大丈夫|ok)|すぎ|過ぎ|く(?:感じ|見え|なくて|ない|ありません|なって)|かった|っ|(?<=[さかるゃ])$)`;
 
 function pole(
   words: { wish: string; state?: string; symptom?: string },
@@ -39,7 +39,7 @@ export const scales = {
   size: [
     pole(
       {
-        wish: `bigger|larger|enlarge|(?:scale|sizes?|blow) ${gap}up|up a size|twice (?:the size|as)|double`,
+        wish: `bigger|larger|enlarged?|grow|(?:scale|sizes?|blow) ${gap}up|up a size|twice (?:the size|as)|double`,
         state: 'big|large|huge|massive|giant|gigantic|enormous|oversized',
         symptom: `${cannot} (?:read|see|make out)|unreadable|illegible|squint(?:ing)?|legible|readable|easier to read|
           easy to miss|(?:almost|nearly) missed|stand out|prominent|magnif[a-z]+|emphasi[sz]e?`,
@@ -138,6 +138,7 @@ export const scales = {
       },
       {
         stems: 'うるさ|やかまし|騒がし',
+        wish: '聞こえるよう',
         state: '爆音',
         symptom:
           '聞(?:こえ|き取れ|き取り|きとれ|きとり)(?:ない|ません|にく|づら|ず)|埋もれ|かき消され|負け|物足りな',
@@ -156,7 +157,7 @@ export const scales = {
   duration: [
     pole(
       {
-        wish: `longer|extend|lengthen|more time|(?:another|extra|more) ${gap}sec(?:ond)?s?|${keeping}(?:until|till|through|to the end|for the (?:rest|whole))`,
+        wish: `(?<!no )longer|extend|lengthen|more time|(?:another|extra|more) ${gap}sec(?:ond)?s?|${keeping}(?:until|till|through|to the end|for the (?:rest|whole))`,
         state: 'long',
         symptom: `flash(?:es|ed)|blink|enough time|(?:no|didn't have|don't have) time|before (?:i|you|we|anyone|people) |finish reading|split second|
           (?:disappear|vanish)[a-z]*|gone`,
@@ -204,7 +205,7 @@ export const scales = {
   level: [
     pole(
       {
-        wish: 'up|raise|higher|increase|boost|bump|lift|more|stronger|add|extra|needs? (?:some|a (?:bit|little|touch))|lacks?|lacking',
+        wish: 'up|rais(?:e|ed|ing)|higher|increased?|boost(?:ed|ing)?|bump(?:ed)?|lift(?:ed|ing)?|more|stronger|add|extra|needs? (?:some|a (?:bit|little|touch))|lacks?|lacking',
         state: 'high|strong|heavy|much',
       },
       {
@@ -214,7 +215,7 @@ export const scales = {
     ),
     pole(
       {
-        wish: `down|lower(?![ -]third)|reduce|decrease|less|drop|(?:dial|pull|ease|cut|scale|knock) ${gap}(?:back|off)|halve|half(?! a)`,
+        wish: `down|lower(?:ed|ing)?(?![ -]third)|reduced?|decreased?|less|drop|(?:dial|pull|ease|cut|scale|knock) ${gap}(?:back|off)|halve|(?<! a )half(?! a)`,
         state: 'low|weak',
       },
       { stems: '弱|低', wish: '下げ|さげて|ダウン|落と[しせす]|抑え|おさえ|控えめ|減ら|半分' },
@@ -229,6 +230,6 @@ export const qualities: [Scale, RegExp][] = [
   ['light', terms('brightness|exposure|lighting|highlights|shadows', '明るさ|明度|露出|照明')],
   ['saturation', terms('saturation|vibranc[ey]|colou?rs?', '彩度|色')],
   ['loudness', terms('volume|levels?|gain', '音量|ボリューム')],
-  ['size', terms('size|font', 'サイズ|大きさ')],
+  ['size', terms('sizes?|font', 'サイズ|大きさ')],
   ['duration', terms('duration|screen time', '表示時間')],
 ];

@@ -45,9 +45,21 @@ export function timesIn(folded: string): SaidTime[] {
     start: match.index,
     end: match.index + match[0].length,
   }));
-  const single = /(?<=\b(?:first|last|final|opening|next) )sec(?:ond)?\b/.exec(folded);
+  // "The last second", and "stop at 28".
+  const single =
+    /(?<=\b(?:first|last|final|opening|next) )sec(?:ond)?\b|(?<=\b(?:start|stop|end|finish|in)\b.* (?:at|from) )\d+(?=[.?!]?$)/.exec(
+      folded,
+    );
   return single
-    ? [{ ms: 1000, clock: false, start: single.index, end: single.index + single[0].length }, ...found]
+    ? [
+        {
+          ms: (Number(single[0]) || 1) * 1000,
+          clock: false,
+          start: single.index,
+          end: single.index + single[0].length,
+        },
+        ...found,
+      ]
     : found;
 }
 
@@ -88,4 +100,4 @@ export const fromTheStart = terms(
 export const namesStretch = (folded: string): boolean =>
   rangeIn(folded) !== undefined ||
   (timesIn(folded).length > 0 &&
-    [theStart, theEnd, terms('next|from here', 'ここから')].some((words) => words.test(folded)));
+    [theStart, theEnd, terms('next|following|from here', 'ここから')].some((words) => words.test(folded)));

@@ -6,15 +6,15 @@ export const asking = terms(
    let's|make|maybe|perhaps|if|too|has to|have to|(?:how|what) about|any chance|possible|instead|
    (?:better|nicer|good|great) (?:in|at|on|over|up|down|here|without|with no)`,
   `ください|下さい|ほしい|欲しい|お願い|たい|ほうが|方が|たら|れば|すぎ|過ぎ|ませんか|もらえ|いただ(?:け|きた|いても)|頂(?:け|きた|いても)|できます|ましょう|かも|
-   もう少し|もっと|もうちょ|[がでも](?:いい|良い|よい|よろし)|て(?:ok|大丈夫)|(?<!く)ていい|て$|で$|どうで|と嬉し|と助か`,
+   もう少し|もっと|もうちょ|[がでも](?:いい|良い|よい|よろし)|て(?:ok|大丈夫)|(?<![^な]く)ていい|て$|で$|どうで|と嬉し|と助か`,
 );
 
 export const approving = terms(
   `lov(?:e|ed|ing|ely)|(?:i|we|really) like|great|nice(?:ly)?|perfect(?:ly)?|good|fine(?! print)|beautiful(?:ly)?|gorgeous|
    awesome|amazing|brilliant|excellent|fantastic|spot on|just right|works|(?:much|is|looks|sounds|reads|way) better|better now|
-   thanks?|thx|approved?|happy|glad|well done|nailed|ok(?:ay)?|as is|lgtm|favou?rite|best|much (?:easier|clearer|nicer)|cute|exactly what`,
+   thanks?|thx|approved?|happy|glad|well done|nailed|ok(?:ay)?|as is|lgtm|favou?rite|best|much (?:easier|clearer|nicer)|cute|exactly what|satisfying|classy|classier|stunning|fab`,
   `いい|良い|よい|良か|よか|素敵|すてき|最高|完璧|ばっちり|バッチリ|ちょうど|好き|きれい|綺麗|素晴らし|ありがとう|問題(?:な|あり)|大丈夫|
-   やすい|やすくな[りっ]|このまま|そのまま|気に入|好評|正解|かわいい|可愛い|(?:美味し|おいし|うま)そう(?!に)|👏|🙌|😍|🔥|❤`,
+   やすい|やすくな[りっ]|このまま|そのまま|気に入|好評|正解|かわいい|可愛い|(?:美味し|おいし|うま)そう(?!に)|👏|👌|✨|🙌|😍|🔥|❤`,
 );
 
 /** Turns praise round: "not good", "doesn't look great". */
@@ -34,10 +34,10 @@ export const declining = terms(
   `(?:don't|do not|wouldn't|no need to|never|not to) (?:[a-z]+ ){0,2}(?:make|change|move|touch|cut|remove|delete|turn|go|trim|
    lose|add|raise|lower|brighten|darken|mute|drop|shrink)|(?:isn't|not) (?:at all )?too|leave (?:[a-z]+ ){1,3}(?:alone|as is|as it is)|no longer too|no changes?|
    you(?:'ve| have)? (?:made|moved|changed|turned|removed|fixed|added|lowered|enlarged|brightened)|used to|now that|
-   (?:doesn't|don't) (?:need|have) to be (?:any )?[a-z]+er|couldn't be|was (?:going|about|gonna|tempted)|thought (?:about|of)|last (?:time|round|version)|
+   (?:doesn't|don't) (?:need|have) to be (?:any )?[a-z]+er|couldn't be|was (?:going|about|gonna|tempted)|thought (?:about|of)|(?:almost|nearly) (?:said|asked|suggested)|than (?:v\\d|before|the last (?:one|version|edit))|leave the [a-z]+$|last (?:time|round|version)|
    previous version|keep (?:it|the [a-z]+) (?:as|the same|how)`,
   `ないで(?!す|しょ)|[しげえさかめ]なくて(?:も)?(?:いい|大丈夫|良い|結構|ok)|必要は(?:ない|ありません)|すぎず|過ぎず|(?<!な)くなりました|(?<!な)くなった|
-   [てで](?:いただ(?:いて|き)|もらって|くれて)(?!も|た)|迷[いっ]|前回|前の(?:版|バージョン)`,
+   [てで](?:いただ(?:いて|き)|もら[っえ]て|くれて)(?!も|た)|迷[いっ]|前回|前の(?:版|バージョン)`,
 );
 
 /** Takes back what came before it. */
@@ -48,7 +48,7 @@ export const retracting = terms(
 
 /** A question that wants an answer, and no edit. */
 export const inquiring =
-  /^(?:(?:just |quick )?(?:checking|curious|question|wondering)\W+)?(?:(?:who|whose|when|where(?! did)|which|what(?! about| if)|how(?! about| would)|is|are|was|were|did|does|has|will)'?s?\b.*|(?:do|have) .*\?)$|(?:です|でした|ました|でしょう|います|てます|あります|ります|れます)(?:か|っけ|よね)[?。]?$|の\?$/;
+  /^(?:(?:just |quick )?(?:checking|curious|question|wondering)\W+)?(?:(?:who|whose|when|where(?! did)|which|what(?! about| if)|how(?! about| would)|is|are|was|were|did|does|has|will)'?s?\b.*|(?:do|have) .*\?)$|(?:です|でした|ました|でしょう|います|てます|あります|ります|れます)(?:か|っけ)[?。]?$|よね\?$|の\?$/;
 export const askingPolitely = terms(
   `possible|chance|a way|mind|able|just me|too|better|(?:could|can|should) (?:we|you|be)|(?:we|you) (?:could|can|should)|need|typo|meant|supposed|make|please`,
   'もらえ|いただ[けい]|頂[けい]|できま|可能|どうで|いかが|ないで(?:す|しょう)か|すぎ|過ぎ|ほうが|方が|[せげらめ]れ?ます|よろし|(?:いい|良い)で|誤|間違',

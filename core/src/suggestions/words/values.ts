@@ -57,7 +57,7 @@ const bareHour = new RegExp(
 export function correctedValue(
   content: string,
   said: string,
-): { old: string; new: string; start: number; end: number } | undefined {
+): { old: string; new: string; start: number; end: number; quotesOld: boolean } | undefined {
   const [shown, heard] = [fold(content), fold(said)];
   const [prices, hours] = [findAll(valueKinds.price, shown), findAll(valueKinds.hour, shown)];
   const offeredPrices = [
@@ -95,6 +95,7 @@ export function correctedValue(
       new: typed.replace(/ (?=[ap]m$)/, ''),
       start: fresh.start,
       end: fresh.end,
+      quotesOld: quoted !== undefined,
     };
   }
   return undefined;

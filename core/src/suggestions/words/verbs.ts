@@ -3,10 +3,11 @@ import { terms } from './terms';
 export const removing = terms(
   `remov(?:e|ed|ing)|delet(?:e|ed|ing)|get rid|lose|ditch|scrap|kill|axe|nix|bin|erase|omit|hide (?:it|this|that|the)|
    (?:take|leave|get|turn|switch|come) (?:[^ ]+ ){0,5}(?:out|off|away)(?! of the way| from| (?:of )?(?:her|his|the) )|take (?:that|this) [a-z]+ down$|
-   (?:don't|do not|doesn't) (?:think we |really )?(?:need|want)(?! to| it to)|no need for|(?:not|isn't|aren't) (?:needed|necessary)|unnecessary|redundant|
+   (?:don't|do not|doesn't) (?:think we |really )?(?:need|want)(?! to| it to)|no need for|(?:not|isn't|aren't|no longer) (?:needed|necessary|relevant|wanted|valid)|
+   (?:not|can't|shouldn't|mustn't|don't)(?: to| be| allowed to)? (?:shown?|display(?:ed)?|mention(?:ed)?|named|have any)(?! up)|strip (?:[^ ]+ ){0,3}out|unnecessary|redundant|
    pointless|adds nothing|(?:can|should|has to|needs to|must|gotta) go(?= *$| entirely| altogether| completely| too)|
    (?:do|live|better|go|try it) (?:without|with no)|^no(?= (?!need|idea|one|way|problem|notes?|more|longer|change|time)[a-z§¶]+(?: (?:at|in|on|for|please|here|over)\\b.*)?$)|(?:sound|audio|music) off|sec(?:ond)?s? out`,
-  `消し[てたち]|消す|削除|[い要]らな|[い要]りません|不要|余計|(?<!く)(?:なく|無く)(?:し|ても|てい)|外し|はずし|取って|取り除|(?:なし|無し|ナシ)[でに]|省[いき]|
+  `消し[てたちで]|消す|削除|[い要]らな|[い要]りません|不要|余計|(?<!く)(?:なく|無く)(?:し|ても|てい)|外し|はずし|取って|取り除|(?:なし|無し|ナシ)[でに]|省[いき]|
    抜いて|必要な[いく]|オフに|伏せ|非表示|(?:出さ|載せ|入れ|表示し|使わ)ない(?:こと|方|よう|で(?:ください|$))`,
 );
 

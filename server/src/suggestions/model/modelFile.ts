@@ -7,15 +7,14 @@ import { convertSentenceModel, publishedFiles } from './convertSentenceModel';
 
 type OnProgress = (status: { totalSize: number; downloadedSize: number }) => void;
 
-async function fetchSentenceModel(
+/** Downloads the named files of a repository into `folder`. */
+export async function fetchFiles(
   repository: string,
-  directory: string,
-  onProgress: OnProgress,
-): Promise<string> {
-  const folder = join(directory, repository.replace('/', '_'));
-  const file = `${folder}.gguf`;
-  if (existsSync(file)) return file;
-  for (const fileName of publishedFiles) {
+  fileNames: string[],
+  folder: string,
+  onProgress?: OnProgress,
+) {
+  for (const fileName of fileNames) {
     const downloader = await createModelDownloader({
       modelUri: `https://huggingface.co/${repository}/resolve/main/${fileName}`,
       dirPath: folder,
@@ -25,6 +24,17 @@ async function fetchSentenceModel(
     });
     await downloader.download();
   }
+}
+
+async function fetchSentenceModel(
+  repository: string,
+  directory: string,
+  onProgress: OnProgress,
+): Promise<string> {
+  const folder = join(directory, repository.replace('/', '_'));
+  const file = `${folder}.gguf`;
+  if (existsSync(file)) return file;
+  await fetchFiles(repository, publishedFiles, folder, onProgress);
   await convertSentenceModel(folder, file);
   await rm(folder, { recursive: true });
   return file;
