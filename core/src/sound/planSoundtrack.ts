@@ -28,7 +28,7 @@ export interface SoundPiece {
 }
 
 /** Pieces, and the curves that shape them all. */
-export interface SoundLane {
+interface SoundLane {
   pieces: SoundPiece[];
   curves: GainCurve[];
 }
@@ -39,7 +39,7 @@ export interface SoundtrackPlan {
   lanes: SoundLane[];
 }
 
-export interface SoundSources {
+interface SoundSources {
   /** The length of an upload; `undefined` when it has no sound. */
   soundMs: (assetId: string) => number | undefined;
   /** The audio of a speech item; `undefined` leaves the item out. */
