@@ -22,6 +22,8 @@ export interface RunOptions {
   input?: Readable;
   /** Written to a private folder that is the program's working directory, so filters name them plainly. */
   files?: Record<string, Buffer | string>;
+  /** Where that folder is made. */
+  scratchDir?: string;
   /** Nobody waits for the result, so it gets little of the processor while anything else wants it. */
   background?: boolean;
   /** Someone is looking at a spinner, so it goes before exports and proxies. */
@@ -45,9 +47,9 @@ const keptLogLength = 16_000;
 const nicenessOf = ({ urgent, background }: RunOptions) => (urgent ? 0 : background ? 10 : 4);
 
 async function* run(program: string, args: string[], options: RunOptions): AsyncGenerator<Buffer> {
-  const { timeLimitMs = defaultTimeLimitMs, signal, input, files = {} } = options;
+  const { timeLimitMs = defaultTimeLimitMs, signal, input, files = {}, scratchDir = tmpdir() } = options;
   const names = Object.entries(files);
-  const folder = names.length > 0 ? await mkdtemp(join(tmpdir(), 'video-review-ffmpeg-')) : undefined;
+  const folder = names.length > 0 ? await mkdtemp(join(scratchDir, 'ffmpeg-')) : undefined;
   try {
     if (folder) await Promise.all(names.map(([name, data]) => writeFile(join(folder, name), data)));
     signal?.throwIfAborted();

@@ -106,7 +106,8 @@ function shapeAndColor(
   const toBt709 = 'out_color_matrix=bt709:out_range=limited,format=yuv420p';
   return [
     ...(fit === 'fill' ? [`crop='min(iw,ceil(iw/${wider}))':'min(ih,ceil(ih*${wider}))'`] : []),
-    mapsGamut ? `${scale},format=gbrp10le,lut3d=sdr.cube,scale=${flags}:${toBt709}` : `${scale}:${toBt709}`,
+    // lut3d has fast code for 16 bits, and none for 10.
+    mapsGamut ? `${scale},format=gbrp16le,lut3d=sdr.cube,scale=${flags}:${toBt709}` : `${scale}:${toBt709}`,
     ...adjustments,
     ...(fit === 'fit' ? [`pad=${width}:${height}:-1:-1`] : []),
   ];

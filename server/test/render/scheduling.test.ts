@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, rmSync, truncateSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { countFrames } from '../support/loop';
@@ -125,8 +126,9 @@ test("a long export holds up neither another project's export nor a player", asy
   const started = gate.runs(runOf['720p']);
   const turn = started.indexOf(gate.runs(`${short.asset.id}.*${runOf['720p']}`)[0]);
   const longRuns = gate.runs(`${long.asset.id}.*${runOf['720p']}`);
-  // It has 30 stretches in all.
-  expect(longRuns.filter((pid) => started.indexOf(pid) < turn).length).toBeLessThan(25);
+  // Only the stretches that had an encoder already went first, and not all 16 on order.
+  const encoders = Math.max(2, Math.ceil(availableParallelism() / 3));
+  expect(longRuns.filter((pid) => started.indexOf(pid) < turn).length).toBeLessThan(encoders * 2 + 4);
   await editor.call('POST', `/exports/${longJob.id}/cancel`);
   await exportOnce(shortJob.id, ({ status }) => status === 'done');
 });

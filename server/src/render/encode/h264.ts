@@ -23,6 +23,9 @@ export const codecName = (size: Size, fps: FrameRate): string =>
 
 export const smallBitsPerSecond = 2_500_000;
 
+/** x264 makes a keyframe sharper than its neighbours, and the very first more so, which would pulse at every join. */
+const evenKeyframes = 'ipratio=0.85:zones=0,0,b=0.7';
+
 /** What decides the look of a rendition, and so is part of every segment's key. */
 export function qualitySettings(rendition: Rendition): { preset: string; params: string } {
   const kilobits = smallBitsPerSecond / 1000;
@@ -31,8 +34,8 @@ export function qualitySettings(rendition: Rendition): { preset: string; params:
         preset: 'superfast',
         params: `crf=25:bframes=0:weightp=0:vbv-maxrate=${kilobits}:vbv-bufsize=${kilobits}`,
       }
-    : // A third less work than plain `veryfast` at CRF 20, for an SSIM about 0.001 lower at about the same size.
-      { preset: 'veryfast', params: 'crf=20.5:me=dia:weightp=0:partitions=i8x8:b-adapt=0' };
+    : // A quarter less work than plain `veryfast` at CRF 20, for an SSIM about 0.001 lower at about the same size.
+      { preset: 'veryfast', params: `crf=20.3:me=dia:weightp=0:partitions=i8x8:b-adapt=0:${evenKeyframes}` };
 }
 
 const threads = Math.min(8, Math.ceil(availableParallelism() * 1.5));

@@ -29,6 +29,7 @@ export async function makeSegments(
   options: RunOptions,
 ): Promise<void> {
   const { projectId } = plan.subject;
+  const { scratchDir } = services;
   const { take, stretch } = plan.segment(from);
   const wanted = plan.segments.flatMap((segment, index) =>
     index >= from && segment.stretch === stretch
@@ -42,7 +43,7 @@ export async function makeSegments(
       for (const run of unbrokenRuns(wanted.filter(({ key }) => claimed.has(key)))) {
         const request = await requestFor(services, plan, shotOf(plan.timeline, take, run), rendition);
         const lengths = run.segments.map(({ shot }) => shot.frameCount);
-        for await (const packets of encodeSegments(request, lengths, options)) {
+        for await (const packets of encodeSegments(request, lengths, { ...options, scratchDir })) {
           const segment = run.segments.shift();
           if (segment) await cache.store(projectId, segment.key, packPackets(packets));
           services.log.debug({ key: segment?.key, rendition }, 'encoded a segment');
@@ -101,7 +102,10 @@ export async function makeStill(
   async function draw() {
     const segment = await cache.read(plan.segmentKey('540p', index));
     if (!segment)
-      return stillFromSource(await requestFor(services, plan, plan.stillShot(frame), '540p'), size, options);
+      return stillFromSource(await requestFor(services, plan, plan.stillShot(frame), '540p'), size, {
+        ...options,
+        scratchDir: services.scratchDir,
+      });
     const [track, packets] = [pictureTrack(plan.sizeOf('540p'), canvas.fps), unpackPackets(segment)];
     const mp4 = Buffer.concat([initSection(track, packets.config), fragment(track, packets, 0, 0)]);
     return stillFromSegment(mp4, frame - plan.segment(index).startFrame, size, options);

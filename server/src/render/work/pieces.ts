@@ -75,7 +75,8 @@ export class PieceSupply {
     for (const key of keys) this.news.on(key, onNews);
     signal.addEventListener('abort', onAbort);
     try {
-      for (let isFirst = true; ; isFirst = false) {
+      // A player's first order goes out even for a claimed piece, to take it over from rendering ahead.
+      for (let insists = piece.queue === orderQueues.playing; ; insists = false) {
         signal.throwIfAborted();
         // Made before looking, so that news which arrives meanwhile is not missed.
         const woken = new Promise<void>((resolve) => (wake = resolve));
@@ -83,8 +84,7 @@ export class PieceSupply {
         if (found !== undefined) return found;
         const failure = failures[mostFailures - 1];
         if (failure) throw refusalFor(failure);
-        // The first order goes out even for a claimed piece, to take it over from rendering ahead.
-        if (isFirst || !(await this.cache.isClaimed(piece.order.key))) await this.order(piece);
+        if (insists || !(await this.cache.isClaimed(piece.order.key))) await this.order(piece);
         const timer = setTimeout(wake, lookAgainMs);
         await woken;
         clearTimeout(timer);
