@@ -14,6 +14,8 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').createHash(algorithm.replace('-', '')).update(text).digest(encoding),
 }));
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();

@@ -1,10 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as WebBrowser from 'expo-web-browser';
 import { endpoint } from '@features/api/endpoint';
 import { useSession } from '@features/auth/session';
 import { tokenVault } from '@features/auth/tokenVault';
 import { refusal, renderScreen, unreachable, user } from '../../test/renderScreen';
 import { originOf } from './serverAddress';
 import SignInScreen from './SignInScreen';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -47,6 +50,32 @@ test('an address with no server behind it is sent no email address', async () =>
 test('a lost connection shows the offline banner', async () => {
   askForCode({ 'POST /auth/code': unreachable });
   expect(await screen.findByText(/Signing in needs a connection/)).toBeOnTheScreen();
+});
+
+test('a cancelled passkey stays on the screen, and a handed-over code signs in with its verifier', async () => {
+  const { requests } = renderScreen(SignInScreen, {
+    signedIn: false,
+    answers: {
+      'GET /health': { pendingJobs: 0 },
+      'POST /auth/passkey/exchange': { token: 'by passkey', user },
+    },
+  });
+  WebBrowser.openAuthSessionAsync.mockResolvedValueOnce({ type: 'cancel' });
+  press('Sign in with passkey');
+  await screen.findByText(/No passkey was used/);
+
+  let sent;
+  WebBrowser.openAuthSessionAsync.mockImplementationOnce(async (address) => {
+    sent = Object.fromEntries(new URL(address).searchParams);
+    return { type: 'success', url: `${sent.redirect_uri}?code=once&state=${sent.state}` };
+  });
+  press('Sign in with passkey');
+  await waitFor(() => expect(useSession.getState().token).toBe('by passkey'));
+  const { code, codeVerifier } = requests.at(-1).body;
+  expect(code).toBe('once');
+  expect(require('node:crypto').createHash('sha256').update(codeVerifier).digest('base64url')).toBe(
+    sent.code_challenge,
+  );
 });
 
 test.each([
