@@ -28,16 +28,27 @@ export function useDrag(start: () => Drag): ViewProps {
     undefined,
   );
 
+  const tapped = useRef<Drag>(undefined);
+
+  function onClick() {
+    tapped.current?.end(false);
+    tapped.current = undefined;
+  }
+
   function finish(cancelled: boolean) {
     const { current } = held;
     held.current = undefined;
-    if (current && (current.moved || !cancelled)) current.drag.end(current.moved);
+    if (!current || (cancelled && !current.moved)) return;
+    // After a touch a browser fakes a mouse press, which would take the focus from a field opened before it.
+    if (Platform.OS === 'web' && !current.moved) tapped.current = current.drag;
+    else current.drag.end(current.moved);
   }
 
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent: { pageX, pageY } }) {
+      tapped.current = undefined;
       held.current = { drag: start(), x: pageX, y: pageY, moved: false };
       // Keeps a native scroll view from taking the drag.
       return true;
@@ -56,12 +67,8 @@ export function useDrag(start: () => Drag): ViewProps {
       current.moved ||= spread !== undefined || Math.hypot(dx, dy) > tapSlop;
       if (current.moved) current.drag.move({ dx, dy, spread });
     },
-    onResponderRelease(event) {
-      // After a tap a browser fakes a click, which would take the focus from a field that the tap has opened.
-      if (Platform.OS === 'web' && event.cancelable) event.preventDefault();
-      finish(false);
-    },
+    onResponderRelease: () => finish(false),
     onResponderTerminate: () => finish(true),
-    ...(Platform.OS === 'web' && { dataSet: { drag: true } }),
+    ...(Platform.OS === 'web' && { onClick, dataSet: { drag: true } }),
   };
 }

@@ -64,6 +64,8 @@ export function attachStream(element: HTMLMediaElement, url: string, { startSeco
         startLevel: 0,
         startPosition: startSeconds(),
         startFragPrefetch: true,
+        // A segment beside a cut can be one frame long, and the default of 0.25 s would skip it.
+        maxFragLookUpTolerance: 0.005,
         backBufferLength: 60,
         enableWorker: false,
         fragLoadPolicy: { default: { ...fragLoadPolicy.default, maxTimeToFirstByteMs: firstByteMs } },
