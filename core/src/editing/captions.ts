@@ -67,7 +67,7 @@ export function addCaptions(timeline: Timeline, item: SpeechItem, lengthMs: numb
   const style = captionsOf(timeline, item)[0] ?? {
     x: 0.5,
     y: 0.76,
-    sizePt: 54,
+    sizePt: 62,
     color: '#FFFFFF',
     backing: 'plate' as const,
     wrapWidth: 0.8,

@@ -1,4 +1,4 @@
-export interface TimeSpan {
+interface TimeSpan {
   startMs: number;
   endMs: number;
 }

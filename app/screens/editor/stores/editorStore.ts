@@ -3,7 +3,7 @@ import { sameData } from '@core/drafts/sameData';
 import type { Timeline } from '@core/timeline/timeline.schema';
 
 export const tools = ['cut', 'text', 'music', 'color', 'speech'] as const;
-export type Tool = (typeof tools)[number];
+type Tool = (typeof tools)[number];
 export type Panel = Tool | 'feedback' | 'suggestions';
 
 export const isTool = (panel: Panel | undefined): panel is Tool => tools.some((tool) => tool === panel);

@@ -11,7 +11,7 @@ export const handleWidth = 14;
 const rowHeight = 44;
 const barInset = (rowHeight - barHeight) / 2;
 
-export type LaneKind = Selection['kind'];
+type LaneKind = Selection['kind'];
 
 /** Something on the timeline. `top` counts from under the ruler. */
 export interface Bar extends Selection {
@@ -23,7 +23,7 @@ export interface Bar extends Selection {
   height: number;
 }
 
-export interface Lane {
+interface Lane {
   kind: LaneKind;
   top: number;
   bottom: number;

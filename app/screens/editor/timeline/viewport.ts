@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** Which part of the timeline is in view. Only the few views that move with it subscribe. */
-export interface ViewportState {
+interface ViewportState {
   width: number;
   height: number;
   /** Points per millisecond. */
@@ -42,7 +42,7 @@ const margin = 28;
 const closestScale = 0.9;
 
 /** The scale at which the whole video is in view. */
-export const fittingScale = ({ width, centred }: ViewportState, durationMs: number): number =>
+const fittingScale = ({ width, centred }: ViewportState, durationMs: number): number =>
   Math.min(closestScale, Math.max(1, centred ? width / 2 - margin : width - 4 * margin) / durationMs);
 
 export function limitScroll(state: ViewportState, scrollX: number, durationMs: number): number {
