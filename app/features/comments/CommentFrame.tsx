@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Comment } from '@core/review/comment.schema';
@@ -11,21 +10,16 @@ interface Props {
   comment: Pick<Comment, 'frameUrl' | 'frameRatio' | 'annotation'>;
   /** Of the square that the frame is fitted into. */
   size?: number;
+  /** Leaves the picture out for now. */
+  waiting?: boolean;
 }
 
-/** The server renders each frame on request, so rows that only fly past ask for none. */
-const settleMs = 200;
 const linePoints = 2;
 
 /** The frame that was commented on, with its drawing. */
-export function CommentFrame({ comment: { frameUrl, frameRatio, annotation }, size = 64 }: Props) {
+export function CommentFrame({ comment: { frameUrl, frameRatio, annotation }, size = 64, waiting }: Props) {
   const { t } = useTranslation('review');
   const styles = useStyles();
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), settleMs);
-    return () => clearTimeout(timer);
-  }, []);
   const [width, height] = [size * Math.min(1, frameRatio), size * Math.min(1, 1 / frameRatio)];
   const label = annotation
     ? ({ role: 'img', 'aria-label': t('thread.drawing') } as const)
@@ -33,7 +27,7 @@ export function CommentFrame({ comment: { frameUrl, frameRatio, annotation }, si
 
   return (
     <View {...label} style={[styles.frame, { width, height }]}>
-      {settled && <Image aria-hidden source={{ uri: frameUrl }} style={StyleSheet.absoluteFill} />}
+      {!waiting && <Image aria-hidden source={{ uri: frameUrl }} style={StyleSheet.absoluteFill} />}
       <DrawingOverlay
         annotation={annotation}
         ratio={frameRatio}

@@ -22,7 +22,7 @@ export function CommentWords({ comment, versionNumber, expanded }: Props) {
   const { t } = useTranslation(['review', 'common']);
   const { authorName, shown, parentId, resolvedInNumber: number } = comment;
   const onReviewPage = comment.teamOnly === undefined;
-  const details = [
+  const details = expanded && [
     timeAgo(comment.createdAt),
     comment.editedAt && t('thread.edited'),
     comment.linkLabel !== authorName && comment.linkLabel,
@@ -62,7 +62,7 @@ export function CommentWords({ comment, versionNumber, expanded }: Props) {
       <Text color={comment.deleted ? 'muted' : 'text'} numberOfLines={expanded ? undefined : 5}>
         {comment.deleted ? t('thread.deleted') : comment.text}
       </Text>
-      {expanded && (
+      {details && (
         <Text variant="caption" color="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>

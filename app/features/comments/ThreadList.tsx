@@ -28,7 +28,7 @@ interface Props {
 /** Only the rows near the screen exist, so thousands scroll like a few. */
 export function ThreadList({ threads, versionNumber, selectedId, actions, header, empty }: Props) {
   const { t } = useTranslation(['review', 'common']);
-  const { skipped, showAll, listKey, listProps } = useRevealing(threads, selectedId);
+  const { skipped, showAll, lookedAt, listKey, listProps } = useRevealing(threads, selectedId);
   const [rewording, setRewording] = useState<ListedComment>();
 
   const rowActions = useMemo<ThreadActions>(
@@ -56,13 +56,13 @@ export function ThreadList({ threads, versionNumber, selectedId, actions, header
         {...listProps}
         testID="threads"
 
-        extraData={selectedId}
         keyExtractor={({ comment }) => comment.id}
         renderItem={({ item }) => (
           <ThreadRow
             thread={item}
             versionNumber={versionNumber}
             selected={item.comment.id === selectedId}
+            lookedAt={lookedAt.has(item.comment.id)}
             actions={rowActions}
           />
         )}
@@ -81,7 +81,10 @@ export function ThreadList({ threads, versionNumber, selectedId, actions, header
         ListEmptyComponent={empty}
         contentContainerStyle={{ flexGrow: 1 }}
         keyboardShouldPersistTaps="handled"
-        windowSize={7}
+        windowSize={9}
+        // Small batches fit into a frame.
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={16}
       />
       {rewording && (
         <RewordDialog

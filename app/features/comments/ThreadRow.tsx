@@ -24,6 +24,8 @@ interface Props {
   thread: Thread<ListedComment>;
   versionNumber: number;
   selected: boolean;
+  /** It has rested on the screen, so its frame is worth fetching. */
+  lookedAt: boolean;
   actions: ThreadActions;
 }
 
@@ -32,6 +34,7 @@ export const ThreadRow = memo(function ThreadRow({
   thread: { comment, replies },
   versionNumber,
   selected,
+  lookedAt,
   actions,
 }: Props) {
   const { t } = useTranslation('review');
@@ -70,7 +73,7 @@ export const ThreadRow = memo(function ThreadRow({
         >
           <CommentWords comment={comment} versionNumber={versionNumber} expanded={selected} />
           {(comment.annotation || (toggleResolved && !comment.deleted)) && (
-            <CommentFrame comment={comment} size={56} />
+            <CommentFrame comment={comment} size={56} waiting={!lookedAt} />
           )}
         </Pressable>
         {toggleResolved && !comment.deleted && (

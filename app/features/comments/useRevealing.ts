@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import type { FlatList, ViewToken } from 'react-native';
+import type { FlatList, ViewabilityConfig, ViewToken } from 'react-native';
 import type { Thread } from '@core/review/threads';
 
-const viewabilityConfig = { itemVisiblePercentThreshold: 98 };
+const restMs = 250;
 const firstRows = 25;
 const remeasureMs = 80;
 
@@ -18,8 +18,21 @@ export function useRevealing<Item extends Thread>(threads: Item[], selectedId: s
   const data = useMemo(() => threads.slice(skipped), [threads, skipped]);
 
   const inView = useRef(new Set<string>());
-  const [onViewableItemsChanged] = useState(() => ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    inView.current = new Set(viewableItems.map(({ key }) => key));
+  const [lookedAt, setLookedAt] = useState(new Set<string>());
+  const [viewabilityConfigCallbackPairs] = useState(() => {
+    const watch = (viewabilityConfig: ViewabilityConfig, onKeys: (keys: string[]) => void) => ({
+      viewabilityConfig,
+      onViewableItemsChanged: ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+        onKeys(viewableItems.map(({ key }) => key)),
+    });
+    return [
+      watch({ itemVisiblePercentThreshold: 98 }, (keys) => (inView.current = new Set(keys))),
+      watch({ itemVisiblePercentThreshold: 1, minimumViewTime: restMs }, (keys) =>
+        setLookedAt((before) =>
+          keys.every((key) => before.has(key)) ? before : new Set([...before, ...keys]),
+        ),
+      ),
+    ];
   });
 
   const unmeasured = useRef(false);
@@ -42,6 +55,8 @@ export function useRevealing<Item extends Thread>(threads: Item[], selectedId: s
 
   return {
     skipped,
+    /** The server renders each frame on request, so only the rows that have rested in view ask for one. */
+    lookedAt,
     showAll: () => setFirstId(undefined),
     /** A list that begins elsewhere must measure its rows afresh. */
     listKey: skipped > 0 ? firstId : 'all',
@@ -49,8 +64,7 @@ export function useRevealing<Item extends Thread>(threads: Item[], selectedId: s
       ref: list,
       data,
       initialNumToRender: firstRows,
-      viewabilityConfig,
-      onViewableItemsChanged,
+      viewabilityConfigCallbackPairs,
       onScrollToIndexFailed: () => void (unmeasured.current = true),
     },
   };

@@ -7,8 +7,8 @@ export interface Thread<Item = Comment> {
   replies: Item[];
 }
 
-const byAge = (a: Threadable, b: Threadable) =>
-  Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.id.localeCompare(b.id);
+// Moments in ISO 8601 sort as text.
+const byAge = (a: Threadable, b: Threadable) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
 
 /** Threads in the order in which the video reaches them; replies, oldest first. */
 export function threadsOf<Item extends Threadable>(comments: Item[]): Thread<Item>[] {

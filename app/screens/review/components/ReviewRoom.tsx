@@ -95,7 +95,10 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
     setSelectedId(parentId ?? id);
   }
 
+  const showsList = listOpen ?? (layout.listFits || since !== undefined);
   function showVersion(id: string) {
+    // An open list stays open, and a closed one opens for a version with changes.
+    setListOpen(showsList || undefined);
     playback.pause();
     playback.seek(0);
     setComparedId(undefined);
@@ -188,7 +191,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
             ) : (
               <View style={stageOnly ? styles.hidden : styles.below}>
                 <ListDock
-                  open={listOpen ?? (layout.listFits || since !== undefined)}
+                  open={showsList}
                   onOpenChange={setListOpen}
                   openHeight={layout.listHeight - (decision ? decisionHeight : 0)}
                   threadCount={threads.length}
