@@ -8,13 +8,19 @@ import { Text } from './Text';
 interface Options {
   tone?: 'info' | 'error';
   action?: { label: string; onPress: () => void };
+  /** For news that nobody asked for: it follows the answer to an action, and never replaces it. */
+  waits?: boolean;
 }
 
-const useToast = create<{ toast?: Options & { message: string } }>(() => ({}));
-const hide = () => useToast.setState({ toast: undefined });
+type Toast = Options & { message: string };
 
-export const showToast = (message: string, options?: Options) =>
-  useToast.setState({ toast: { message, ...options } });
+const useToast = create<{ toast?: Toast; next?: Toast }>(() => ({}));
+const hide = () => useToast.setState(({ next }) => ({ toast: next, next: undefined }));
+
+export function showToast(message: string, options?: Options): void {
+  const toast = { message, ...options };
+  useToast.setState((now) => (toast.waits && now.toast && !now.toast.waits ? { next: toast } : { toast }));
+}
 
 export function ToastHost() {
   const styles = useStyles();

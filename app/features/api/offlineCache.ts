@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { deviceStorage } from '@data/deviceStorage';
+import { endpoint } from './endpoint';
 import { queryClient } from './queryClient';
 import type { LooseArgs } from './request';
 
@@ -34,7 +35,13 @@ function serialize({ clientState, ...client }: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'cache', serialize });
+// Writes are throttled, so one may arrive after signing out has cleared the cache.
+const storage = {
+  ...deviceStorage,
+  setItem: async (key: string, value: string) => endpoint.sessionToken && deviceStorage.setItem(key, value),
+};
+
+const persister = createAsyncStoragePersister({ storage, key: 'cache', serialize });
 
 /** Loads the answers of earlier visits, and keeps new ones. Only queries keyed by a member's route are kept. */
 export function restoreOfflineCache(): Promise<void> {

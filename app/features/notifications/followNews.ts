@@ -38,9 +38,11 @@ function isAlreadyOnScreen({ projectId, commentId }: Notice): boolean {
 function toast(notices: Notice[]): void {
   const [notice] = notices;
   if (!notice) return;
-  if (notices.length > 1) return showToast(i18n.t('notifications:inProjects', { count: notices.length }));
+  if (notices.length > 1)
+    return showToast(i18n.t('notifications:inProjects', { count: notices.length }), { waits: true });
   const characters = [...`${notice.title} · ${notice.body}`];
   showToast(characters.slice(0, toastLength).join('') + (characters.length > toastLength ? '…' : ''), {
+    waits: true,
     action: { label: i18n.t('notifications:show'), onPress: () => openItem(notice) },
   });
 }
