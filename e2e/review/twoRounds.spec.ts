@@ -68,6 +68,7 @@ test('an editor and two reviewers go through two rounds', async ({ page, server,
     await enter(aoi, url, 'Aoi');
     for (const screen of [page, aoi]) {
       await expect(thread(screen, 'Rin · 00:12').getByRole('img', { name: 'With a drawing' })).toBeVisible();
+      await expect(thread(screen, 'Rin · 00:12').locator('img')).toHaveAttribute('src', /timeMs=12000$/);
       await screen.getByText('brighter here').click();
       await expect.poll(() => redInk(screen)).toEqual([2, 3, 7, 8]);
       await expect.poll(() => shownNumber(screen)).toBe(frameAt12s);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aComment, aSentVersion } from '../../test/reviewSamples';
 import { listOf, refusal, renderScreen } from '../../test/renderScreen';
 import ReviewPage from './ReviewPage';
@@ -57,7 +57,7 @@ test('keeps a refused comment, and sends it again under the same id', async () =
   fireEvent.changeText(await screen.findByLabelText('Comment'), 'brighter here');
   const posts = () => requests.filter(({ route }) => route === 'POST /review/:token/comments');
   for (const count of [1, 2]) {
-    await act(async () => fireEvent.press(await screen.findByLabelText('Send')));
+    fireEvent.press(await screen.findByLabelText('Send'));
     await waitFor(() => expect(posts()).toHaveLength(count));
     await screen.findByText(/Try again in 4 minutes/);
   }
