@@ -124,6 +124,21 @@ test.describe('at a PC', () => {
     await expectNumber(page, numbers.at(-2));
   });
 
+  test('a stream waits for a late segment, and then plays to its end', async ({ page, editor }) => {
+    const { version, numbers } = await cutVersion(editor);
+    await page.route('**/*0p/2.m4s', async (route) => {
+      await page.waitForFunction(() => {
+        const { currentTime, seeking, readyState } = document.querySelector('video');
+        return currentTime > 0.9 && (seeking || readyState < 3);
+      });
+      await route.continue();
+    });
+    await openReview(page, editor, version);
+    await expectNumber(page, numbers[0]);
+    await button(page, 'Play').click();
+    await expectNumber(page, numbers.at(-1));
+  });
+
   test('a stream that cannot be loaded says so, and plays after Try again', async ({ page, editor }) => {
     const { version, numbers } = await cutVersion(editor);
     await page.route('**/main.m3u8', (route) => route.fulfill({ status: 404 }));

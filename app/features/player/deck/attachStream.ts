@@ -13,7 +13,7 @@ const headroom = { enough: 10, tooLittle: 4 };
 
 function secondsAhead({ buffered, currentTime }: HTMLMediaElement): number {
   for (let range = 0; range < buffered.length; range++) {
-    if (buffered.start(range) > currentTime + 0.2 || buffered.end(range) < currentTime) continue;
+    if (buffered.start(range) > currentTime + 0.1 || buffered.end(range) < currentTime) continue;
     return buffered.end(range) - currentTime;
   }
   return 0;
@@ -32,6 +32,19 @@ function holdBackUnrendered(hls: Hls, { Events }: typeof Hls, element: HTMLMedia
     hls.on(Events.FRAG_BUFFERED, review);
     element.onseeking = review;
   });
+}
+
+/**
+ * When a segment is late, Chromium plays the sound on past it. hls.js then skips that segment, and the picture
+ * waits for it for ever. A seek on the spot makes both tracks wait together.
+ */
+function waitForLatePicture(hls: Hls, { Events }: typeof Hls, element: HTMLMediaElement) {
+  const timer = setInterval(() => {
+    const { paused, seeking, ended, readyState, currentTime } = element;
+    const moving = !paused && !seeking && !ended && readyState >= element.HAVE_CURRENT_DATA;
+    if (moving && secondsAhead(element) === 0) element.currentTime = currentTime;
+  }, 50);
+  hls.once(Events.DESTROYING, () => clearInterval(timer));
 }
 
 /** A screen beneath the current one is mounted but hidden, and must not make the server render its stream. */
@@ -72,6 +85,7 @@ export function attachStream(element: HTMLMediaElement, url: string, { startSeco
       });
       hls.on(Player.Events.ERROR, (_event, { fatal }) => fatal && onFailure());
       holdBackUnrendered(hls, Player, element);
+      waitForLatePicture(hls, Player, element);
       // Attaching reloads the element, which cancels a play() made meanwhile; the engine asks again.
       hls.attachMedia(element);
       hls.loadSource(url);
