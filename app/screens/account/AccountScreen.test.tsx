@@ -8,7 +8,7 @@ import AccountScreen from './AccountScreen';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const toggles = { comments: true, revisions: true, approvals: true, mail: true };
 const passkey = {
   id: 'key',

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refusal, renderScreen, user } from '../../test/renderScreen';
 import TeamScreen from './TeamScreen';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 function open(role, answers = {}) {
   const members = [
