@@ -11,7 +11,7 @@ import { findTexts } from '../targets/findTexts';
 import { proposeCut } from './proposeCut';
 import { proposeForMusic, proposeForPicture, proposeForSound, proposeSpeechVolume } from './proposeLevels';
 import { proposeForText, proposeNewText, startOfAddition } from './proposeText';
-import { retime } from './retime';
+import { retime, type Retiming } from './retime';
 import { reword } from './reword';
 import { wordsOf } from './wordsOf';
 
@@ -37,9 +37,10 @@ function proposeForSpeech(intent: IntentAbout<'voiceover'>, scene: Scene, newId:
       ];
     if (intent.change === 'louder' || intent.change === 'quieter')
       return proposeSpeechVolume(intent, item, scene.timeline);
-    const { startMs = item.startMs, exact } = retime(
-      { change: intent.change, now: spokenRange(item), said },
-      scene,
+    const timed = (change: Retiming['change']) => retime({ change, now: spokenRange(item), said }, scene);
+    // Speech has no length to set, so "give it a second" is a wait.
+    const { startMs = item.startMs, exact } = timed(
+      timed(intent.change).startMs === undefined ? 'later' : intent.change,
     );
     return [{ patch: { op: 'set', targetId, field: 'startMs', value: startMs }, exact }];
   });

@@ -9,6 +9,7 @@ import { findClip } from '../targets/findClip';
 import { factorIn, percentIn, stepsIn } from '../words/amounts';
 import { wordsOf } from './wordsOf';
 import { fold, terms } from '../words/terms';
+import { theStart } from '../words/times';
 import { clamp, tidy } from './numbers';
 
 const everywhere = terms(
@@ -25,7 +26,16 @@ const justHere = terms(
 function scopeOf(intent: Intent, scene: Scene, whole: string): string | undefined {
   const [own, all] = [fold(`${intent.named} ${intent.said}`), fold(scene.text)];
   const words = everywhere.test(own) || justHere.test(own) ? own : all;
-  return everywhere.test(words) && !justHere.test(words) ? whole : findClip(intent, scene)?.clip.id;
+  // A remark on the whole video, such as the note of a decision, stands at its very start.
+  const general =
+    whole === 'color' &&
+    scene.timeMs === 0 &&
+    !scene.annotation &&
+    !theStart.test(all) &&
+    !/shot|clip|scene|シーン|カット|\d/.test(all);
+  return (general || everywhere.test(words)) && !justHere.test(words)
+    ? whole
+    : findClip(intent, scene)?.clip.id;
 }
 
 const colorSteps = { brightness: 0.18, contrast: 0.18, saturation: 0.28 };

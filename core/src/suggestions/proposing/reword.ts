@@ -45,11 +45,11 @@ export function reword(
 
   const named = findOld(content, old);
   if (named) {
-    // "21時じゃなくて22時まで" corrects the hour, and the rest is the sentence's own grammar.
+    // "9時ではなく10時から" corrects the hour, and the rest is the sentence's own grammar.
     const fact = correctedValue(old, words);
     if (fact && /^[ぁ-ゟ]+$/.test(words.slice(fact.end)) && fact.start === 0 && fact.old === old)
       return replace(named, fact.new);
-    // "'Cinamon' should be 'Maple Cinnamon'" repeats a neighbour, which must not end up there twice.
+    // "'Lemonaid' should be 'Summer Lemonade'" repeats a neighbour, which must not end up there twice.
     const [before, after] = [content.slice(0, named.start), content.slice(named.end)];
     const repeated = (lengths: number, fits: (length: number) => boolean) =>
       Array.from({ length: lengths }, (_, index) => lengths - index).find(

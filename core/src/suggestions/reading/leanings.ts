@@ -1,6 +1,5 @@
 import { scales, type Pole, type Scale } from '../words/scales';
 import { findAll, type Found } from '../words/terms';
-import { asking } from '../words/tone';
 import { plainness } from './statement';
 
 export interface Leaning {
@@ -12,7 +11,7 @@ export interface Leaning {
 }
 
 const hedges =
-  '(?:(?:a|bit|little|lot|touch|tad|much|way|very|really|quite|super|nice|and|slightly|just|even|as|that|so|far|noticeably) )*';
+  '(?:(?:a|bit|little|lot|touch|tad|much|way|very|really|quite|super|nice|and|slightly|just|even|as|that|so|far|noticeably|turned|cranked) )*';
 
 const attributive =
   /^ (?:(?:red|orange|yellow|green|blue|purple|pink|gr[ae]y)\b|(?:text|title|head|caption|price|letter|word))/;
@@ -45,13 +44,14 @@ function readPole(cue: string, scale: Scale, more: boolean, { wish, state, sympt
     .filter(({ start }) => !/\bnot (?:any )?$/.test(cue.slice(0, start)))
     .map((words) => {
       // "The music is louder than her voice" describes, and "is louder possible?" asks.
+      const before = cue.slice(0, words.start);
       const compares =
-        cue.startsWith(' than', words.end) && !asking.test(cue) && !/\b(?:it|be|go)\b/.test(cue);
+        cue.startsWith(' than', words.end) && !/\b(?:it|be|go|make|want|needs?)\b/.test(before);
       const describes =
         compares ||
-        (/er$/.test(words.text) &&
+        (/(?:er|^up|^down)$/.test(words.text) &&
           new RegExp(`.(?:\\b(?:is|are|was|looks?|seems?|feels?|sounds?|gets?)|'s) ${hedges}$`).test(
-            cue.slice(0, words.start),
+            before,
           ) &&
           !/\b(?:if|so (?:it|that|the)|until|sure|make)\b/.test(cue));
       return {

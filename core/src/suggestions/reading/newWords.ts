@@ -32,7 +32,7 @@ export function oldWords(folded: string, span: Span, lines: Line[]): { line: Lin
   const before = folded.slice(0, span.start);
   const candidates = [
     ...quoted,
-    ...runs(/\b(?:not|instead of|rather than|says) (?:the |on |a )?(.+)/.exec(folded)?.[1], true),
+    ...runs(/\b(?:not|instead of|in place of|rather than|says) (?:the |on |a )?(.+)/.exec(folded)?.[1], true),
     ...runs(
       /^(.*?)(?: (?:to|with|for|into|should (?:be|say|read))|\s*(?:→|->|=>)|ではなく|じゃなくて?|でなく|を|は)、? ?["'「]?$/.exec(
         before,
@@ -98,7 +98,7 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
   ],
   [/\b(?:spelled|spelt)(?: as)?:? (?<words>(?!wrong|incorrect|right|correct|with).+)/, 'plain'],
   [
-    /\b(?:add|put|insert|include|needs?|needed|want|new|some text|a caption)\b[^:]*?(?:: | - )(?<words>.+)/,
+    /\b(?:add|put|insert|include|needs?|needed|want|new|some text|a caption|(?:text|caption) here)\b[^:]*?(?:: | - )(?<words>.+)/,
     'plain',
   ],
   [
@@ -115,7 +115,7 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
     'loose',
   ],
   [
-    /(?:^|[,:] |\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )(?:the |on |a )?(?<words>(?:(?!\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )[^,:])+?)(?: we'?re [a-z ]+)?,? (?:not(?! to )|instead of|rather than) /,
+    /(?:^|[,:] |\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )(?:the |on |a )?(?<words>(?:(?!\b(?:it'?s|is|are|we'?re|so|use|say|put|try) )[^,:])+?)(?: we'?re [a-z ]+)?,? (?:not(?! to )|instead of|in place of|rather than) /,
     'loose',
   ],
   [

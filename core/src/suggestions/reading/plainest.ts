@@ -29,7 +29,8 @@ const rankOf = ({ intent, plainness: plain }: Candidate) =>
 
 /** "Too dark, brighten it" is one request, and so is "I can't read it, make it white". */
 export function plainest(candidates: Candidate[], scene: Scene): Intent[] {
-  const withTargets = candidates.map((candidate) => {
+  const distinct = new Map(candidates.map((candidate) => [JSON.stringify(candidate), candidate]));
+  const withTargets = [...distinct.values()].map((candidate) => {
     const { intent } = candidate;
     const target =
       intent.change === 'add'

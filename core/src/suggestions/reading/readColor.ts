@@ -27,6 +27,7 @@ function wantedColor({ cue, scene }: Statement): string | undefined {
         before,
       ) && !/\bbrand\b/.test(before);
     const describes =
+      after.startsWith("'s") ||
       /^ (?:on|is|reads|disappears|isn'?t|doesn'?t|background|box|outline|border|looks|feels)\b(?! better)/.test(
         after,
       );

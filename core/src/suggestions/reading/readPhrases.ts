@@ -1,5 +1,5 @@
 import type { Ask, Intent } from '../intent';
-import type { Scene } from '../scene';
+import { textsAtHand, type Scene } from '../scene';
 import { readDrawing } from '../targets/drawing';
 import { fold } from '../words/terms';
 import { namesStretch } from '../words/times';
@@ -28,6 +28,8 @@ export interface PhraseReading {
   /** The comment asks for something that no card can do, perhaps beside things that one can. */
   beyondTools: boolean;
 }
+
+const mostClauses = 40;
 
 const asksNothing = ({ praise, sentence, cue }: Clause) => praise || sentence.question || declining.test(cue);
 
@@ -77,10 +79,16 @@ function readPointing(scene: Scene, clauses: Clause[]): Ask | undefined {
 
 /** Answers plain requests in English and Japanese at once, from their grammar and a vocabulary of editing. */
 export function readPhrases(given: Scene): PhraseReading {
-  const scene = { ...given, text: tidyTyping(given.text, given.spelling.isWord) };
+  const scene = {
+    ...given,
+    timeline: { ...given.timeline, texts: textsAtHand(given) },
+    text: tidyTyping(given.text, given.spelling.isWord),
+  };
   const whole = fold(scene.text);
   if (ordering.test(whole)) return { intents: [], beyondTools: false };
   const all = clausesOf(scene);
+  // A whole brief in one comment is for a person; cards for a part of it would get it resolved.
+  if (all.length > mostClauses) return { intents: [], beyondTools: true };
   const clauses = all.slice(all.findLastIndex(({ cue }) => retracting.test(cue)) + 1);
   const { candidates, worded } = readWordings(clauses, scene);
   const entire = { said: scene.text, named: scene.text };

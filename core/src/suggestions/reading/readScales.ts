@@ -101,7 +101,9 @@ function askOf(statement: Statement, leaning: Leaning): Ask | undefined {
   // Japanese says "big" and "small" of sounds too.
   const graded =
     leaning.scale === 'level' ||
-    (leaning.scale === 'size' && /[大小]/.test(word) && (isHeard(subject) || quality === 'loudness'));
+    (leaning.scale === 'size' &&
+      /[大小]|でか|デカ|ちい?っ?[さち]/.test(word) &&
+      (isHeard(subject) || quality === 'loudness'));
   const ofSound = isHeard(subject) || (subject !== 'text' && /\bturn\b/.test(cue));
   const scale = graded ? (quality ?? (ofSound ? 'loudness' : leaning.scale)) : leaning.scale;
 

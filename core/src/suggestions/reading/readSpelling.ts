@@ -10,6 +10,22 @@ export const misspelling = terms(
 const wordsOf = (text: string) => findAll(/[a-z]{4,}/, fold(text)).map((word) => word.text);
 const stemOf = (word: string) => word.replace(/(?:s|e?d)$/, '');
 
+/** Kanji in the comment that differ by one from kanji on screen, which the comment quotes as well. */
+function kanjiSlip(content: string, said: string): [old: string, meant: string][] {
+  const runs = findAll(/[一-鿿]{2,}/, said).map(({ text }) => text);
+  return runs.flatMap((old) =>
+    runs
+      .filter(
+        (meant) =>
+          content.includes(old) &&
+          !content.includes(meant) &&
+          meant.length === old.length &&
+          editDistance(old, meant) === 1,
+      )
+      .map((meant): [string, string] => [old, meant]),
+  );
+}
+
 /** A misspelled word on screen, with the spelling that the comment gives, or else the dictionary's. */
 export function readSpelling(scene: Scene): Ask | undefined {
   const said = wordsOf(scene.text);
@@ -19,6 +35,8 @@ export function readSpelling(scene: Scene): Ask | undefined {
   );
   const reword = (old: string, words: string): Ask => ({ about: 'text', change: 'reword', old, new: words });
 
+  const japanese = textsInView(scene).flatMap(({ content }) => kanjiSlip(content, scene.text));
+  if (japanese[0]) return reword(...japanese[0]);
   for (const { word } of shown) {
     const isNear = (other: string) =>
       other[0] === word[0] &&

@@ -80,6 +80,14 @@ export function subjectOf(clause: string, scene: Scene): Subject | undefined {
     ),
     ...nouns(speechIsPlaying(scene) ? 'voiceover' : 'sound', findAll(subjectNouns.voice, cue)),
     ...nouns('sound', findAll(subjectNouns.sound, cue), /bgm|曲|音楽|ナレ/.test(cue) ? 3 : 0),
+    // Just after the song was named, a bare "the sound" is the song's.
+    ...nouns(
+      'music',
+      /(?:曲|音楽|bgm)[はも](?!.{0,3}まま)/i.test(scene.text.split(clause.slice(-4))[0] ?? '')
+        ? findAll(/(?<=^|でも|ただ)音(?=[がを])/, cue)
+        : [],
+      -1,
+    ),
     ...nouns('shot', findAll(subjectNouns.shot, cue), heard ? 0.5 : 0),
     ...nouns('foreign', findAll(foreignNouns, cue)),
     ...nouns('hint', hints, 1),
@@ -114,7 +122,7 @@ export function subjectOf(clause: string, scene: Scene): Subject | undefined {
         other.start > noun.start,
     );
     const ofQuality =
-      /(?:volume|level|size|colou?r|position|timing|rid) (?:of|on) (?:the |this |that )?(?:[a-z]+ )?$/.test(
+      /(?:volume|level|size|colou?r|position|timing|rid|bit|piece|line) (?:of|on) (?:the |this |that )?(?:[a-z]+ )?$/.test(
         before,
       );
     const aside =

@@ -15,7 +15,7 @@ const shorthand: Record<string, string> = {
 
 const keyWords =
   `bigger smaller larger brighter brighten darker louder quieter longer shorter earlier sooner remove delete music volume title
-  price caption colour color contrast saturation voiceover bottom yellow orange purple white black green blue`.split(
+  price caption colour color contrast saturation voiceover bottom yellow orange purple white black green blue right`.split(
     /\s+/,
   );
 

@@ -1,6 +1,6 @@
 import type { TextItem } from '../../timeline/timeline.schema';
 import type { Intent } from '../intent';
-import { gapTo, textsInView, type Scene } from '../scene';
+import { gapTo, textsAtHand, textsInView, type Scene } from '../scene';
 import { colorDistance, colorsIn } from '../words/colors';
 import { splitLandmark } from '../words/likeness';
 import { textRoles } from '../words/nouns';
@@ -88,7 +88,7 @@ function need(intent: Intent, text: TextItem): number {
 
 /** The texts that an intent is about: one as a rule, and several when the words say so. */
 export function findTexts(intent: Intent, scene: Scene): TextItem[] {
-  const { texts } = scene.timeline;
+  const texts = textsAtHand(scene);
   const words = splitLandmark(fold(intent.named)).own;
   const whole = splitLandmark(fold(scene.text)).own;
   const timeMs = momentOf(intent, scene);
@@ -102,7 +102,8 @@ export function findTexts(intent: Intent, scene: Scene): TextItem[] {
   };
 
   if (intent.change !== 'reword') {
-    if (everyText.test(words)) return /here|ここ|この/.test(words) ? textsInView(scene) : texts;
+    if (everyText.test(words))
+      return /here|ここ|この/.test(words) ? textsInView(scene) : scene.timeline.texts;
     if (terms('both|these two', '両方|どちらも').test(words)) return textsInView(scene);
     const listed = words
       .split(/ and |と(?=[^も])/)
@@ -130,11 +131,8 @@ export function findTexts(intent: Intent, scene: Scene): TextItem[] {
 }
 
 /** The other text in "the same size as the price" and "under the title". */
-export function findLandmark(
-  said: string,
-  target: TextItem,
-  { timeline: { texts } }: Scene,
-): TextItem | undefined {
+export function findLandmark(said: string, target: TextItem, scene: Scene): TextItem | undefined {
+  const texts = textsAtHand(scene);
   const { landmark } = splitLandmark(said);
   const others = texts.filter(({ id }) => id !== target.id);
   const vague = terms('others?|rest|text|line|one|everything', '他|ほか|文字|テロップ').test(landmark);

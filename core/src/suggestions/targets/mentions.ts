@@ -18,7 +18,7 @@ const weightOf = ({ text }: Found) =>
       : /[一-鿿々]|^\d$/.test(text)
         ? 0.5
         : filler.test(text)
-          ? 0.3
+          ? 0.15
           : 1;
 
 export interface Mention extends Found {

@@ -12,9 +12,9 @@ export interface Pole {
 
 /** Japanese adjectives ask with 〜く and 〜め, and describe with 〜い, 〜くて and 〜すぎ. */
 const asked = (stems: string) =>
-  `(?:${stems})(?:く(?!て|な[いりっかく]|あり|感じ|見え|、?読[みめ])|め|目|い(?:ほう|方)が|くても|くて(?:大丈夫|ok))`;
+  `(?:${stems})(?:く(?!て|な[いりっかく]|あり|感じ|見え|、?読[みめ])|[め目](?![…。!?]|です|かな|かも|な[の気]|だ|$)|い(?:ほう|方)が|くても|くて(?:大丈夫|ok))`;
 const described = (stems: string) =>
-  `(?:${stems})(?:い(?!ほう|方)|くて(?!も|大丈夫|ok)|すぎ|過ぎ|く(?:感じ|見え|なくて|ない|ありません|なって)|かった|っ|(?<=[さかるゃ])$)`;
+  `(?:${stems})(?:い(?!ほう|方)|くて(?!も|大丈夫|ok)|すぎ|過ぎ|く(?:感じ|見え|なくて|ない|ありません|なって)|かった|っ|め(?=[…。!?]|です|かな|かも|な[の気]|だ|$)|(?<=[さかるゃ])$)`;
 
 function pole(
   words: { wish: string; state?: string; symptom?: string },
@@ -215,7 +215,7 @@ export const scales = {
     ),
     pole(
       {
-        wish: `down|lower(?:ed|ing)?(?![ -]third)|reduced?|decreased?|less|drop|(?:dial|pull|ease|cut|scale|knock) ${gap}(?:back|off)|halve|(?<! a )half(?! a)`,
+        wish: `down|lower(?:ed|ing)?(?![ -]third)|reduced?|decreased?|less|drop(?= .*(?:bit|little|touch|notch|slightly|lower|down|volume|size|level|brightness|contrast|saturation|exposure|under|\\d))|(?:dial|pull|ease|cut|scale|knock) ${gap}(?:back|off)|halve|(?<! a )half(?! a)`,
         state: 'low|weak',
       },
       { stems: '弱|低', wish: '下げ|さげて|ダウン|落と[しせす]|抑え|おさえ|控えめ|減ら|半分' },

@@ -28,7 +28,7 @@ const plainForms: Record<string, string> = { '’': "'", '‘': "'", '“': '"',
 
 /** Lower case, with plain forms for full-width and curly ones. Every character keeps its index. */
 export const fold = (text: string): string =>
-  text.replace(/[^]/g, (character) => {
+  text.replace(/[^ -@[-~ぁ-ヺ一-鿿]/g, (character) => {
     const plain = plainForms[character] ?? character.normalize('NFKC').toLowerCase();
     return plain.length === 1 ? plain : character;
   });

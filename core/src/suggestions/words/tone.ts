@@ -6,13 +6,13 @@ export const asking = terms(
    let's|make|maybe|perhaps|if|too|has to|have to|(?:how|what) about|any chance|possible|instead|
    (?:better|nicer|good|great) (?:in|at|on|over|up|down|here|without|with no)`,
   `ください|下さい|ほしい|欲しい|お願い|たい|ほうが|方が|たら|れば|すぎ|過ぎ|ませんか|もらえ|いただ(?:け|きた|いても)|頂(?:け|きた|いても)|できます|ましょう|かも|
-   もう少し|もっと|もうちょ|[がでも](?:いい|良い|よい|よろし)|て(?:ok|大丈夫)|(?<![^な]く)ていい|て$|で$|どうで|と嬉し|と助か`,
+   もう少し|もっと|もうちょ|[がでも](?:いい|良い|よい|よろし)|ても?(?:ok|大丈夫)|(?<![^な]く)ていい|て$|で$|どうで|と嬉し|と助か`,
 );
 
 export const approving = terms(
   `lov(?:e|ed|ing|ely)|(?:i|we|really) like|great|nice(?:ly)?|perfect(?:ly)?|good|fine(?! print)|beautiful(?:ly)?|gorgeous|
    awesome|amazing|brilliant|excellent|fantastic|spot on|just right|works|(?:much|is|looks|sounds|reads|way) better|better now|
-   thanks?|thx|approved?|happy|glad|well done|nailed|ok(?:ay)?|as is|lgtm|favou?rite|best|much (?:easier|clearer|nicer)|cute|exactly what|satisfying|classy|classier|stunning|fab`,
+   thanks? (?:you )?for|^(?:many )?(?:thanks?|thx)|approved?|happy|glad|well done|nailed|ok(?:ay)?|as is|lgtm|favou?rite|best|much (?:easier|clearer|nicer)|cute|exactly what|satisfying|classy|classier|stunning|fab`,
   `いい|良い|よい|良か|よか|素敵|すてき|最高|完璧|ばっちり|バッチリ|ちょうど|好き|きれい|綺麗|素晴らし|ありがとう|問題(?:な|あり)|大丈夫|
    やすい|やすくな[りっ]|このまま|そのまま|気に入|好評|正解|かわいい|可愛い|(?:美味し|おいし|うま)そう(?!に)|👏|👌|✨|🙌|😍|🔥|❤`,
 );

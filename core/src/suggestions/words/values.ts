@@ -50,7 +50,7 @@ const closing = /clos|until|till|shut|\bend|閉|まで|終/;
 const aboutPrice = /price|cost|charg|価格|値段|金額|料金/;
 const bareNumber = /(?<=\b(?:is|be|to|it'?s|now) |は)\d+(?:[.,]\d+)*(?= ?(?:$|[,.!。](?!\d)|now|not|です))/;
 const bareHour = new RegExp(
-  String.raw`(?<=\b(?:open|clos|shut)[a-z]*(?: [a-z]+)? (?:at|from|until|till|til) )(?:\d{1,2}(?:[:.]\d\d)?|${numberWordPattern})\b`,
+  String.raw`(?<=\b(?:open|clos|shut)[a-z]*(?:(?: [a-z]+)? (?:at|from|until|till|til))? )(?:\d{1,2}(?:[:.]\d\d)?|${numberWordPattern})\b`,
 );
 
 /** A price, date, hour or count in `said` that contradicts one in `content`, each as it should be typed. */
@@ -62,7 +62,7 @@ export function correctedValue(
   const [prices, hours] = [findAll(valueKinds.price, shown), findAll(valueKinds.hour, shown)];
   const offeredPrices = [
     valueKinds.price,
-    aboutPrice.test(heard) ? bareNumber : /(?<![\d:])\d+\.\d\d(?![\ds秒]| ?[ap]m| sec)/,
+    aboutPrice.test(heard) ? bareNumber : /(?<![\d:])(?:\d+\.\d\d|\d+(?:,\d{3})+)(?![\ds秒]| ?[ap]m| sec)/,
   ];
   const [ownCounts, saidCounts] = [
     counted(shown).filter(({ unit }) => unit && !/^(?:秒|sec)/.test(unit)),

@@ -21,5 +21,5 @@ const file = await modelFile(name, directory, (share) => {
 });
 await tell({ progress: null });
 const answer = await loadEngine(file, threads);
-await tell({ ready: name });
+await tell({ ready: true });
 for await (const question of questions) await tell({ tokens: await answer(question as string) });

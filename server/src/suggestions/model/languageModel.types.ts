@@ -11,4 +11,4 @@ export interface Provider {
   close(): void;
 }
 
-export type ChildMessage = { progress: number | null } | { ready: string } | { tokens: AnswerToken[] };
+export type ChildMessage = { progress: number | null } | { ready: true } | { tokens: AnswerToken[] };
