@@ -2,7 +2,7 @@ import { confirm } from '@components/confirm';
 import { ApiError } from '@features/api/ApiError';
 import { i18n } from '@i18n/i18n';
 
-export const needsConfirmation = (error: unknown): error is ApiError =>
+const needsConfirmation = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.code === 'shareNeedsConfirmation';
 
 /** Shares a version, asking first if an approval stage has yet to pass it. Undefined if the user thinks better of it. */

@@ -16,7 +16,6 @@ const changeSchema = z.object({
   startMs: z.int().nullable().describe('In the newer version; null for a change to the whole video'),
   endMs: z.int().nullable(),
 });
-export type ReviewChange = z.infer<typeof changeSchema>;
 
 const teamRoutes = defineRoutes({
   'POST /share-links': {
