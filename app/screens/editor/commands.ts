@@ -59,6 +59,10 @@ export function createCommands(store: EditorStore, playback: Playback) {
     attempt,
     showText,
     showClip,
+    showSpeech(id: string) {
+      const item = store.getState().settled.speech.find((candidate) => candidate.id === id);
+      if (item) playback.seek(item.startMs);
+    },
 
     split() {
       playback.pause();

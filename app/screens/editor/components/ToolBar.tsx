@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { IconName } from '@components/Icon';
@@ -18,7 +19,13 @@ const icons: Record<Panel, IconName> = {
 };
 
 /** Under the timeline on a phone, until a tool's panel takes its place; a rail on the left when wide. */
-export function ToolBar({ wide, openComments }: { wide: boolean; openComments: number }) {
+export const ToolBar = memo(function ToolBar({
+  wide,
+  openComments,
+}: {
+  wide: boolean;
+  openComments: number;
+}) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const { store, readOnly } = useEditorSession();
@@ -50,7 +57,7 @@ export function ToolBar({ wide, openComments }: { wide: boolean; openComments: n
       {wide ? <ScrollView contentContainerStyle={styles.railContent}>{tiles}</ScrollView> : tiles}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, type }) => ({
   bar: { flexDirection: 'row', padding: 2, borderTopWidth: 1, borderColor: colors.divider },

@@ -7,13 +7,10 @@ import { useEditorSession } from '../editorContext';
 import { toolFor, type Selection } from '../stores/editorStore';
 import { labelBacking, laneLooks } from './laneLooks';
 
-/** A bar's place, in points. Plain numbers, so that a bar that has not moved does not render again. */
-export interface BarPlace {
-  left: number;
-  top: number;
+/** In points. Where a bar lies is left to its parent, so that one that a cut only shifts does not render again. */
+export interface BarBox {
   width: number;
   height: number;
-  startMs: number;
   selected: boolean;
 }
 
@@ -24,20 +21,22 @@ export interface BarWindow {
   scale: number;
 }
 
-interface Props extends BarPlace, Selection {
+interface Props extends BarBox, Selection {
   label: string;
   children?: ReactNode;
 }
 
+const showing = { clip: 'showClip', text: 'showText', speech: 'showSpeech' } as const;
+
 /** Pointers are handled by the timeline as a whole; this button is for keyboards and screen readers. */
-export function BarFrame({ kind, id, label, left, top, width, height, startMs, selected, children }: Props) {
-  const { store, playback } = useEditorSession();
+export function BarFrame({ kind, id, label, width, height, selected, children }: Props) {
+  const { store, commands } = useEditorSession();
   function choose() {
     store.getState().select({ kind, id });
     store.getState().showPanel(toolFor({ kind }));
-    playback.seek(startMs);
+    if (kind !== 'music') commands[showing[kind]](id);
   }
-  const box = { left, top, width: Math.max(2, width - 2), height, backgroundColor: laneLooks[kind].fill };
+  const box = { width: Math.max(2, width - 2), height, backgroundColor: laneLooks[kind].fill };
   return (
     <Pressable
       role="button"
@@ -73,7 +72,7 @@ export function BarLabel({ text, icon, plate }: { text: string; icon?: IconName;
 
 const row = { flexDirection: 'row', alignItems: 'center', gap: space.xs } as const;
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', overflow: 'hidden', borderRadius: radius.tag },
+  bar: { overflow: 'hidden', borderRadius: radius.tag },
   label: { ...row, flex: 1, paddingLeft: space.sm, paddingRight: space.xs },
   plate: {
     ...row,

@@ -1,11 +1,12 @@
 import { memo, useMemo, useRef } from 'react';
+import { View } from 'react-native';
 import { sameData } from '@core/drafts/sameData';
 import type { Span } from '@core/sound/gain';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { useEditor, useSources } from '../editorContext';
 import { ClipBar } from './ClipBar';
 import { MusicBar, SpeechBar, TextBar } from './ItemBars';
-import { isSelected, type TimelineLayout } from './layout';
+import { isSelected, type Bar, type TimelineLayout } from './layout';
 import { useDrawnRange } from './useDrawnRange';
 
 /** Keeps its identity until speech moves, which spares the music's waveform a redraw on every other edit. */
@@ -27,46 +28,41 @@ export const Bars = memo(function Bars({ timeline, layout }: { timeline: Timelin
   const { assets, speech } = useSources();
   const speechSpans = useSpeechSpans(layout);
 
-  return layout.bars.map((bar) => {
-    const { kind, id, index, startMs, endMs, top, height } = bar;
-    // On whole points, or seams show between the filmstrip's tiles.
-    const left = Math.round(startMs * scale);
-    const width = Math.round((endMs - startMs) * scale);
-    if (left > to || left + width < from) return null;
-    const place = { left, top, width, height, startMs, selected: isSelected(bar, selection) };
+  function draw(bar: Bar, left: number, width: number) {
+    const { kind, id, index, endMs, height } = bar;
+    const box = { width, height, selected: isSelected(bar, selection) };
     const window = { from: Math.max(0, from - left), to: Math.min(width, to - left), scale };
 
     const clip = kind === 'clip' && timeline.clips[index];
     if (clip)
-      return (
-        <ClipBar
-          key={id}
-          clip={clip}
-          number={index + 1}
-          asset={assets.get(clip.assetId)}
-          {...place}
-          {...window}
-        />
-      );
+      return <ClipBar clip={clip} number={index + 1} asset={assets.get(clip.assetId)} {...box} {...window} />;
 
     const text = kind === 'text' && timeline.texts[index];
-    if (text) return <TextBar key={id} text={text} {...place} />;
+    if (text) return <TextBar id={id} content={text.content} {...box} />;
 
     const item = kind === 'speech' && timeline.speech[index];
     if (item) {
       const status = speech.get(id)?.status ?? 'pending';
       const overrun = status === 'ready' && endMs > layout.durationMs;
-      return <SpeechBar key={id} item={item} status={overrun ? 'overrun' : status} {...place} />;
+      return <SpeechBar id={id} text={item.text} status={overrun ? 'overrun' : status} {...box} />;
     }
 
     const { music } = timeline;
-    if (!music) return null;
-    const sound = {
-      music,
-      asset: assets.get(music.assetId),
-      videoMs: layout.durationMs,
-      speech: speechSpans,
-    };
-    return <MusicBar key={`lane:${kind}`} {...sound} {...place} {...window} />;
+    const sound = { videoMs: layout.durationMs, speech: speechSpans };
+    return (
+      music && <MusicBar music={music} asset={assets.get(music.assetId)} {...sound} {...box} {...window} />
+    );
+  }
+
+  return layout.bars.map((bar) => {
+    // On whole points, or seams show between the filmstrip's tiles.
+    const left = Math.round(bar.startMs * scale);
+    const width = Math.round((bar.endMs - bar.startMs) * scale);
+    if (left > to || left + width < from) return null;
+    return (
+      <View key={`${bar.kind} ${bar.id}`} style={{ position: 'absolute', left, top: bar.top }}>
+        {draw(bar, left, width)}
+      </View>
+    );
   });
 });

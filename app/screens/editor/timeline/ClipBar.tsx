@@ -5,7 +5,7 @@ import type { Filmstrip, MediaAsset } from '@core/api/media.routes';
 import { clipGain } from '@core/sound/gain';
 import type { Clip } from '@core/timeline/timeline.schema';
 import { preciseTime } from '../preciseTime';
-import { BarFrame, BarLabel, labelledWidth, type BarPlace, type BarWindow } from './BarFrame';
+import { BarFrame, BarLabel, labelledWidth, type BarBox, type BarWindow } from './BarFrame';
 import { FilmTile } from './FilmTile';
 import { labelBacking } from './laneLooks';
 import { useWaveform } from './useWaveform';
@@ -13,7 +13,7 @@ import { WaveformStrip } from './WaveformStrip';
 
 const soundHeight = 14;
 
-interface Props extends BarPlace, BarWindow {
+interface Props extends BarBox, BarWindow {
   clip: Clip;
   number: number;
   asset: MediaAsset | undefined;
@@ -45,16 +45,16 @@ function ClipSound({ clip, asset, ...window }: BarWindow & Pick<Props, 'clip' | 
   );
 }
 
-export const ClipBar = memo(function ClipBar({ clip, number, asset, from, to, scale, ...place }: Props) {
+export const ClipBar = memo(function ClipBar({ clip, number, asset, from, to, scale, ...box }: Props) {
   const { t } = useTranslation('editor');
   const length = preciseTime(clip.outMs - clip.inMs);
   const window = { from, to, scale };
-  const roomy = place.width >= labelledWidth;
-  const words = place.selected ? length : asset && !asset.filmstrip ? asset.fileName : '';
+  const roomy = box.width >= labelledWidth;
+  const words = box.selected ? length : asset && !asset.filmstrip ? asset.fileName : '';
   const mark = clip.muted ? 'volume-mute' : clip.color ? 'color-filter-outline' : undefined;
   return (
-    <BarFrame kind="clip" id={clip.id} label={t('timeline.clip', { number, length })} {...place}>
-      {asset?.filmstrip && tilesOf(asset.filmstrip, clip, window, place.height)}
+    <BarFrame kind="clip" id={clip.id} label={t('timeline.clip', { number, length })} {...box}>
+      {asset?.filmstrip && tilesOf(asset.filmstrip, clip, window, box.height)}
       {roomy && asset?.hasAudio && <ClipSound clip={clip} asset={asset} {...window} />}
       {roomy && !!(words || mark) && <BarLabel plate icon={mark} text={words} />}
     </BarFrame>

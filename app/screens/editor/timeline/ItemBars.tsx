@@ -4,19 +4,23 @@ import type { MediaAsset } from '@core/api/media.routes';
 import type { SpeechAudio } from '@core/api/speech.routes';
 import { gainAt, musicCurves, musicPositionMs, type Span } from '@core/sound/gain';
 import type { Music, SpeechItem, TextItem } from '@core/timeline/timeline.schema';
-import { BarFrame, BarLabel, labelledWidth, type BarPlace, type BarWindow } from './BarFrame';
+import { BarFrame, BarLabel, labelledWidth, type BarBox, type BarWindow } from './BarFrame';
 import { laneLooks } from './laneLooks';
 import { useWaveform } from './useWaveform';
 import { WaveformStrip } from './WaveformStrip';
 
 const oneLine = (words: string) => words.replace(/\s+/g, ' ');
 
-export const TextBar = memo(function TextBar({ text, ...place }: BarPlace & { text: TextItem }) {
+export const TextBar = memo(function TextBar({
+  id,
+  content,
+  ...box
+}: BarBox & Pick<TextItem, 'id' | 'content'>) {
   const { t } = useTranslation('editor');
-  const words = oneLine(text.content);
+  const words = oneLine(content);
   return (
-    <BarFrame kind="text" id={text.id} label={t('timeline.text', { words })} {...place}>
-      {place.width >= labelledWidth && <BarLabel text={words} />}
+    <BarFrame kind="text" id={id} label={t('timeline.text', { words })} {...box}>
+      {box.width >= labelledWidth && <BarLabel text={words} />}
     </BarFrame>
   );
 });
@@ -28,23 +32,22 @@ const speechIcons = {
   overrun: 'warning',
 } as const;
 
-interface SpeechProps extends BarPlace {
-  item: SpeechItem;
+interface SpeechProps extends BarBox, Pick<SpeechItem, 'id' | 'text'> {
   status: SpeechAudio['status'] | 'overrun';
 }
 
-export const SpeechBar = memo(function SpeechBar({ item, status, ...place }: SpeechProps) {
+export const SpeechBar = memo(function SpeechBar({ id, text, status, ...box }: SpeechProps) {
   const { t } = useTranslation('editor');
-  const words = oneLine(item.text);
+  const words = oneLine(text);
   const shown = status === 'failed' ? t('timeline.speechFailed', { words }) : words;
   return (
-    <BarFrame kind="speech" id={item.id} label={t('timeline.speech', { words: shown })} {...place}>
-      {place.width >= labelledWidth && <BarLabel icon={speechIcons[status]} text={shown} />}
+    <BarFrame kind="speech" id={id} label={t('timeline.speech', { words: shown })} {...box}>
+      {box.width >= labelledWidth && <BarLabel icon={speechIcons[status]} text={shown} />}
     </BarFrame>
   );
 });
 
-interface MusicProps extends BarPlace, BarWindow {
+interface MusicProps extends BarBox, BarWindow {
   music: Music;
   asset: MediaAsset | undefined;
   videoMs: number;
@@ -52,7 +55,7 @@ interface MusicProps extends BarPlace, BarWindow {
 }
 
 /** Its waveform is drawn as it will sound: looped, faded, and lowered under speech. */
-export function MusicBar({ music, asset, videoMs, speech, from, to, scale, ...place }: MusicProps) {
+export function MusicBar({ music, asset, videoMs, speech, from, to, scale, ...box }: MusicProps) {
   const { t } = useTranslation('editor');
   const waveform = useWaveform(asset);
   const trackMs = asset?.durationMs ?? 0;
@@ -69,9 +72,9 @@ export function MusicBar({ music, asset, videoMs, speech, from, to, scale, ...pl
   );
   const name = asset?.fileName ?? t('tool.music');
   return (
-    <BarFrame kind="music" id="music" label={t('timeline.music', { name })} {...place}>
-      {waveform && <WaveformStrip {...{ waveform, from, to, scale, soundAt }} height={place.height - 2} />}
-      {place.width >= labelledWidth && <BarLabel plate icon={laneLooks.music.icon} text={name} />}
+    <BarFrame kind="music" id="music" label={t('timeline.music', { name })} {...box}>
+      {waveform && <WaveformStrip {...{ waveform, from, to, scale, soundAt }} height={box.height - 2} />}
+      {box.width >= labelledWidth && <BarLabel plate icon={laneLooks.music.icon} text={name} />}
     </BarFrame>
   );
 }

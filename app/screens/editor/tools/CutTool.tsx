@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OptionChips } from '@components/OptionChips';
@@ -15,85 +16,100 @@ import { IconTile } from '../components/IconTile';
 import { useEditor, useEditorSession, useSources } from '../editorContext';
 import { useCurrentClip } from '../hooks/useCurrentClip';
 import type { Importer } from '../hooks/useImporter';
+import { drawnFrom } from './drawnFrom';
 import { EditSlider, percent, rangeOf } from './EditSlider';
 import { Sections } from './Sections';
 import { TimeField } from './TimeField';
 
-function ClipControls({ placed: { clip, index } }: { placed: PlacedClip }) {
-  const { t } = useTranslation(['editor', 'common']);
-  const { store, commands } = useEditorSession();
-  const total = useEditor(({ timeline }) => timeline.clips.length);
-  const asset = useSources().assets.get(clip.assetId);
-  const target = { kind: 'clip', id: clip.id } as const;
-  const { edit, select } = store.getState();
+const ClipControls = drawnFrom(
+  ({ placed: { clip, index } }: { placed: PlacedClip }) => [
+    clip.id,
+    clip.assetId,
+    clip.volume,
+    clip.muted,
+    index,
+  ],
+  function ClipControls({ placed: { clip, index } }: { placed: PlacedClip }) {
+    const { t } = useTranslation(['editor', 'common']);
+    const { store, commands } = useEditorSession();
+    const total = useEditor(({ timeline }) => timeline.clips.length);
+    const asset = useSources().assets.get(clip.assetId);
+    const target = { kind: 'clip', id: clip.id } as const;
+    const { edit, select } = store.getState();
 
-  function moveTo(toIndex: number) {
-    edit((timeline) => moveClip(timeline, clip.id, toIndex));
-    select(target);
-    commands.showClip(clip.id);
-  }
+    function moveTo(toIndex: number) {
+      edit((timeline) => moveClip(timeline, clip.id, toIndex));
+      select(target);
+      commands.showClip(clip.id);
+    }
 
-  return (
-    <>
-      <Text variant="caption" color="muted" numberOfLines={1}>
-        {t('cut.which', { number: index + 1, total })}
-        {asset && ` · ${asset.fileName}`}
-      </Text>
-      <View style={styles.actions}>
-        <IconTile style={styles.action} icon="cut-outline" label={t('cut.split')} onPress={commands.split} />
-        <IconTile
-          style={styles.action}
-          icon="copy-outline"
-          label={t('duplicate')}
-          onPress={() => commands.duplicate(target)}
-        />
-        <IconTile
-          style={styles.action}
-          icon="arrow-back-outline"
-          label={t('cut.earlier')}
-          disabled={index === 0}
-          onPress={() => moveTo(index - 1)}
-        />
-        <IconTile
-          style={styles.action}
-          icon="arrow-forward-outline"
-          label={t('cut.later')}
-          disabled={index === total - 1}
-          onPress={() => moveTo(index + 1)}
-        />
-        <IconTile
-          style={styles.action}
-          icon="trash-outline"
-          label={t('common:delete')}
-          disabled={total === 1}
-          onPress={() => commands.remove(target)}
-        />
-      </View>
-      {asset?.hasAudio === false ? (
-        <Text color="muted">{t('cut.silent')}</Text>
-      ) : (
-        <>
-          <EditSlider
-            label={t('volume')}
-            value={clip.volume ?? clipDefaults.volume}
-            defaultValue={clipDefaults.volume}
-            {...rangeOf(clipSchema.shape.volume.unwrap())}
-            {...percent}
-            disabled={clip.muted}
-            apply={(timeline, volume) => changeClip(timeline, clip.id, { volume })}
+    return (
+      <>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {t('cut.which', { number: index + 1, total })}
+          {asset && ` · ${asset.fileName}`}
+        </Text>
+        <View style={styles.actions}>
+          <IconTile
+            style={styles.action}
+            icon="cut-outline"
+            label={t('cut.split')}
+            onPress={commands.split}
           />
-          <ToggleRow
-            label={t('cut.mute')}
-            value={!!clip.muted}
-            onChange={(muted) =>
-              edit((timeline) => changeClip(timeline, clip.id, { muted: muted || undefined }))
-            }
+          <IconTile
+            style={styles.action}
+            icon="copy-outline"
+            label={t('duplicate')}
+            onPress={() => commands.duplicate(target)}
           />
-        </>
-      )}
-    </>
-  );
-}
+          <IconTile
+            style={styles.action}
+            icon="arrow-back-outline"
+            label={t('cut.earlier')}
+            disabled={index === 0}
+            onPress={() => moveTo(index - 1)}
+          />
+          <IconTile
+            style={styles.action}
+            icon="arrow-forward-outline"
+            label={t('cut.later')}
+            disabled={index === total - 1}
+            onPress={() => moveTo(index + 1)}
+          />
+          <IconTile
+            style={styles.action}
+            icon="trash-outline"
+            label={t('common:delete')}
+            disabled={total === 1}
+            onPress={() => commands.remove(target)}
+          />
+        </View>
+        {asset?.hasAudio === false ? (
+          <Text color="muted">{t('cut.silent')}</Text>
+        ) : (
+          <>
+            <EditSlider
+              label={t('volume')}
+              value={clip.volume ?? clipDefaults.volume}
+              defaultValue={clipDefaults.volume}
+              {...rangeOf(clipSchema.shape.volume.unwrap())}
+              {...percent}
+              disabled={clip.muted}
+              apply={(timeline, volume) => changeClip(timeline, clip.id, { volume })}
+            />
+            <ToggleRow
+              label={t('cut.mute')}
+              value={!!clip.muted}
+              onChange={(muted) =>
+                edit((timeline) => changeClip(timeline, clip.id, { muted: muted || undefined }))
+              }
+            />
+          </>
+        )}
+      </>
+    );
+  },
+);
 
 function TrimControls({ placed: { clip, index, startMs } }: { placed: PlacedClip }) {
   const { t } = useTranslation('editor');
@@ -134,7 +150,7 @@ function TrimControls({ placed: { clip, index, startMs } }: { placed: PlacedClip
   );
 }
 
-function CanvasControls() {
+const CanvasControls = memo(function CanvasControls() {
   const { t } = useTranslation('editor');
   const canvas = useEditor(({ timeline }) => timeline.canvas);
   const { edit } = useEditorSession().store.getState();
@@ -160,13 +176,11 @@ function CanvasControls() {
       />
     </>
   );
-}
+});
 
-export function CutTool({ importer }: { importer: Importer }) {
+const FootageControls = memo(function FootageControls({ importer }: { importer: Importer }) {
   const { t } = useTranslation('editor');
-  const placed = useCurrentClip();
-  if (!placed) return null;
-  const footage = (
+  return (
     <View>
       <Row
         flush
@@ -186,13 +200,19 @@ export function CutTool({ importer }: { importer: Importer }) {
       />
     </View>
   );
+});
+
+export function CutTool({ importer }: { importer: Importer }) {
+  const { t } = useTranslation('editor');
+  const placed = useCurrentClip();
+  if (!placed) return null;
   return (
     <Sections
       sections={[
         { title: t('cut.clip'), content: <ClipControls placed={placed} /> },
         { title: t('cut.trim'), content: <TrimControls key={placed.clip.id} placed={placed} /> },
         { title: t('cut.canvas'), content: <CanvasControls /> },
-        { title: t('cut.footage'), content: footage },
+        { title: t('cut.footage'), content: <FootageControls importer={importer} /> },
       ]}
     />
   );

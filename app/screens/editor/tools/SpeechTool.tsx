@@ -23,7 +23,7 @@ const { shape } = speechSchema;
 
 function NewSpeech() {
   const { t } = useTranslation('editor');
-  const { store, playback, commands } = useEditorSession();
+  const { store, commands } = useEditorSession();
   const script = useEditor((state) => state.script);
   const speech = useEditor(({ settled }) => settled.speech);
   const problem = useWordsProblem(shape.text, script);
@@ -49,7 +49,7 @@ function NewSpeech() {
         items={speech.map(({ id, text, startMs }) => ({ id, startMs, words: text }))}
         onPress={(id) => {
           store.getState().select({ kind: 'speech', id });
-          playback.seek(speech.find((item) => item.id === id)?.startMs ?? 0);
+          commands.showSpeech(id);
         }}
       />
     </>

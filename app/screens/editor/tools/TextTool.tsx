@@ -7,52 +7,58 @@ import { changeText } from '@core/editing/items';
 import { textSchema, type TextItem } from '@core/timeline/timeline.schema';
 import { IconTile } from '../components/IconTile';
 import { useEditor, useEditorSession } from '../editorContext';
+import { drawnFrom } from './drawnFrom';
 import { ItemList } from './ItemList';
 import { Sections } from './Sections';
 import { TextColors, TextFont, TextPlace, TextTiming } from './TextControls';
 import { WordsField } from './WordsField';
 
-function TextWords({ text }: { text: TextItem }) {
-  const { t } = useTranslation(['editor', 'common']);
-  const { store, commands } = useEditorSession();
-  const [fresh] = useState(store.getState().typeInto === text.id);
-  useEffect(() => store.setState({ typeInto: undefined }), [store]);
-  return (
-    <>
-      <WordsField
-        hideLabel
-        label={t('text.words')}
-        schema={textSchema.shape.content}
-        value={text.content}
-        autoFocus={fresh}
-        selectTextOnFocus={text.content === t('text.placeholder')}
-        onChange={(content) =>
-          store.getState().edit((timeline) => changeText(timeline, text.id, { content }), `words:${text.id}`)
-        }
-      />
-      <View style={styles.actions}>
-        <IconTile
-          style={styles.action}
-          icon="add-circle-outline"
-          label={t('text.add')}
-          onPress={commands.addText}
+const TextWords = drawnFrom(
+  ({ text }: { text: TextItem }) => [text.id, text.content],
+  function TextWords({ text }: { text: TextItem }) {
+    const { t } = useTranslation(['editor', 'common']);
+    const { store, commands } = useEditorSession();
+    const [fresh] = useState(store.getState().typeInto === text.id);
+    useEffect(() => store.setState({ typeInto: undefined }), [store]);
+    return (
+      <>
+        <WordsField
+          hideLabel
+          label={t('text.words')}
+          schema={textSchema.shape.content}
+          value={text.content}
+          autoFocus={fresh}
+          selectTextOnFocus={text.content === t('text.placeholder')}
+          onChange={(content) =>
+            store
+              .getState()
+              .edit((timeline) => changeText(timeline, text.id, { content }), `words:${text.id}`)
+          }
         />
-        <IconTile
-          style={styles.action}
-          icon="copy-outline"
-          label={t('duplicate')}
-          onPress={commands.duplicate}
-        />
-        <IconTile
-          style={styles.action}
-          icon="trash-outline"
-          label={t('common:delete')}
-          onPress={commands.remove}
-        />
-      </View>
-    </>
-  );
-}
+        <View style={styles.actions}>
+          <IconTile
+            style={styles.action}
+            icon="add-circle-outline"
+            label={t('text.add')}
+            onPress={commands.addText}
+          />
+          <IconTile
+            style={styles.action}
+            icon="copy-outline"
+            label={t('duplicate')}
+            onPress={commands.duplicate}
+          />
+          <IconTile
+            style={styles.action}
+            icon="trash-outline"
+            label={t('common:delete')}
+            onPress={commands.remove}
+          />
+        </View>
+      </>
+    );
+  },
+);
 
 function AllTexts() {
   const { t } = useTranslation('editor');
