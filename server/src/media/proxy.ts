@@ -91,7 +91,7 @@ export async function makeProxy(
   try {
     await inScratchFolder(services, async (folder) => {
       const output = join(folder, proxyFile(asset));
-      const options = { signal, timeLimitMs, background: playsEverywhere(facts) };
+      const options = { signal, timeLimitMs, scratchDir: folder, background: playsEverywhere(facts) };
       const soundInput = facts.hasAudio ? await decodedSoundInput(services, assetId) : [];
       await encodeProxy(await storage.localPath(asset.storageKey), soundInput, facts, output, options);
       // The editor works without a filmstrip.

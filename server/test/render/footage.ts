@@ -19,7 +19,7 @@ export function saved(bytes, extension = 'mp4') {
   return path;
 }
 
-export const rateOf = (fps) => `${exactRate(fps).frames}/${exactRate(fps).seconds}`;
+const rateOf = (fps) => `${exactRate(fps).frames}/${exactRate(fps).seconds}`;
 
 /** A source whose every frame shows its own number, as twelve black or white bars. */
 export const numberedPicture = (rate, seconds, size = '192x108') => [

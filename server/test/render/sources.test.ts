@@ -59,6 +59,7 @@ describe('any frame can be reached exactly, with its sound, in', () => {
     ['an MPEG program stream', 'mpg', '-c:v mpeg2video -g 15 -bf 2 -q:v 2 -c:a mp2 -f vob'],
     ['AVI with MPEG-4', 'avi', '-c:v mpeg4 -g 30 -q:v 2 -c:a pcm_s16le'],
     ['AVI with Motion JPEG', 'avi', '-c:v mjpeg -q:v 2 -c:a pcm_s16le'],
+    ['MXF', 'mxf', '-c:v mpeg2video -g 12 -bf 2 -q:v 2 -c:a pcm_s16le'],
     ['FLV', 'flv', `${h264} -c:a aac`],
     ['Windows Media', 'wmv', '-c:v wmv2 -g 30 -q:v 2 -c:a pcm_s16le'],
   ])('%s', async (_name, extension, options) => {
@@ -84,6 +85,23 @@ describe('any frame can be reached exactly, with its sound, in', () => {
     for (const from of [0, 29, 61, 96])
       expect(await framesOf(path, facts, from, 4)).toEqual(range(from, from + 4));
   });
+});
+
+test.each(['wav', 'flac', 'm4a', 'mp3', 'opus', 'aiff', 'caf'])(
+  'music in %s starts on time',
+  async (extension) => {
+    const path = await makeMedia(extension, beeps(25, 4));
+    const facts = await probeMedia(path, 'audio');
+    expect(Math.abs(facts.durationMs - 4000)).toBeLessThan(50);
+    expect((await beepsOf(path, facts)).at(-1)).toBeCloseTo(3.6, 2);
+  },
+);
+
+test('DV tape is wide, interlaced and exact', async () => {
+  const path = await makeMedia('dv', [...numberedPicture(25, 0.4, '720x576'), '-aspect', '16:9']);
+  const facts = await probeMedia(path, 'video');
+  expect(facts).toMatchObject({ width: 1024, height: 576, fps: 25, picture: { interlaced: true } });
+  expect((await framesOf(path, facts, 4, 4)).map((number) => number >> 1)).toEqual([2, 2, 3, 3]);
 });
 
 describe('time', () => {
