@@ -18,12 +18,19 @@ interface Props {
 }
 
 /** For a row in a list. Nothing in a project that has never asked for approval. */
-export function ApprovalBadge({ projectId, versionId }: Props) {
+export function ApprovalBadge({
+  projectId,
+  versionId,
+  number,
+}: Props & { /** Names the version, where another one is on screen. */ number?: number }) {
   const { t } = useTranslation('approvals');
   const versions = useProjectApproval(projectId).data?.versions;
   if (!versions?.length) return null;
   const status = versions.find(({ id }) => id === versionId)?.status ?? 'none';
-  return <Badge label={t(`badge.${status}`)} {...looks[status]} />;
+  const words = t(`badge.${status}`);
+  return (
+    <Badge label={number ? t('status.onVersion', { status: words, number }) : words} {...looks[status]} />
+  );
 }
 
 /** Says whether a version is approved, and points to the newest one that is. */

@@ -19,8 +19,16 @@ const open = {
   openComments: [{ id: 'c1', timeMs: 12_000, text: 'brighter here' }],
   canDownload: false,
 };
+let bar;
+beforeEach(() => {
+  bar = {
+    pause: jest.fn(),
+    read: () => ({ texts: [], hasWordlessDrawing: false }),
+    send: jest.fn(async () => {}),
+  };
+});
 function Bar() {
-  const deciding = useDecision({ linkToken: 'link', reviewerToken: 'rin' }, true);
+  const deciding = useDecision({ linkToken: 'link', reviewerToken: 'rin' }, true, bar);
   return (
     <>
       <DecisionBar deciding={deciding} versionId="v1" onShowVersion={() => {}} />
@@ -77,4 +85,31 @@ test('a note survives Cancel', async () => {
   await press('Cancel');
   await press('Request changes');
   expect(await screen.findByDisplayValue('Bigger logo')).toBeTruthy();
+});
+
+test('a code that was mailed before a reload can be entered without mailing another', async () => {
+  const { requests } = show(() => ({ ...open, needsCode: true }));
+  await press('Approve');
+  await press('I already have a code');
+  await screen.findByLabelText('Code from your email');
+  expect(posts(requests)).toEqual([]);
+});
+
+test('an unsent comment is shown, and nothing is decided unless it gets through', async () => {
+  bar.read = () => ({ texts: ['Bigger logo'], hasWordlessDrawing: true });
+  bar.send.mockRejectedValueOnce(new Error('refused'));
+  const { requests } = show(() => ({ ...open, hasCommented: false }), {
+    'POST /review/:token/decisions': open,
+  });
+  await press('Request changes');
+  await screen.findByText('Bigger logo');
+  await screen.findByText(/Your drawing has no words yet/);
+  expect(bar.pause).toHaveBeenCalled();
+  await press('Send request');
+  await waitFor(() => expect(requests.filter(({ call }) => call.startsWith('GET'))).toHaveLength(3));
+  expect(posts(requests)).toEqual([]);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send request' })).not.toBeBusy());
+  await press('Send request');
+  await waitFor(() => expect(posts(requests)).toHaveLength(1));
+  expect(bar.send).toHaveBeenCalledTimes(2);
 });

@@ -16,10 +16,17 @@ import { errorMessage, type ApiError } from '@features/api/ApiError';
 
 export type DecisionAction = Decision | 'withdraw';
 
+/** What is written or drawn in the input bar, and not yet sent. */
+export interface Unsent {
+  texts: string[];
+  hasWordlessDrawing: boolean;
+}
+
 interface Props {
   visible: boolean;
   action: DecisionAction;
   request: Pick<ApprovalRequest, 'approverName' | 'versionNumber' | 'hasCommented' | 'openComments'>;
+  unsent?: Unsent;
   busy: boolean;
   disabled?: boolean;
   error: ApiError | null;
@@ -36,6 +43,7 @@ export function DecisionDialog({
   visible,
   action,
   request,
+  unsent,
   busy,
   disabled,
   error,
@@ -46,7 +54,9 @@ export function DecisionDialog({
   const { t } = useTranslation(['decision', 'common']);
   const styles = useStyles();
   const [notes, setNotes] = useState({ approve: '', request_changes: '', withdraw: '' });
-  const { approverName, versionNumber: number, hasCommented, openComments } = request;
+  const { approverName, versionNumber: number, openComments } = request;
+  const unsentTexts = unsent?.texts ?? [];
+  const hasCommented = request.hasCommented || unsentTexts.length > 0;
   const wantsChanges = action === 'request_changes';
 
   return (
@@ -69,7 +79,9 @@ export function DecisionDialog({
         />,
       ]}
     >
-      {error && !error.field && <Banner tone="danger" message={errorMessage(error)} />}
+      {error && error.field !== 'note' && error.field !== 'code' && (
+        <Banner tone="danger" message={errorMessage(error)} />
+      )}
       {action === 'approve' && openComments.length > 0 && (
         <View style={styles.openComments}>
           <Text variant="label">{t('stillOpen', { count: openComments.length })}</Text>
@@ -80,11 +92,22 @@ export function DecisionDialog({
           ))}
         </View>
       )}
+      {unsentTexts.length > 0 && (
+        <View style={styles.openComments}>
+          <Text variant="label">{t('unsent')}</Text>
+          {unsentTexts.map((text, index) => (
+            <Text key={index} numberOfLines={2}>
+              {text}
+            </Text>
+          ))}
+        </View>
+      )}
+      {unsent?.hasWordlessDrawing && <Banner tone="warning" message={t('wordlessDrawing')} />}
       {action !== 'withdraw' && (
         <TextField
           multiline
           label={t(wantsChanges && !hasCommented ? 'whatToChange' : 'note')}
-          hint={wantsChanges && hasCommented ? t('commentsGoAlong') : undefined}
+          hint={wantsChanges && request.hasCommented ? t('commentsGoAlong') : undefined}
           error={error?.field === 'note' && !notes[action].trim() ? error.message : undefined}
           maxLength={limits.noteLength}
           value={notes[action]}

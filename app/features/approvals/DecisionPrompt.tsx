@@ -9,13 +9,14 @@ export function DecisionPrompt({
   deciding: Deciding;
 }) {
   if (!question) return null;
-  const { request, action, visible } = question;
+  const { request, action, unsent, visible } = question;
   return (
     <DecisionDialog
       key={request.versionId}
       visible={visible}
       action={action}
       request={request}
+      unsent={unsent}
       busy={answer.isPending}
       disabled={request.needsCode && !code}
       error={answer.error}

@@ -47,6 +47,8 @@ export function MailedCodeStep({ link, code, error, onChange }: Props) {
         busy={mailing.isPending}
         onPress={mailing.mutate}
       />
+      {/* A chat app's browser often reloads the page while its user is in their mail. */}
+      {!isMailed && <Button variant="plain" label={t('code.have')} onPress={() => onChange('')} />}
     </View>
   );
 }

@@ -14,17 +14,20 @@ const looks = {
   approved: { icon: 'checkmark-circle', color: 'success' },
 } as const;
 
-/** "Waiting for Supervisor · due Friday", or nothing where approval was never requested. */
+/** "Waiting for Supervisor · due Friday", and the like. */
 export function ProjectStatusLine({
   project,
+  always,
 }: {
+  /** Also where approval was never requested. */
+  always?: boolean;
   project: Pick<Project, 'approval' | 'currentVersionNumber'>;
 }) {
   const { t } = useTranslation('approvals');
   const { state, versionNumber: number, stageName, dueAt } = project.approval;
-  if (number === null) return null;
+  if (number === null && !always) return null;
 
-  const status = t(`status.${state}`, { stage: stageName, number });
+  const status = t(`status.${number === null ? 'notRequested' : state}`, { stage: stageName, number });
   const isAboutOlder = state !== 'none' && number !== project.currentVersionNumber;
   const late = dueAt !== null && isOverdue(dueAt);
   const parts = [

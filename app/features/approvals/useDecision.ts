@@ -3,18 +3,26 @@ import { useState } from 'react';
 import type { ApprovalRequest } from '@core/approvals/round.schema';
 import type { ApiError } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
-import type { DecisionAction } from './DecisionDialog';
+import type { DecisionAction, Unsent } from './DecisionDialog';
 import { linkCall, type PersonalLink } from './linkCall';
 
 /** Holds the request as it was when the dialog opened, so that a yes never slides onto a newer version. */
 interface Question {
   action: DecisionAction;
   request: ApprovalRequest;
+  unsent?: Unsent;
   visible: boolean;
 }
 
+/** The page's input bar and player. */
+export interface CommentInBar {
+  pause: () => void;
+  read: () => Unsent;
+  send: () => Promise<void>;
+}
+
 /** Call it above whatever the page's layout moves or hides, and give it to `DecisionBar` and `DecisionPrompt`. */
-export function useDecision(link: PersonalLink, isPersonal: boolean) {
+export function useDecision(link: PersonalLink, isPersonal: boolean, bar: CommentInBar) {
   const call = linkCall(link);
   const query = useQuery({
     queryKey: ['review', link.linkToken, 'approval'],
@@ -34,6 +42,7 @@ export function useDecision(link: PersonalLink, isPersonal: boolean) {
       }
       const body = { versionId: request.versionId };
       if (action === 'withdraw') return lightApi('POST /review/:token/decisions/withdraw', { ...call, body });
+      await bar.send();
       return lightApi('POST /review/:token/decisions', {
         ...call,
         body: { ...body, decision: action, note },
@@ -54,7 +63,8 @@ export function useDecision(link: PersonalLink, isPersonal: boolean) {
     close,
     ask(action: DecisionAction, request: ApprovalRequest) {
       answer.reset();
-      setAsked({ action, request, visible: true });
+      bar.pause();
+      setAsked({ action, request, unsent: action === 'withdraw' ? undefined : bar.read(), visible: true });
       void query.refetch();
     },
   };

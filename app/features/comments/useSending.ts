@@ -20,7 +20,7 @@ function outgoing({ store, here }: Composer): Outgoing {
 /** Sends what is in the bar, and empties it only once the server has it. */
 export function useSending(composer: Composer, post: (comment: Outgoing) => Promise<unknown>) {
   const { store } = composer;
-  const { mutate, isPending, error, reset } = useMutation<unknown, ApiError, Outgoing>({
+  const { mutate, mutateAsync, isPending, error, reset } = useMutation<unknown, ApiError, Outgoing>({
     mutationFn: (comment) => post(comment),
     onSuccess(_answer, sent) {
       const { comment, reply } = store.getState();
@@ -36,5 +36,12 @@ export function useSending(composer: Composer, post: (comment: Outgoing) => Prom
       if (rest(comment.text) && !reply) composer.type(rest(comment.text));
     },
   });
-  return { send: () => isPending || mutate(outgoing(composer)), sending: isPending, error, reset };
+
+  /** The reply and the comment beneath it, where they have words. Throws if one is refused. */
+  async function sendAll() {
+    if (store.getState().reply?.text.trim()) await mutateAsync(outgoing(composer));
+    store.setState({ reply: undefined });
+    if (store.getState().comment.text.trim()) await mutateAsync(outgoing(composer));
+  }
+  return { send: () => isPending || mutate(outgoing(composer)), sendAll, sending: isPending, error, reset };
 }

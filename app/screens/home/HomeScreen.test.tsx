@@ -29,6 +29,7 @@ test('a new account is offered a first project', async () => {
 test('a row shows the version, the edited time and unread comments; a member cannot delete it', async () => {
   showHome(listOf([project({ role: 'member' })]));
   await screen.findByText('v3 · 00:30 · Edited 3 days ago');
+  expect(screen.getByText('Approval not requested')).toBeOnTheScreen();
   expect(screen.getByLabelText('2 unread comments')).toBeOnTheScreen();
   fireEvent(screen.getByText('Autumn menu'), 'longPress');
   expect(screen.getByText('Rename')).toBeOnTheScreen();

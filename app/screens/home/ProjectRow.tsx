@@ -45,7 +45,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onActions }: Props
       onPress={() => navigation.navigate('Project', { projectId: id })}
       onLongPress={online ? () => onActions(project) : undefined}
     >
-      <ProjectStatusLine project={project} />
+      <ProjectStatusLine always project={project} />
     </Row>
   );
 });

@@ -53,6 +53,17 @@ test('an open round shows who has watched, and offers a nudge', async () => {
   expect(await screen.findByText('Reminder sent to Sam')).toBeTruthy();
 });
 
+test('how much was watched stays beside a decision, and a missing address is pointed out', async () => {
+  const verdict = { decision: 'approve', note: '', at: new Date().toISOString() };
+  const stages = [
+    stage('Supervisor', 'open', [approver('Sam', { verdict, watchedFraction: 0.1 })]),
+    stage('Client', 'waiting', [approver('Rin')]),
+  ];
+  show(approvalWith('pending', stages));
+  expect(await screen.findByText(/^Approved .* · watched 10%$/)).toBeTruthy();
+  expect(screen.getByText('No address · send them the link')).toBeTruthy();
+});
+
 test('one tap sends the next version after changes were requested', async () => {
   const { requests } = show(
     approvalWith('changes_requested', [stage('Client', 'rejected', [approver('Rin')])], 1),
@@ -67,6 +78,11 @@ test('a member who is awaited decides here, on the version of the round', async 
   const { requests } = show(approvalWith('pending', [stage('Supervisor', 'open', [me])], 1), {
     'POST /versions/:id/decisions': {},
   });
+  await screen.findByText('Showing version 1, the one for your decision.');
+  await screen.findByText('Awaiting approval (v1)');
+  await waitFor(() =>
+    expect(requests.findLast(({ call }) => /^GET \/versions\/v\d$/.test(call)).call).toBe('GET /versions/v1'),
+  );
   await press('Approve');
   await press('Approve version 1');
   await waitFor(() =>

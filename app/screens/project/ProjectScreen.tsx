@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
 import { QueryState } from '@components/QueryState';
 import { Screen } from '@components/Screen';
@@ -8,6 +9,7 @@ import { space } from '@design/tokens';
 import { useIsWide } from '@design/useIsWide';
 import { useApi } from '@features/api/hooks';
 import { useProjectApproval } from '@features/approvals/useProjectApproval';
+import { useSession } from '@features/auth/session';
 import type { ScreenProps } from '@features/routing/routes';
 import { timeAgo } from '@utils/dates';
 import { ApprovalPanel } from './components/ApprovalPanel';
@@ -25,6 +27,7 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
   const projectQuery = useApi('GET /projects/:id', { params: { id: projectId } });
   const approvalQuery = useProjectApproval(projectId);
   const work = useOpenWork(projectId);
+  const userId = useSession(({ user }) => user?.id);
   const project = projectQuery.error?.status === 404 ? undefined : projectQuery.data;
 
   if (!project) {
@@ -55,12 +58,27 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
   const nextStep = approvalQuery.data && work && (
     <NextStepButton project={project} approval={approvalQuery.data} work={work} />
   );
+  // Nobody should watch one version and decide on another.
+  const round = approvalQuery.data?.round;
+  const awaitsMe = round?.stages.some(({ approvers }) =>
+    approvers.some((approver) => approver.isAwaited && approver.userId === userId),
+  );
+  const earlier = awaitsMe && round?.versionId !== project.currentVersionId ? round : undefined;
+  const player = (
+    <>
+      {earlier && <Banner strip message={t('approval.showing', { number: earlier.versionNumber })} />}
+      <ProjectPlayer
+        versionId={earlier?.versionId ?? project.currentVersionId}
+        maxHeight={wide ? undefined : height * 0.42}
+      />
+    </>
+  );
   const links = <ProjectLinks project={project} work={work} />;
 
   if (!wide) {
     return (
       <Screen {...frame} padded={false} footer={nextStep}>
-        <ProjectPlayer project={project} maxHeight={height * 0.42} />
+        {player}
         {approval}
         {links}
       </Screen>
@@ -74,7 +92,7 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
   );
   return (
     <Screen {...frame} fullWidth scroll={false} side={side}>
-      <ProjectPlayer project={project} />
+      {player}
       {links}
     </Screen>
   );

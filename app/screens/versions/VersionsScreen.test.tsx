@@ -32,3 +32,16 @@ test('versions show their note, author and source, and open read-only', async ()
     { payload: { name: 'Editor', params: { projectId: 'autumn', versionId: 'v1' } } },
   ]);
 });
+
+test('an approved version is pointed to, however far down the list it is', async () => {
+  const { navigations } = renderScreen(VersionsScreen, {
+    params: { projectId: 'autumn' },
+    answers: {
+      'GET /projects/:id': { title: 'Autumn menu', currentVersionId: 'v90' },
+      'GET /projects/:id/versions': listOf([version(90)]),
+      'GET /projects/:id/approval': { versions: [{ id: 'v2', number: 2, status: 'approved' }] },
+    },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to v2' }));
+  expect(navigations).toMatchObject([{ payload: { params: { versionId: 'v2' } } }]);
+});

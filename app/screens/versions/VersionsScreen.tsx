@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionList } from '@components/ActionList';
+import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
 import { confirm } from '@components/confirm';
 import { PagedList } from '@components/PagedList';
@@ -13,13 +14,14 @@ import { useOnline } from '@data/connectivity';
 import { themedStyles } from '@design/theme';
 import { useIsWide } from '@design/useIsWide';
 import { useApi, useApiList, useApiMutation } from '@features/api/hooks';
+import { useProjectApproval } from '@features/approvals/useProjectApproval';
 import type { ScreenProps } from '@features/routing/routes';
 import { VersionPreview } from './VersionPreview';
 import { VersionRow } from './VersionRow';
 
 export default function VersionsScreen({ route, navigation }: ScreenProps<'Versions'>) {
   const { projectId } = route.params;
-  const { t } = useTranslation(['versions', 'common']);
+  const { t } = useTranslation(['versions', 'common', 'approvals']);
   const online = useOnline();
   const project = useApi('GET /projects/:id', { params: { id: projectId } });
   const versions = useApiList(
@@ -27,6 +29,7 @@ export default function VersionsScreen({ route, navigation }: ScreenProps<'Versi
     { params: { id: projectId } },
     { onDemand: true },
   );
+  const approved = useProjectApproval(projectId).data?.versions.find(({ status }) => status === 'approved');
   const restore = useApiMutation('POST /versions/:id/restore', {
     onSuccess({ id, number }) {
       setChosenId(id);
@@ -43,7 +46,7 @@ export default function VersionsScreen({ route, navigation }: ScreenProps<'Versi
     : undefined;
 
   const isCurrent = ({ id }: Version) => id === versions.data?.[0]?.id;
-  const open = ({ id }: Version) => navigation.push('Editor', { projectId, versionId: id });
+  const open = ({ id }: Pick<Version, 'id'>) => navigation.push('Editor', { projectId, versionId: id });
 
   async function askToRestore({ id, number }: Version) {
     const question = {
@@ -62,6 +65,16 @@ export default function VersionsScreen({ route, navigation }: ScreenProps<'Versi
       scroll={false}
       fullWidth={!!previewed}
     >
+      {approved && project.data && approved.id !== project.data.currentVersionId && (
+        <Banner
+          strip
+          message={t('approvals:notice.notCurrent', { number: approved.number })}
+          action={{
+            label: t('approvals:notice.open', { number: approved.number }),
+            onPress: () => open(approved),
+          }}
+        />
+      )}
       <View style={styles.panes}>
         <View style={previewed ? styles.narrowList : styles.fill}>
           <PagedList

@@ -5,6 +5,8 @@ export const approvalLimits = {
   stageNameLength: 40,
   messageLength: 1000,
   nudgeGapMs: 60 * 60_000,
+  /** For each account. The largest plan has 200 addresses. */
+  mailsPerDay: 300,
 } as const;
 
 export const stageRules = ['everyone', 'anyone'] as const;

@@ -48,7 +48,8 @@ export type RoundEffect =
   | { type: 'decided' | 'withdrawn'; stage: RoundStage; verdict: Verdict }
   | { type: 'round_ended'; status: Exclude<RoundStatus, 'pending'> };
 
-export type Refusal = 'notAsked' | 'stageClosed' | 'stageNotOpen' | 'roundOver' | 'superseded' | 'cancelled';
+export type Refusal =
+  'notAsked' | 'stageClosed' | 'stageNotOpen' | 'roundOver' | 'changesRequested' | 'superseded' | 'cancelled';
 
 /** A repeated command is a step with no effects. */
 export interface Step {

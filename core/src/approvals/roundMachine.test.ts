@@ -41,7 +41,7 @@ describe('examples', () => {
     expect(refusal(after(plan), decide('rin'))).toBe('notAsked');
     expect(refusal(after(plan, decide('sam')), { type: 'withdraw', approverId: 'sam' })).toBe('stageClosed');
     expect(refusal(after(plan, decide('sam'), decide('rin', 'request_changes')), decide('kai'))).toBe(
-      'roundOver',
+      'changesRequested',
     );
     expect(refusal(after(plan, decide('sam'), { type: 'stop', status: 'superseded' }), decide('sam'))).toBe(
       'superseded',

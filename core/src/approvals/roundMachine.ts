@@ -131,7 +131,7 @@ function waitingStage(planned: PlannedStage, startedAt: string): RoundStage {
 
 function whyClosed({ status }: Round): Refusal {
   if (status === 'superseded' || status === 'cancelled') return status;
-  return status === 'changes_requested' ? 'roundOver' : 'stageClosed';
+  return status === 'changes_requested' ? 'changesRequested' : 'stageClosed';
 }
 
 const end = (round: Round, effects: RoundEffect[], status: Exclude<Round['status'], 'pending'>): Step => ({

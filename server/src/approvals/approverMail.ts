@@ -1,5 +1,5 @@
 import type { ReminderKind } from '@core/approvals/reminders';
-import { awaitedIn, openStageOf } from '@core/approvals/roundQueries';
+import { awaitedIn, openStageOf, reachedStageOf } from '@core/approvals/roundQueries';
 import { eq } from 'drizzle-orm';
 import { translator } from '../core/i18n';
 import type { Database } from '../data/database';
@@ -52,18 +52,24 @@ export async function sendApproverMail(services: Services, job: MailJob, jobId: 
   const language = approver.language ?? plan.language;
   const t = translator(language);
   const dueAt = stage?.dueAt ? new Date(stage.dueAt) : undefined;
+  const seenBefore = approvals.rounds.find(
+    (round) => round.versionNumber < row.round.versionNumber && reachedStageOf(round, approver.id),
+  );
   const words = (key: string) =>
     t(`approvals:mail.${key}`, {
       name: approver.name,
       sender: nameOrDeleted(t, row.sender),
       title: project.title,
       version: row.round.versionNumber,
+      earlier: seenBefore?.versionNumber,
+      message: stage?.message,
       date: dueAt && formatMoment(dueAt, language, plan.timeZone),
     });
   const paragraphs = [
     words('greeting'),
     words(`${job.kind}.lead`),
-    stage?.message,
+    job.kind === 'request' && seenBefore && words('request.again'),
+    stage?.message && words('message'),
     dueAt && words(dueAt > new Date() ? 'due' : 'wasDue'),
     stage && words('open'),
     linkUrl(services, approver.linkId),

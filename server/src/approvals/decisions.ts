@@ -60,9 +60,11 @@ export async function decide(
   const { services, tx } = change;
   const { decision, note, identifiedBy, asComment } = answer;
   const isOpen = reachedStageOf(round, approver.id)?.state === 'open';
-  if (isOpen && decision === 'request_changes' && !(await hasCommented(tx, approver, round.versionId))) {
-    if (!note) throw new HttpError(400, 'approvals:noteNeeded', {}, { field: 'note' });
-    // The note is all that they said. As a comment it reaches Feedback and Suggestions, and can be marked as done.
+  const wantsChanges = isOpen && decision === 'request_changes';
+  if (wantsChanges && !note && !(await hasCommented(tx, approver, round.versionId)))
+    throw new HttpError(400, 'approvals:noteNeeded', {}, { field: 'note' });
+  if (wantsChanges && note) {
+    // As a comment, the note reaches Feedback and Suggestions, and can be marked as done.
     const version = await loadVersion(tx, round.projectId, round.versionId);
     const body = { timeMs: 0, text: [...note].slice(0, limits.commentLength).join('') };
     await addComment(services, tx, { ...asComment, version, parent: undefined, body });

@@ -8,6 +8,7 @@ import { translator, type Translate } from '../core/i18n';
 import { approvalPlans, type PlanRow } from '../data/schema/approvals';
 import { addAddress, addApprover, recordPlanEdit, revokeApprover, withAccountDetails } from './approvers';
 import { formatMoment } from './formatMoment';
+import { spendMailBudget } from './mailBudget';
 import { loadApprovals, openRoundOf, peopleAmong, type Approvals } from './records';
 import type { Change } from './roundEffects';
 import { commandRound } from './rounds';
@@ -36,6 +37,15 @@ function outline(
   return stages.map(describe).join(' → ');
 }
 
+/** Who gets more mail because of an edit in mid-round: new addresses, and stages with a new due date. */
+function newlyMailed(before: Approvals, after: Approvals) {
+  const known = new Set(before.people.flatMap(({ id, email }) => (email ? id : [])));
+  return (after.plan?.stages ?? []).flatMap(({ id, dueAt, approverIds }) => {
+    const isNewDate = dueAt && dueAt !== before.plan?.stages.find((stage) => stage.id === id)?.dueAt;
+    return peopleAmong(after, approverIds).filter((person) => isNewDate || !known.has(person.id));
+  });
+}
+
 /** Stores a plan and applies it to the open round. Returns the project's approvals as they then are. */
 async function storePlan(change: Change, plan: Omit<PlanRow, 'updatedAt'>): Promise<Approvals> {
   const { services, tx } = change;
@@ -46,8 +56,10 @@ async function storePlan(change: Change, plan: Omit<PlanRow, 'updatedAt'>): Prom
     .onConflictDoUpdate({ target: approvalPlans.projectId, set: row });
   const approvals = await loadApprovals(tx, plan.projectId);
   const round = openRoundOf(approvals);
-  if (round) await commandRound({ ...change, approvals }, round, { type: 'replan', plan: plan.stages });
-  else await services.events.publish(tx, { type: 'approval.updated', projectId: plan.projectId });
+  if (round) {
+    await spendMailBudget(change, newlyMailed(change.approvals, approvals));
+    await commandRound({ ...change, approvals }, round, { type: 'replan', plan: plan.stages });
+  } else await services.events.publish(tx, { type: 'approval.updated', projectId: plan.projectId });
   if (plan.allowDownload !== change.approvals.plan?.allowDownload) {
     await services.events.linksChanged(
       tx,

@@ -10,6 +10,7 @@ import { approvalHistory, approvalRounds, type RoundRow } from '../data/schema/a
 import type { Services } from '../services';
 import { mailApprovers } from './approverMail';
 import { historyOf, inRound, record, type Actor } from './history';
+import { spendMailBudget } from './mailBudget';
 import { lockApprovals, openRoundOf, peopleAmong, type Approvals } from './records';
 
 interface ReminderJob {
@@ -96,6 +97,7 @@ export async function nudge(
     const retryAfterSeconds = Math.ceil(Math.min(...awaited.map(waitMs)) / 1000);
     throw new HttpError(429, 'approvals:nudgedRecently', {}, { retryAfterSeconds });
   }
+  await spendMailBudget({ tx, actor }, rested);
   for (const { id } of rested) {
     await record(tx, { kind: 'nudged', ...inRound(round), ...actor, stageName: stage.name, approverId: id });
   }

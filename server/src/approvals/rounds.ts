@@ -6,6 +6,7 @@ import { found, HttpError } from '../core/errors';
 import { approvalRounds, type RoundRow } from '../data/schema/approvals';
 import type { VersionRow } from '../data/schema/projects';
 import { requireSpeechNotFailed } from '../speech/readiness';
+import { spendMailBudget } from './mailBudget';
 import { lastRoundOn, openRoundOf, peopleAmong, type Approvals } from './records';
 import { carryOut, type Change } from './roundEffects';
 
@@ -69,6 +70,8 @@ export async function beginRound(change: Change, version: VersionRow): Promise<R
   if (empty) throw new HttpError(409, 'approvals:emptyStage', { stage: empty.name });
 
   await requireSpeechNotFailed(services, tx, version.projectId, version.timeline);
+  const everyone = approvals.plan.stages.flatMap(({ approverIds }) => approverIds);
+  await spendMailBudget(change, peopleAmong(approvals, everyone));
 
   const open = openRoundOf(approvals);
   if (open) await commandRound(change, open, { type: 'stop', status: 'superseded' });

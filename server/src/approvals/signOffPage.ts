@@ -18,6 +18,8 @@ const style = `
   code { font-size: 12px }
   footer { margin-top: 28px }
   .status { padding: 10px 15px; border: 2px solid; border-radius: 8px; color: #856400; font-size: 16px; font-weight: 700 }
+  .status time { display: block; font-size: 14px; font-weight: 400 }
+  @media screen and (max-width: 500px) { th:first-child, td:first-child { width: 42% } th:nth-child(3) { width: 20% } }
   .approved { color: #1E7C33 }`;
 
 /** Everything that reaches the page as text goes through here. */
@@ -40,7 +42,12 @@ export function signOffPage(signOff: SignOff, language: Language, timeZone: stri
     status === 'approved' && skips > 0
       ? words('approvedWithSkips', { count: skips })
       : words(`status.${status}`);
+  // Only the version's last round counts, and its entries come last.
+  const lastEntry = (kind: string, stage: string | null = null) =>
+    entries.findLast((entry) => entry.kind === kind && entry.stageName === stage);
+  const approval = status === 'approved' ? lastEntry('round_approved') : undefined;
   const stageSections = stages.map(({ name, state, rule, skipReason, people }, index) => {
+    const skip = state === 'skipped' ? lastEntry('stage_skipped', name) : undefined;
     const rows = people.map(({ name: person, email, verdict }) => [
       text('div', person) + text('small', email),
       text('strong', words(`decision.${verdict?.decision ?? 'none'}`)) +
@@ -50,6 +57,7 @@ export function signOffPage(signOff: SignOff, language: Language, timeZone: stri
     return [
       text('h2', `${index + 1}. ${name} · ${words(`state.${state}`)}`),
       text('small', people.length > 1 ? words(`rule.${rule}`) : ''),
+      text('p', skip && `${skip.summary} · ${when(skip.createdAt)}`),
       text('p', skipReason && words('skipReason', { reason: skipReason })),
       rows.length > 0 ? table(headings('person', 'decision', 'identifiedBy'), rows) : '',
     ].join('');
@@ -76,7 +84,7 @@ ${text('title', `${words('title')} · ${heading}`)}
 <main>
 ${text('small', words('title'))}
 ${text('h1', heading)}
-<div class="status ${status}">${text('span', verdictLine)}</div>
+<div class="status ${status}">${text('span', verdictLine)}${text('time', approval && when(approval.createdAt))}</div>
 ${status !== 'approved' && approvedNumber ? text('p', words('approvedVersion', { number: approvedNumber })) : ''}
 ${stageSections.join('\n')}
 ${text('h2', words('fingerprints'))}

@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { approvalLimits } from '@core/approvals/options';
+import { sha256 } from '../../src/core/secrets';
+import { saveVersion } from '../support/projects';
 import { freePort, startServer } from '../support/server';
 import { until } from '../support/until';
 import { addressOf, inReview, mailSettled, refusalOf, stage } from './support';
@@ -142,6 +145,51 @@ test('a nudge reaches only the open stage, once an hour', async () => {
     ['Reminder', 'Your approval is requested'],
     [],
   ]);
+});
+
+test('the next request tells those who saw the last version that they need not watch it all', async () => {
+  const [sam, rin] = [guest('Sam'), guest('Rin')];
+  const { version, people, request } = await inReview(server, editor, [
+    stage('Supervisor', [sam]),
+    stage('Client', [rin]),
+  ]);
+  await mailSettled(server);
+  await people.Sam.reject(version, 'Brighter');
+  const second = await saveVersion(editor, version);
+  await request(second);
+  await mailSettled(server);
+  await people.Sam.approve(second);
+  await mailSettled(server);
+  const mentions = async ({ email }) =>
+    (await server.mailsTo(email)).map(({ text }) => text.includes('changed since version 1'));
+  expect([await mentions(sam), await mentions(rin)]).toEqual([[false, true], [false]]);
+});
+
+test("an account's daily mail is limited by every route, and the limit stops no decision", async () => {
+  const sender = await server.signIn();
+  const [sam, rin] = [guest('Sam'), guest('Rin')];
+  // All but the two that the request below takes.
+  await server.sql(
+    `insert into rate_limit_hits (key, expires_at) select $1, now() + interval '1 day' from generate_series(1, $2::int)`,
+    [sha256(`approval mail ${sender.user.id}`), approvalLimits.mailsPerDay - 2],
+  );
+  const plan = [stage('Supervisor', [sam]), stage('Client', [rin, 'Kai'])];
+  const { project, version, people, request, statusOf } = await inReview(server, sender, plan);
+
+  const path = `/projects/${project.id}`;
+  const edit = (client) => sender.call('PUT', `${path}/approval-plan`, { stages: [plan[0], client] });
+  const refused = [
+    await request(await saveVersion(sender, version)),
+    await sender.call('POST', `/versions/${version.id}/approval/nudge`, {}),
+    await sender.call('POST', `${path}/approvers/${people.Sam.id}/replace`, guest('Ana')),
+    await edit(stage('Client', [rin, 'Kai', guest('Ana')])),
+    await edit(stage('Client', [rin, guest('Kai')])),
+    await edit({ ...plan[1], dueAt: inDays(2) }),
+  ];
+  expect(refused.map(refusalOf)).toEqual(Array(6).fill([429, 'tooManyMails']));
+  expect((await edit(stage('Client', [rin, 'Ana']))).status).toBe(200);
+  expect([await statusOf(), (await people.Sam.approve(version)).status]).toEqual(['pending', 200]);
+  expect((await firstMailTo(rin)).text).toContain(people.Rin.url);
 });
 
 test('a crash between stages loses neither the round nor the mail to the next stage', async () => {

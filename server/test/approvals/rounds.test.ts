@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { aText, saveVersion } from '../support/projects';
+import { spoken } from '../support/sound';
 import { useServer } from '../support/useServer';
 import { addMember, addressOf, inReview, mailSettled, refusalOf, stage, visit } from './support';
 
@@ -210,7 +211,7 @@ test('requesting changes takes a note or a comment, and open comments are listed
   await Rin.comment(version, 'Brighter');
   expect((await Rin.request()).openComments.map(({ text }) => text)).toEqual(['Brighter']);
   expect((await Rin.reject(version)).body.state).toBe('changes_requested');
-  expect(refusalOf(await Kai.approve(version))).toEqual([409, 'roundOver']);
+  expect(refusalOf(await Kai.approve(version))).toEqual([409, 'changesRequested']);
 });
 
 test('a request for changes that is only a note becomes one open comment', async () => {
@@ -223,6 +224,29 @@ test('a request for changes that is only a note becomes one open comment', async
     openComments: 1,
     activeLinks: 0,
   });
+});
+
+test('a note beside comments reaches Feedback too', async () => {
+  const { version, people } = await inReview(server, editor, twoStages);
+  await people.Sam.comment(version, 'Bigger logo');
+  await people.Sam.reject(version, 'And brighter');
+  const { items } = await editor.get(`/versions/${version.id}/comments`);
+  expect(items.map(({ text }) => text).sort()).toEqual(['And brighter', 'Bigger logo']);
+});
+
+test('a version whose speech failed starts no round, and leaves the open one as it is', async () => {
+  const { project, version, people, request, statusOf } = await inReview(server, editor, twoStages);
+  const mute = await saveVersion(editor, version, {
+    speech: [{ id: 'line', text: '🎉', voice: 'default', startMs: 0 }],
+  });
+  const [{ text, voice }] = mute.timeline.speech;
+  expect((await spoken(editor, project.id, text, voice)).status).toBe('failed');
+  expect(refusalOf(await request(mute))).toEqual([409, 'speech_failed']);
+  expect([await statusOf(mute), await statusOf(), await people.Sam.versionNumbers()]).toEqual([
+    'none',
+    'pending',
+    [1],
+  ]);
 });
 
 test('a cancelled round takes no decisions, and can be started afresh', async () => {

@@ -35,6 +35,8 @@ test('the record names decisions, skips and exports, and keeps what people typed
     sha256(bytes),
   ])
     expect(page).toContain(part);
+  expect(page).toMatch(/stage skipped<\/span><time>[^<]+GMT\+9/);
+  expect(page).toMatch(new RegExp(`<p>${editor.user.displayName} skipped “Supervisor” · [^<]+GMT\\+9`));
   expect(page).not.toMatch(/<script|<b>|<i>|\/r\//);
 
   const csv = await read(csvUrl);

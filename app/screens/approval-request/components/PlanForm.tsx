@@ -30,9 +30,9 @@ export function PlanForm({ project, approval, onLeave }: Props) {
   const isUnderWay =
     round?.versionId === project.currentVersionId && ['pending', 'approved'].includes(round.status);
   // Fixed at first sight, so that the screen keeps its words while its own request goes through.
-  const [{ canRequest, isMidRound, isNew }] = useState({
+  const [{ canRequest, openNumber, isNew }] = useState({
     canRequest: !isUnderWay,
-    isMidRound: round?.status === 'pending',
+    openNumber: round?.status === 'pending' ? round.versionNumber : undefined,
     isNew: plan.stages.length === 0,
   });
   const submit = () => form.submit(canRequest ? 'request' : 'leave');
@@ -71,7 +71,12 @@ export function PlanForm({ project, approval, onLeave }: Props) {
       actions={saveOnly}
       footer={footer}
     >
-      {isMidRound && <Banner tone="warning" message={t('request.midRound')} />}
+      {openNumber !== undefined && (
+        <Banner
+          tone="warning"
+          message={t(canRequest ? 'request.endsRound' : 'request.midRound', { number: openNumber })}
+        />
+      )}
       <PlanPresets projectId={project.id} presets={presets} />
       {stages.map((stage, index) => {
         const previous = stages[index - 1];

@@ -15,11 +15,12 @@ import { useIsWide } from '@design/useIsWide';
 import { formatDay, formatDayAndTime, isOverdue } from '@features/approvals/formatDue';
 
 const daysOffered = 22;
+const daysAtFirst = 7;
 const endOfWorkHour = 17;
 
 /** The end of work on each coming day, and the chosen date if it is none of those. */
-function dueDates(chosen: string | null): string[] {
-  const coming = Array.from({ length: daysOffered }, (_, day) =>
+function dueDates(days: number, chosen: string | null): string[] {
+  const coming = Array.from({ length: days }, (_, day) =>
     setHours(addDays(startOfToday(), day), endOfWorkHour).toISOString(),
   );
   return [...new Set([...coming.filter((date) => !isOverdue(date)), ...(chosen ? [chosen] : [])])].sort();
@@ -37,6 +38,8 @@ export function StageOptions({ stage, messageError, onChange }: Props) {
   // A mouse cannot scroll sideways.
   const wide = useIsWide();
   const [isOpen, setOpen] = useState(false);
+  const [showsLater, setShowsLater] = useState(false);
+  const isFolded = wide && !showsLater;
   const { dueAt, message, requiresCode } = stage;
   if (!isOpen && !dueAt && !message && !requiresCode) {
     return (
@@ -61,7 +64,10 @@ export function StageOptions({ stage, messageError, onChange }: Props) {
           label={t('request.dueDate')}
           options={[
             { value: null, label: t('request.noDue') },
-            ...dueDates(dueAt).map((value) => ({ value, label: formatDay(value) })),
+            ...dueDates(isFolded ? daysAtFirst : daysOffered, dueAt).map((value) => ({
+              value,
+              label: formatDay(value),
+            })),
           ]}
           value={dueAt}
           onChange={(date) => change({ dueAt: date })}
@@ -70,6 +76,15 @@ export function StageOptions({ stage, messageError, onChange }: Props) {
           <Text variant="caption" color="muted">
             {t('request.dueHint', { date: formatDayAndTime(dueAt) })}
           </Text>
+        )}
+        {isFolded && (
+          <Button
+            variant="plain"
+            icon="calendar-outline"
+            label={t('request.laterDates')}
+            onPress={() => setShowsLater(true)}
+            style={styles.later}
+          />
         )}
       </View>
       <TextField
@@ -91,5 +106,6 @@ export function StageOptions({ stage, messageError, onChange }: Props) {
 
 const styles = StyleSheet.create({
   unfold: { alignSelf: 'flex-start', marginTop: -space.sm, paddingHorizontal: 0 },
+  later: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   options: { gap: space.md, paddingBottom: space.sm },
 });

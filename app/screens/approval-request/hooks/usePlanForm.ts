@@ -50,7 +50,12 @@ export function usePlanForm(project: Project, approval: ProjectApproval, onLeave
   }, [isDone, onLeave]);
 
   const saving = useApiMutation('PUT /projects/:id/approval-plan');
-  const starting = useApiMutation('POST /versions/:id/approval', { onSuccess: () => setDone(true) });
+  const starting = useApiMutation('POST /versions/:id/approval', {
+    onSuccess() {
+      showToast(t('request.sent', { number: project.currentVersionNumber }));
+      setDone(true);
+    },
+  });
 
   function submit(then: 'request' | 'leave') {
     if (saving.isPending || starting.isPending) return;

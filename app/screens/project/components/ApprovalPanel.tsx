@@ -58,7 +58,11 @@ export function ApprovalPanel({
           <View style={styles.titleLine}>
             {title}
             <View>
-              <ApprovalBadge projectId={project.id} versionId={round.versionId} />
+              <ApprovalBadge
+                projectId={project.id}
+                versionId={round.versionId}
+                number={round.versionId === project.currentVersionId ? undefined : round.versionNumber}
+              />
             </View>
           </View>
           <Text variant="caption" color="muted">

@@ -32,17 +32,21 @@ export function ApproverRow({ projectId, round, stage, approver, isInPlan }: Pro
   const { id: approverId, name, verdict, isAwaited, nudgedAt, url } = approver;
   const isMe = useSession(({ user }) => user?.id === approver.userId);
 
+  const percent = Math.round(approver.watchedFraction * 100);
   function progress() {
     if (verdict) return t(`approver.${verdict.decision}`, { time: timeAgo(verdict.at) });
-    if (stage.state === 'waiting') return approver.email;
+    if (stage.state === 'waiting') return approver.email ?? t('approver.noAddress');
     if (!isAwaited) return t('approver.noDecision');
-    const percent = Math.round(approver.watchedFraction * 100);
     if (percent > 0) return t('approver.watched', { percent });
     if (approver.hasOpened) return t('approver.opened');
     return t(approver.email ? 'approver.notOpened' : 'approver.notMailed');
   }
   const status = [
     progress(),
+    (verdict ?? !isAwaited) &&
+      stage.state !== 'waiting' &&
+      percent > 0 &&
+      t('approver.alsoWatched', { percent }),
     isAwaited && nudgedAt && t('approver.nudged', { time: timeAgo(nudgedAt) }),
     !url && t('approver.revoked'),
   ]

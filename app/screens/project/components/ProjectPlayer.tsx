@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Project } from '@core/api/projects.routes';
 import { canvasRatio } from '@core/timeline/canvas';
 import { useTheme } from '@design/theme';
 import { useApi } from '@features/api/hooks';
@@ -10,12 +9,12 @@ import { usePlayback } from '@features/player/usePlayback';
 
 const transportHeight = 80;
 
-/** The current version. Without `maxHeight` it fills its parent. */
-export function ProjectPlayer({ project, maxHeight }: { project: Project; maxHeight?: number }) {
+/** Without `maxHeight` it fills its parent. */
+export function ProjectPlayer({ versionId, maxHeight }: { versionId: string; maxHeight?: number }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const playback = usePlayback();
-  const version = useApi('GET /versions/:id', { params: { id: project.currentVersionId } }).data;
+  const version = useApi('GET /versions/:id', { params: { id: versionId } }).data;
   useFocusEffect(useCallback(() => () => playback.pause(), [playback]));
 
   const ratio = version ? canvasRatio(version.timeline.canvas) : 1;

@@ -19,6 +19,7 @@ import { useComposer } from '@features/comments/useComposer';
 import type { Outgoing } from '@features/comments/useSending';
 import { usePlayback } from '@features/player/usePlayback';
 import { lastSeenBefore, useChanges } from '../hooks/useChanges';
+import { useCommentInBar } from '../hooks/useCommentInBar';
 import { useCommentKey } from '../hooks/useCommentKey';
 import { useReviewComments } from '../hooks/useReviewComments';
 import { unsentKey, type LinkCall } from '../hooks/useReviewLink';
@@ -107,7 +108,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
   }
 
   const link = { linkToken: call.params.token, reviewerToken: call.token ?? '', server: call.origin };
-  const deciding = useDecision(link, review.personalFor !== null);
+  const deciding = useDecision(link, review.personalFor !== null, useCommentInBar(composer, post));
   const decisionInHeader = layout.sideBySide && !layout.low;
   const stageOnly = !layout.sideBySide && (drawing || layout.cramped);
   const decision = review.personalFor !== null && (
