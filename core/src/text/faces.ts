@@ -45,7 +45,7 @@ const eastAsian = /[\u2e80-\u9fff\uf900-\ufaff\ufe10-\ufe6f\uff00-\uffef\u{20000
 const symbol = /[\u2000-\u2bff\u{1f100}-\u{1f2ff}]/u;
 const pictograph = /\p{Extended_Pictographic}/u;
 
-export const isEmoji = (grapheme: string): boolean =>
+const isEmoji = (grapheme: string): boolean =>
   /\p{Emoji_Presentation}|\p{Emoji}\ufe0f|\u20e3/u.test(grapheme) && !grapheme.includes('\ufe0e');
 
 export const isFullWidth = (grapheme: string): boolean =>
