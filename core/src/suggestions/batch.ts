@@ -11,7 +11,7 @@ export interface Entry {
   patches: Patch[];
 }
 
-export interface Conflict {
+interface Conflict {
   overruledId: string;
   winnerId: string;
 }

@@ -7,7 +7,7 @@ import type { Patch, SetPatch } from './patch.schema';
 
 type Values = Partial<Record<string, unknown>>;
 
-export const clipVolume = (clip: Clip): number => (clip.muted ? 0 : (clip.volume ?? clipDefaults.volume));
+const clipVolume = (clip: Clip): number => (clip.muted ? 0 : (clip.volume ?? clipDefaults.volume));
 
 /** The timeline's own fields that a patch sets: `position` and `timing` are two each. */
 export const valuesSetBy = ({ field, value }: SetPatch): Values =>

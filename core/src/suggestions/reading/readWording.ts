@@ -10,7 +10,7 @@ import { newWords, oldWords, type Line } from './newWords';
 import { misspelling } from './readSpelling';
 import { speechIsPlaying } from './subjects';
 
-export interface Wording {
+interface Wording {
   ask: Ask;
   /** Where the new words stand in the sentence. */
   span: Span;

@@ -66,7 +66,7 @@ function missOf(shape: Shape, box: Box): number {
   return Math.min(...ends, distanceToBox(centerOf(shape.box), box) + 0.02) * 0.7;
 }
 
-export interface Drawing {
+interface Drawing {
   /** The texts that are circled, underlined, crossed out or pointed at. */
   marked: TextItem[];
   /** Where an arrow leads, or an empty place that is marked. */

@@ -21,7 +21,7 @@ const weightOf = ({ text }: Found) =>
           ? 0.15
           : 1;
 
-export interface Mention extends Found {
+interface Mention extends Found {
   weight: number;
 }
 

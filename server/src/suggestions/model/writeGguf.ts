@@ -24,7 +24,7 @@ export const ggufValue = {
   floats: (values: number[]) => array(valueTypes.float32, values.map(float32)),
 };
 
-export interface Tensor {
+interface Tensor {
   name: string;
   dtype: keyof typeof tensorTypes;
   shape: number[];
