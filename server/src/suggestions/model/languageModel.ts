@@ -78,7 +78,7 @@ export class LanguageModel {
           onLost: () => this.openLater('loading', 1000),
         });
         this.opened = { provider, name };
-        log.info({ model: name }, 'the language model is ready');
+        log.info({ model: name }, 'the language model has loaded');
         return void this.report('ready');
       } catch (error) {
         if (stopping.aborted) return;
