@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { test as base } from '@playwright/test';
 import { Client } from '../../server/test/support/client';
-import { startServer } from '../../server/test/support/server';
+import { newAddress, startServer } from '../../server/test/support/server';
 
 export { expect } from '@playwright/test';
 
@@ -9,7 +8,7 @@ export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, is
 export const desktop = { viewport: { width: 1440, height: 900 } };
 
 /** Signs in through the screen, and returns an API client for the same user. */
-export async function signIn(page, server, email = `editor-${randomUUID().slice(0, 8)}@example.com`) {
+export async function signIn(page, server, email = newAddress()) {
   await page.goto(`${server.url}/app`);
   await page.getByRole('textbox', { name: /email|メール/i }).fill(email);
   await Promise.all([page.waitForResponse('**/auth/code'), page.keyboard.press('Enter')]);

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '../core/errors';
 import type { Services } from '../services';
@@ -17,7 +17,7 @@ export async function createHttpServer({ settings, log }: Services): Promise<Fas
       { level: settings.LOG_LEVEL === 'silent' ? 'silent' : 'warn' },
     ) as FastifyBaseLogger,
     // Addresses hold tokens.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     bodyLimit: largestJsonBytes,
     forceCloseConnections: true,

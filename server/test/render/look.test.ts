@@ -112,7 +112,8 @@ test('mixed sources all come out as the same tagged BT.709, with nothing of thei
     '10-bit 4:2:2': await chart(
       'mov',
       `${yuv('bt709', 'tv', 'yuv422p10le')},setparams=colorspace=bt709`,
-      '-c:v prores_ks -colorspace bt709',
+      // A MOV gets its color box only when all three tags are given, as cameras give them.
+      '-c:v prores_ks -colorspace bt709 -color_primaries bt709 -color_trc bt709',
     ),
     RGB: await chart('mov', 'format=rgb24', '-c:v png'),
     'odd sides': await chart(

@@ -15,6 +15,12 @@ import { until } from './until';
 
 export const temporaryFolder = (name = 'data') => mkdtempSync(join(tmpdir(), `vre-test-${name}-`));
 
+/** Without digits, so that a name in a mail's subject is never taken for a code. */
+export const newAddress = () =>
+  `editor-${randomUUID()
+    .slice(0, 8)
+    .replace(/\d/g, (digit) => 'ghijklmnop'[digit])}@example.com`;
+
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
@@ -130,7 +136,7 @@ export class TestServer {
   }
 
   /** Signs in by mailed code, as a new user unless an address is given. */
-  async signIn(email = `editor-${randomUUID().slice(0, 8)}@example.com`) {
+  async signIn(email = newAddress()) {
     await this.anonymous.post('/auth/code', { email });
     const { token, user } = await this.anonymous.post('/auth/verify', {
       email,
