@@ -46,10 +46,22 @@ const headerSchema = z.object({
 
 export type StreamHeader = z.infer<typeof streamSchema>;
 
+const isUntaggedProRes = (stream: StreamHeader) =>
+  stream.codec_name === 'prores' && stream.color_space === 'unknown';
+
 export async function readHeader(path: string, options: RunOptions) {
+  const read = async (...flags: string[]) => {
+    const args = [...flags, '-show_format', '-show_streams', '-of', 'json', ...guardedInput(path)];
+    return headerSchema.parse(await json(streamFfprobe(args, options)));
+  };
   try {
-    const args = ['-show_format', '-show_streams', '-of', 'json', ...guardedInput(path)];
-    const { streams, format } = headerSchema.parse(await json(streamFfprobe(args, options)));
+    const { streams, format } = await read();
+    // Players go by the container's tags, which ffprobe replaces with a ProRes frame's even where that has none.
+    for (const stream of streams.filter(isUntaggedProRes)) {
+      const inContainer = (await read('-nofind_stream_info')).streams[stream.index] ?? stream;
+      const { color_space, color_primaries, color_transfer } = inContainer;
+      Object.assign(stream, { color_space, color_primaries, color_transfer });
+    }
     return { streams, container: format.format_name.replace(/,.*/, ''), declaredSeconds: format.duration };
   } catch (error) {
     if (!(error instanceof FfmpegFailure) || error.reason !== 'failed') throw error;
