@@ -1,4 +1,4 @@
-import { Suspense } from 'react';
+import { memo, Suspense } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@design/theme';
 import type { Colors } from '@design/tokens';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. Holds its place while the font loads. */
-export function Icon({ name, size = 23, color = 'text' }: Props) {
+export const Icon = memo(function Icon({ name, size = 23, color = 'text' }: Props) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
@@ -22,4 +22,4 @@ export function Icon({ name, size = 23, color = 'text' }: Props) {
       </Suspense>
     </View>
   );
-}
+});

@@ -30,6 +30,9 @@
         user-select: none;
         -webkit-user-select: none;
       }
+      [data-moving] {
+        will-change: transform;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1a1a1a;

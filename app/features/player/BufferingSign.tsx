@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { themedStyles, useTheme } from '@design/theme';
@@ -8,7 +8,7 @@ import { usePlaybackValue, type Playback } from './usePlayback';
 /** Most seeks end sooner, and a spinner for those would only flicker. */
 const patienceMs = 500;
 
-export function BufferingSign({ playback }: { playback: Playback }) {
+export const BufferingSign = memo(function BufferingSign({ playback }: { playback: Playback }) {
   const { t } = useTranslation('player');
   const { colors } = useTheme();
   const styles = useStyles();
@@ -30,7 +30,7 @@ export function BufferingSign({ playback }: { playback: Playback }) {
       <ActivityIndicator aria-label={t('loading')} size="large" color={colors.onStage} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   disc: {

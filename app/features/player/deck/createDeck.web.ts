@@ -43,9 +43,11 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
 
   function setRunning(run: boolean) {
     running = run;
+    // This runs for every deck on every frame, and even a needless pause is slow.
+    if (run !== element.paused) return;
     if (!run) return element.pause();
     // Playing an element that has ended would start it over.
-    if (!element.paused || element.ended) return;
+    if (element.ended) return;
     element
       .play()
       .catch((error: DOMException) => error.name === 'NotAllowedError' && running && onInterrupted());

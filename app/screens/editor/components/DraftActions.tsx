@@ -19,17 +19,41 @@ interface Props extends ReturnType<typeof useSaving> {
   saving: boolean;
 }
 
+function UndoButtons({ wide }: { wide: boolean }) {
+  const { t } = useTranslation('editor');
+  const { undo, redo } = useEditorSession().store.getState();
+  const canUndo = useEditor(({ past }) => past.length > 0);
+  const canRedo = useEditor(({ future }) => future.length > 0);
+  return (
+    <>
+      <IconButton
+        icon="arrow-undo-outline"
+        color={canUndo ? 'accent' : 'text'}
+        label={t('undo')}
+        disabled={!canUndo}
+        onPress={undo}
+        style={!wide && styles.close}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        color={canRedo ? 'accent' : 'text'}
+        label={t('redo')}
+        disabled={!canRedo}
+        onPress={redo}
+      />
+    </>
+  );
+}
+
 /** The header's buttons. The filled one is the next step: Save while there are edits, and then Share. */
 export function DraftActions({ title, unsaved, saving, save, discard, openWithSavedWork }: Props) {
   const { t } = useTranslation(['editor', 'common']);
   const navigation = useAppNavigation();
   const wide = useIsWide();
   const { projectId, store } = useEditorSession();
-  const canUndo = useEditor(({ past }) => past.length > 0);
-  const canRedo = useEditor(({ future }) => future.length > 0);
   const [open, setOpen] = useState<'menu' | 'note' | 'keys'>();
   const close = () => setOpen(undefined);
-  const { undo, redo } = store.getState();
+  const { undo } = store.getState();
   const share = {
     label: t('share'),
     icon: 'link-outline',
@@ -48,21 +72,7 @@ export function DraftActions({ title, unsaved, saving, save, discard, openWithSa
 
   return (
     <>
-      <IconButton
-        icon="arrow-undo-outline"
-        color={canUndo ? 'accent' : 'text'}
-        label={t('undo')}
-        disabled={!canUndo}
-        onPress={undo}
-        style={!wide && styles.close}
-      />
-      <IconButton
-        icon="arrow-redo-outline"
-        color={canRedo ? 'accent' : 'text'}
-        label={t('redo')}
-        disabled={!canRedo}
-        onPress={redo}
-      />
+      <UndoButtons wide={wide} />
       <Button
         variant={unsaved ? 'primary' : 'secondary'}
         label={t('common:save')}

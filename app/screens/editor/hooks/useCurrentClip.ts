@@ -6,8 +6,8 @@ import { useEditor, useEditorSession } from '../editorContext';
 /** The clip that the Cut and Color tools work on: the selected one, or else the one under the playhead. */
 export function useCurrentClip(): PlacedClip | undefined {
   const { playback } = useEditorSession();
-  const clips = useEditor(({ timeline }) => timeline.clips);
-  const canvas = useEditor(({ timeline }) => timeline.canvas);
+  const clips = useEditor(({ inTools }) => inTools.clips);
+  const canvas = useEditor(({ inTools }) => inTools.canvas);
   const selectedId = useEditor(({ selection }) => selection?.id);
   const placed = useMemo(() => placeClips({ canvas, clips }), [canvas, clips]);
   const selected = placed.find(({ clip }) => clip.id === selectedId);

@@ -22,6 +22,8 @@ export interface EditorState {
   /** What is on screen: `settled`, with the gesture in progress applied. */
   timeline: Timeline;
   settled: Timeline;
+  /** What the tools show. It follows their own sliders, but waits for the end of a drag on the timeline. */
+  inTools: Timeline;
   past: Timeline[];
   future: Timeline[];
   selection: Selection | undefined;
@@ -36,7 +38,7 @@ export interface EditorState {
   edit: (change: Edit, run?: string) => void;
   endRun: () => void;
   /** Shows where a gesture has got to. Each call starts again from the timeline before the gesture. */
-  tryEdit: (change: Edit) => void;
+  tryEdit: (change: Edit, options?: { toolsWait: boolean }) => void;
   /** Ends the gesture as one undo step. */
   settle: () => void;
   abandon: () => void;
@@ -62,13 +64,11 @@ export function createEditorStore(first: Timeline): EditorStore {
   let openRun: string | undefined;
 
   return createStore<EditorState>((set, get) => {
-    const show = (settled: Timeline, history?: Pick<EditorState, 'past' | 'future'>) =>
-      set({
-        ...history,
-        settled,
-        timeline: gesture?.(settled) ?? settled,
-        selection: stillThere(get().selection, settled),
-      });
+    function show(settled: Timeline, history?: Pick<EditorState, 'past' | 'future'>) {
+      const timeline = gesture?.(settled) ?? settled;
+      const selection = stillThere(get().selection, settled);
+      set({ ...history, settled, timeline, inTools: timeline, selection });
+    }
 
     function commit(change: Edit, run?: string) {
       const { settled, past } = get();
@@ -88,6 +88,7 @@ export function createEditorStore(first: Timeline): EditorStore {
     return {
       timeline: first,
       settled: first,
+      inTools: first,
       past: [],
       future: [],
       selection: undefined,
@@ -103,9 +104,12 @@ export function createEditorStore(first: Timeline): EditorStore {
       endRun() {
         openRun = undefined;
       },
-      tryEdit(change) {
+      tryEdit(change, options) {
         gesture = change;
-        set({ timeline: change(get().settled) });
+        const timeline = change(get().settled);
+        // An edge that clings, or has met its limit, stays put for many moves.
+        if (!sameData(timeline, get().timeline))
+          set(options?.toolsWait ? { timeline } : { timeline, inTools: timeline });
       },
       settle,
       abandon() {

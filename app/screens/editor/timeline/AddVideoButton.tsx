@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { IconButton } from '@components/IconButton';
+import { durationOf } from '@core/timeline/placement';
 import { themedStyles } from '@design/theme';
 import { radius, size, space } from '@design/tokens';
 import { useEditor, useEditorSession } from '../editorContext';
@@ -9,9 +10,10 @@ import { clipHeight, rulerHeight } from './layout';
 const clearOfHandle = 32;
 
 /** Follows the last clip. On a phone it waits at the edge until then, unless it could cover a handle. */
-export function AddVideoButton({ durationMs, onPress }: { durationMs: number; onPress: () => void }) {
+export function AddVideoButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
+  const durationMs = useEditor(({ timeline }) => durationOf(timeline));
   const clipSelected = useEditor(({ selection }) => selection?.kind === 'clip');
   const left = useStore(
     useEditorSession().viewport,

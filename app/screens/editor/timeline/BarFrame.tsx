@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@components/Icon';
 import { Text } from '@components/Text';
 import { radius, space } from '@design/tokens';
 import { useEditorSession } from '../editorContext';
 import { toolFor, type Selection } from '../stores/editorStore';
+import { BarButton } from './barParts';
 import { labelBacking, laneLooks } from './laneLooks';
 
 /** In points. Where a bar lies is left to its parent, so that one that a cut only shifts does not render again. */
@@ -36,24 +37,31 @@ export function BarFrame({ kind, id, label, width, height, selected, children }:
     store.getState().showPanel(toolFor({ kind }));
     if (kind !== 'music') commands[showing[kind]](id);
   }
-  const box = { width: Math.max(2, width - 2), height, backgroundColor: laneLooks[kind].fill };
+  const box = {
+    width: Math.max(2, width - 2),
+    height,
+    borderRadius: radius.tag,
+    backgroundColor: laneLooks[kind].fill,
+  };
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-pressed={selected}
-      onPress={choose}
-      style={[styles.bar, box]}
-    >
+    <BarButton label={label} selected={selected} box={box} onPress={choose}>
       {children}
-    </Pressable>
+    </BarButton>
   );
 }
 
 /** Narrower bars have no room for words. */
 export const labelledWidth = 30;
 
-export function BarLabel({ text, icon, plate }: { text: string; icon?: IconName; plate?: boolean }) {
+export const BarLabel = memo(function BarLabel({
+  text,
+  icon,
+  plate,
+}: {
+  text: string;
+  icon?: IconName;
+  plate?: boolean;
+}) {
   return (
     <View style={plate ? styles.plate : styles.label}>
       {icon && <Icon name={icon} size={14} color="onFill" />}
@@ -68,11 +76,10 @@ export function BarLabel({ text, icon, plate }: { text: string; icon?: IconName;
       </Text>
     </View>
   );
-}
+});
 
 const row = { flexDirection: 'row', alignItems: 'center', gap: space.xs } as const;
 const styles = StyleSheet.create({
-  bar: { overflow: 'hidden', borderRadius: radius.tag },
   label: { ...row, flex: 1, paddingLeft: space.sm, paddingRight: space.xs },
   plate: {
     ...row,

@@ -1,9 +1,9 @@
 import { memo, useMemo, useRef } from 'react';
-import { View } from 'react-native';
 import { sameData } from '@core/drafts/sameData';
 import type { Span } from '@core/sound/gain';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { useEditor, useSources } from '../editorContext';
+import { BarPlace } from './barParts';
 import { ClipBar } from './ClipBar';
 import { MusicBar, SpeechBar, TextBar } from './ItemBars';
 import { isSelected, type Bar, type TimelineLayout } from './layout';
@@ -60,9 +60,9 @@ export const Bars = memo(function Bars({ timeline, layout }: { timeline: Timelin
     const width = Math.round((bar.endMs - bar.startMs) * scale);
     if (left > to || left + width < from) return null;
     return (
-      <View key={`${bar.kind} ${bar.id}`} style={{ position: 'absolute', left, top: bar.top }}>
+      <BarPlace key={`${bar.kind} ${bar.id}`} left={left} top={bar.top}>
         {draw(bar, left, width)}
-      </View>
+      </BarPlace>
     );
   });
 });

@@ -13,6 +13,8 @@ import { WaveformStrip } from './WaveformStrip';
 
 const soundHeight = 14;
 
+const lengthOf = ({ inMs, outMs }: Clip) => preciseTime(outMs - inMs);
+
 interface Props extends BarBox, BarWindow {
   clip: Clip;
   number: number;
@@ -45,18 +47,34 @@ function ClipSound({ clip, asset, ...window }: BarWindow & Pick<Props, 'clip' | 
   );
 }
 
-export const ClipBar = memo(function ClipBar({ clip, number, asset, from, to, scale, ...box }: Props) {
-  const { t } = useTranslation('editor');
-  const length = preciseTime(clip.outMs - clip.inMs);
-  const window = { from, to, scale };
-  const roomy = box.width >= labelledWidth;
-  const words = box.selected ? length : asset && !asset.filmstrip ? asset.fileName : '';
+/** Apart from the frame, whose name changes whenever an earlier clip comes or goes. */
+const ClipFace = memo(function ClipFace({
+  clip,
+  asset,
+  width,
+  height,
+  selected,
+  ...window
+}: Omit<Props, 'number'>) {
+  const roomy = width >= labelledWidth;
+  const words = selected ? lengthOf(clip) : asset && !asset.filmstrip ? asset.fileName : '';
   const mark = clip.muted ? 'volume-mute' : clip.color ? 'color-filter-outline' : undefined;
   return (
-    <BarFrame kind="clip" id={clip.id} label={t('timeline.clip', { number, length })} {...box}>
-      {asset?.filmstrip && tilesOf(asset.filmstrip, clip, window, box.height)}
+    <>
+      {asset?.filmstrip && tilesOf(asset.filmstrip, clip, window, height)}
       {roomy && asset?.hasAudio && <ClipSound clip={clip} asset={asset} {...window} />}
       {roomy && !!(words || mark) && <BarLabel plate icon={mark} text={words} />}
+    </>
+  );
+});
+
+export const ClipBar = memo(function ClipBar({ number, ...face }: Props) {
+  const { t } = useTranslation('editor');
+  const { clip, width, height, selected } = face;
+  const label = t('timeline.clip', { number, length: lengthOf(clip) });
+  return (
+    <BarFrame kind="clip" id={clip.id} {...{ label, width, height, selected }}>
+      <ClipFace {...face} />
     </BarFrame>
   );
 });

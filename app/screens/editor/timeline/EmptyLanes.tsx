@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,9 +10,20 @@ import { useEditorSession } from '../editorContext';
 import { barHeight, type TimelineLayout } from './layout';
 import { laneLooks } from './laneLooks';
 
+const Invitation = memo(function Invitation({ kind }: { kind: 'text' | 'speech' | 'music' }) {
+  const { t } = useTranslation('editor');
+  return (
+    <>
+      <Icon name={laneLooks[kind].icon} size={15} color="muted" />
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {t(`${kind}.add`)}
+      </Text>
+    </>
+  );
+});
+
 /** An empty lane says what goes there. A tap on it opens its tool, which the tool bar also does. */
 export function EmptyLanes({ layout: { lanes, durationMs } }: { layout: TimelineLayout }) {
-  const { t } = useTranslation('editor');
   const styles = useStyles();
   const { viewport } = useEditorSession();
   const left = useStore(viewport, ({ scrollX }) => Math.round(Math.max(-scrollX, -radius.tag)));
@@ -25,10 +37,7 @@ export function EmptyLanes({ layout: { lanes, durationMs } }: { layout: Timeline
         aria-hidden
         style={[styles.lane, { left, width: right - left, top: (top + bottom - barHeight) / 2 }]}
       >
-        <Icon name={laneLooks[kind].icon} size={15} color="muted" />
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {t(`${kind}.add`)}
-        </Text>
+        <Invitation kind={kind} />
       </View>
     ) : null,
   );

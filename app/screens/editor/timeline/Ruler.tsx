@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@components/Text';
+import { durationOf } from '@core/timeline/placement';
 import { formatTimecode } from '@core/timeline/timecode';
 import { themedStyles } from '@design/theme';
+import { useEditor } from '../editorContext';
 import { rulerHeight } from './layout';
 import { useDrawnRange } from './useDrawnRange';
 
@@ -24,7 +26,8 @@ const Mark = memo(function Mark({ timeMs, left, gap }: { timeMs: number; left: n
   );
 });
 
-export const Ruler = memo(function Ruler({ durationMs }: { durationMs: number }) {
+export const Ruler = memo(function Ruler() {
+  const durationMs = useEditor(({ timeline }) => durationOf(timeline));
   const { from, to, scale } = useDrawnRange();
   const stepMs = stepsMs.find((ms) => ms * scale >= labelWidth) ?? durationMs;
   const marks = [];

@@ -30,6 +30,7 @@ export interface Drag {
 }
 
 const snapReach = 9;
+const onTimeline = { toolsWait: true };
 export const carriedTileStep = clipHeight + 4;
 
 function snapper({ viewport }: TimelineContext, targets: number[]) {
@@ -55,8 +56,10 @@ function dragItem(context: TimelineContext, bar: Bar, edge: Edge | undefined, fr
       const timeMs = (wanted[0] ?? 0) + shiftMs;
       store
         .getState()
-        .tryEdit((timeline) =>
-          edge ? trimText(timeline, bar.id, edge, timeMs) : moveItem(timeline, bar.id, timeMs),
+        .tryEdit(
+          (timeline) =>
+            edge ? trimText(timeline, bar.id, edge, timeMs) : moveItem(timeline, bar.id, timeMs),
+          onTimeline,
         );
       viewport.setState({ scrollX: scrollX + scrolled, snapMs: targetMs });
     },
@@ -85,7 +88,10 @@ function dragClipEdge(context: TimelineContext, bar: Bar, edge: Edge, fromX: num
       const { shiftMs, targetMs } = snap([edgeMs + movedMs]);
       store
         .getState()
-        .tryEdit((timeline) => trimClip(timeline, bar.id, edge, edgeInSource + movedMs + shiftMs, lengthMs));
+        .tryEdit(
+          (timeline) => trimClip(timeline, bar.id, edge, edgeInSource + movedMs + shiftMs, lengthMs),
+          onTimeline,
+        );
 
       const after = store.getState().timeline;
       const placed = placeClips(after).find((candidate) => candidate.clip.id === bar.id);

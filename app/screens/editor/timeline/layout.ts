@@ -40,11 +40,9 @@ export interface TimelineLayout {
 /** Until its audio is made, speech is drawn at an ordinary reading speed. */
 const likelySpeechMs = (text: string) => 500 + text.length * 70;
 
-export function layOutTimeline(
-  timeline: Timeline,
-  speechMs: (itemId: string) => number | undefined,
-  trackMs: number | undefined,
-): TimelineLayout {
+type Lengths = ReadonlyMap<string, { durationMs?: number | null }>;
+
+function layOutTimeline(timeline: Timeline, assets: Lengths, voices: Lengths): TimelineLayout {
   const placed = placeClips(timeline);
   const durationMs = placed.at(-1)?.endMs ?? 0;
   const bars: Bar[] = placed.map(({ clip, index, startMs, endMs }) => ({
@@ -71,13 +69,14 @@ export function layOutTimeline(
   }
 
   const { texts, speech, music } = timeline;
+  const trackMs = music && assets.get(music.assetId)?.durationMs;
   addLane('text', texts);
   addLane(
     'speech',
     speech.map(({ id, text, startMs }) => ({
       id,
       startMs,
-      endMs: startMs + (speechMs(id) ?? likelySpeechMs(text)),
+      endMs: startMs + (voices.get(id)?.durationMs ?? likelySpeechMs(text)),
     })),
   );
   addLane(
@@ -85,6 +84,15 @@ export function layOutTimeline(
     music ? [{ id: 'music', startMs: 0, endMs: musicEndMs(music, trackMs ?? Infinity, durationMs) }] : [],
   );
   return { bars, lanes, height: bottom, durationMs };
+}
+
+/** Lays each timeline out once, for both the drawing and the gestures. */
+export function layoutCache(assets: Lengths, voices: Lengths) {
+  let last: { timeline: Timeline; layout: TimelineLayout } | undefined;
+  return (timeline: Timeline): TimelineLayout => {
+    if (last?.timeline !== timeline) last = { timeline, layout: layOutTimeline(timeline, assets, voices) };
+    return last.layout;
+  };
 }
 
 export const isSelected = (bar: Selection, selection: Selection | undefined): boolean =>

@@ -81,7 +81,7 @@ function AllTexts() {
 
 export function TextTool() {
   const { t } = useTranslation('editor');
-  const text = useEditor(({ timeline, selection }) => timeline.texts.find(({ id }) => id === selection?.id));
+  const text = useEditor(({ inTools, selection }) => inTools.texts.find(({ id }) => id === selection?.id));
   if (!text) return <Sections key="all" sections={[{ title: t('tool.text'), content: <AllTexts /> }]} />;
   return (
     <Sections
