@@ -12,6 +12,7 @@ interface Props {
   actions?: ReactNode;
   /** Adds a close button; dragging the panel right down closes it too. */
   onClose?: () => void;
+  /** Followed until the panel is dragged, since it may be known only after a layout. */
   initialHeight?: number;
   /** Off for content that is a list of its own. */
   scroll?: boolean;
@@ -33,8 +34,8 @@ export function PullUpPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const maxHeight = Math.max(minHeight, useWindowDimensions().height * largestShare);
-  const [wanted, setWanted] = useState(initialHeight);
-  const height = Math.min(maxHeight, Math.max(minHeight, wanted));
+  const [wanted, setWanted] = useState<number>();
+  const height = Math.min(maxHeight, Math.max(minHeight, wanted ?? initialHeight));
   const bottomEdge = useRef(0);
   const draggedHeight = (event: GestureResponderEvent) => bottomEdge.current - event.nativeEvent.pageY;
 

@@ -4,11 +4,14 @@ import { characterCount, limits } from './limits';
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const unstorable = /[\0\p{Surrogate}]/gu;
 
+const invisible = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+
 /** Text that a person typed: trimmed, with plain line ends, and `min` to `max` characters long. */
 export const typedText = (min: number, max: number) =>
   z
     .string()
     .overwrite((text) => text.replace(unstorable, '').replace(/\r\n?/g, '\n').trim())
+    .overwrite((text) => (invisible.test(text) ? '' : text))
     .check(({ value, issues }) => {
       const count = characterCount(value);
       const issue = { origin: 'string', inclusive: true, input: value };

@@ -1,5 +1,6 @@
 import { join, share } from '../../server/test/review/reviewing';
 import { createProject } from '../../server/test/support/projects';
+import { screenPicture } from '../support/pictures';
 import { desktop, expect, phone, test } from '../support/test';
 import {
   button,
@@ -165,6 +166,32 @@ test('the stage and the input bar stay in view on small phones, on their side, a
       .toBeGreaterThan(140);
     await expect(commentField(page)).toBeFocused();
   }
+});
+
+test('the list gets its height back after a rotation, and no play sign covers a drawing', async ({
+  server,
+  openPage,
+}) => {
+  const { link } = await sharedVideo(server);
+  const page = await openPage(phone);
+  await enter(page, link.url, 'Rin');
+  const middle = async () => {
+    const { width, height, data } = await screenPicture(page);
+    return data[4 * (Math.floor(height / 2) * width + Math.floor(width / 2))];
+  };
+  await expect.poll(middle).toBeGreaterThan(200);
+  await button(page, 'Draw').tap();
+  await expect.poll(middle).toBeLessThan(150);
+  await button(page, 'Draw').tap();
+
+  await page.getByTestId('open-comments').tap();
+  const listHeight = async () => Math.round((await page.getByTestId('threads').boundingBox()).height);
+  const upright = await listHeight();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('heading', { name: 'Comments (0)' })).toBeHidden();
+  await page.setViewportSize(phone.viewport);
+  await expect(page.getByRole('heading', { name: 'Comments (0)' })).toBeVisible();
+  await expect.poll(listHeight).toBe(upright);
 });
 
 test('link previews get an escaped title and a poster, and count as no visit', async ({ server }) => {

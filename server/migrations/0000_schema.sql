@@ -298,6 +298,7 @@ CREATE TABLE "share_links" (
 	"audience_id" uuid NOT NULL,
 	"personal" boolean DEFAULT false NOT NULL,
 	"passcode_hash" text,
+	"passcode_count" integer DEFAULT 0 NOT NULL,
 	"allow_download" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"revoked_at" timestamp (3) with time zone,

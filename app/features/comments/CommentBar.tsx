@@ -152,6 +152,7 @@ const useStyles = themedStyles(({ colors, type }) => ({
     color: colors.text,
     backgroundColor: colors.surface,
     borderRadius: radius.input,
+    outlineColor: colors.accent,
   },
   sending: { width: size.target, height: size.target },
 }));

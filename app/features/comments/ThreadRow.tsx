@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -28,6 +29,9 @@ interface Props {
   lookedAt: boolean;
   actions: ThreadActions;
 }
+
+// Threads are grouped afresh whenever any comment changes.
+const looksTheSame = (before: Props, after: Props) => replaceEqualDeep(before, after) === before;
 
 /** A comment with its replies. Tapping it goes to its frame, and shows what can be done with it. */
 export const ThreadRow = memo(function ThreadRow({
@@ -111,7 +115,7 @@ export const ThreadRow = memo(function ThreadRow({
       )}
     </View>
   );
-});
+}, looksTheSame);
 
 const useStyles = themedStyles(({ colors }) => ({
   thread: { paddingRight: space.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },

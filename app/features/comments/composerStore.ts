@@ -54,7 +54,7 @@ export const createComposerStore = (name: string) =>
       {
         name,
         storage: createJSONStorage((): StateStorage => deviceStorage),
-        partialize: ({ comment, reply, pen }) => ({ comment, reply, pen }),
+        partialize: ({ comment, reply, pen }) => ({ comment, reply: reply?.text ? reply : undefined, pen }),
       },
     ),
   );

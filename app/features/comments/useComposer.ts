@@ -62,6 +62,11 @@ function createComposer(name: string, playback: Playback, versionId: string, ver
       else if (comment.moment && !drawing) moveHere();
       setState({ drawing: !drawing });
     },
+    /** A reply with no words yet ends on leaving its thread, lest the next note go to that thread's reviewers. */
+    turnTo(threadId?: string) {
+      const { reply } = getState();
+      if (reply && !reply.text && reply.parentId !== threadId) setState({ reply: undefined });
+    },
     replyTo({ id: parentId, versionId, authorName, text: quote }: Comment, teamOnly?: boolean) {
       const { reply } = getState();
       const id = reply?.parentId === parentId ? reply.id : newId();
@@ -86,7 +91,7 @@ export function useComposer(
 
   // What is drawn belongs to the frame under it: stepping takes the drawing along, and playing ends it.
   useEffect(() => {
-    const { store, moveHere } = composer;
+    const { store, moveHere, turnTo } = composer;
     const stop = playback.subscribe((now, before) => {
       const { drawing, comment } = store.getState();
       if (drawing && now.playing) store.setState({ drawing: false });
@@ -94,6 +99,7 @@ export function useComposer(
     });
     return () => {
       stop();
+      turnTo();
       if (store.getState().drawing) store.setState({ drawing: false });
     };
   }, [composer, playback]);

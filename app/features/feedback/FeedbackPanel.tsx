@@ -13,7 +13,6 @@ import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
 import { useIsWide } from '@design/useIsWide';
 import { api } from '@features/api/api';
-import { refreshQueries } from '@features/api/queryClient';
 import { CommentBar } from '@features/comments/CommentBar';
 import type { ListedComment } from '@features/comments/CommentWords';
 import { showComment } from '@features/comments/marks';
@@ -21,7 +20,7 @@ import { ThreadList, type ListActions } from '@features/comments/ThreadList';
 import type { Outgoing } from '@features/comments/useSending';
 import type { Playback } from '@features/player/usePlayback';
 import { useAppNavigation } from '@features/routing/routes';
-import { useArrivingComments } from './useArrivingComments';
+import { reloadComment } from './commentCache';
 import { useComments } from './useComments';
 import { useFeedbackActions } from './useFeedbackActions';
 import { useNewComments } from './useNewComments';
@@ -63,8 +62,7 @@ export function FeedbackPanel({
   const composer = useNoteComposer(projectId, playback, { id: versionId, number: versionNumber });
   const bar = useRef<{ focus: () => void }>(null);
 
-  useArrivingComments(projectId, versionId, versionNumber);
-  const newIds = useNewComments(projectId, query.data);
+  const newIds = useNewComments(projectId, versionId, query.data);
   const threads = useMemo(
     () =>
       threadsOf(comments.map((comment) => (newIds.has(comment.id) ? { ...comment, unread: true } : comment))),
@@ -72,13 +70,14 @@ export function FeedbackPanel({
   );
   const filter = useThreadFilter(threads, versionNumber);
 
-  const changes = useFeedbackActions(versionId, draft !== undefined);
+  const changes = useFeedbackActions(projectId, versionId, draft !== undefined);
   const select = useCallback(
     (comment: ListedComment) => {
       showComment(playback, comment);
+      composer.turnTo(comment.id);
       onSelect(comment as TeamComment);
     },
-    [playback, onSelect],
+    [playback, composer, onSelect],
   );
   const actions = useMemo<ListActions>(
     () => ({
@@ -100,8 +99,11 @@ export function FeedbackPanel({
       id === versionId &&
       timeMs !== undefined &&
       commentPlacer(draft, saved)({ timeMs, endMs });
-    await api('POST /versions/:id/comments', { params: { id }, body: { ...comment, ...onSaved } });
-    void refreshQueries();
+    const posted = await api('POST /versions/:id/comments', {
+      params: { id },
+      body: { ...comment, ...onSaved },
+    });
+    void reloadComment(projectId, posted.id);
   }
 
   const empty =

@@ -2,34 +2,33 @@ import { useMemo } from 'react';
 import { showToast } from '@components/toast';
 import { api } from '@features/api/api';
 import { errorMessage } from '@features/api/ApiError';
-import { queryClient, refreshQueries } from '@features/api/queryClient';
 import type { ListedComment } from '@features/comments/CommentWords';
-import { commentsFilter, putComment } from './commentCache';
+import { changeList, commentsKey, reloadComment } from './commentCache';
 
 /** `hasUnsavedEdits`: what is ticked off now was done in the version that has yet to be saved. */
-export function useFeedbackActions(versionId: string, hasUnsavedEdits: boolean) {
-  return useMemo(
-    () => ({
+export function useFeedbackActions(projectId: string, versionId: string, hasUnsavedEdits: boolean) {
+  return useMemo(() => {
+    const reload = (id: string) => () => reloadComment(projectId, id);
+    return {
       saveText: (id: string, text: string) =>
-        api('PATCH /comments/:id', { params: { id }, body: { text } }).then(refreshQueries),
-      delete: (id: string) => api('DELETE /comments/:id', { params: { id } }).then(refreshQueries),
+        api('PATCH /comments/:id', { params: { id }, body: { text } }).then(reload(id)),
+      delete: (id: string) => api('DELETE /comments/:id', { params: { id } }).then(reload(id)),
       async toggleResolved({ id, resolved }: ListedComment) {
         const show = (now: boolean) =>
-          putComment(versionId, id, (before) => before && { ...before, resolved: now });
-        await queryClient.cancelQueries(commentsFilter(versionId));
+          changeList(commentsKey(versionId), (comments) =>
+            comments.map((comment) => (comment.id === id ? { ...comment, resolved: now } : comment)),
+          );
         show(!resolved);
         try {
           await api('PATCH /comments/:id', {
             params: { id },
             body: { resolved: !resolved, inNextVersion: hasUnsavedEdits },
-          });
-          void refreshQueries();
+          }).then(reload(id));
         } catch (error) {
           show(resolved);
           showToast(errorMessage(error), { tone: 'error' });
         }
       },
-    }),
-    [versionId, hasUnsavedEdits],
-  );
+    };
+  }, [projectId, versionId, hasUnsavedEdits]);
 }

@@ -19,13 +19,23 @@ interface Props extends ScrubberMarks {
   source: Stream & { ratio: number; posterUrl?: string | null };
   /** False leaves only the picture: no bar, no keys, no tap. */
   controls?: boolean;
+  /** False keeps the large play sign off a picture that is being drawn on or looked at. */
+  inviting?: boolean;
   /** Lies exactly over the picture. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A saved version, as the server renders it. */
-export function StreamPlayer({ playback, source, controls = true, children, style, ...marks }: Props) {
+export function StreamPlayer({
+  playback,
+  source,
+  controls = true,
+  inviting = true,
+  children,
+  style,
+  ...marks
+}: Props) {
   const { t } = useTranslation('player');
   const styles = useStyles();
   const { deck, retry } = useStreamDeck(playback, source);
@@ -45,7 +55,7 @@ export function StreamPlayer({ playback, source, controls = true, children, styl
           onPress={playback.toggle}
           style={[StyleSheet.absoluteFill, styles.tapArea]}
         >
-          <PlayInvitation playback={playback} />
+          {inviting && <PlayInvitation playback={playback} />}
         </Pressable>
       )}
     </>

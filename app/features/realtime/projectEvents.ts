@@ -1,7 +1,7 @@
 import type { ProjectEvent } from '@core/api/events';
 import { endpoint } from '@features/api/endpoint';
-import { refreshQueries } from '@features/api/queryClient';
 import { openSocket } from './openSocket';
+import { refreshOn } from './refreshOnEvents';
 
 const listeners = new Set<(event: ProjectEvent) => void>();
 
@@ -19,32 +19,12 @@ export function onConnected(listener: () => void): () => void {
   return () => void connectionListeners.delete(listener);
 }
 
-const burstMs = 250;
-let burst: { more: boolean } | undefined;
-
-/** The first event refreshes at once. Those that come while it loads share one more refresh. */
-async function refreshSoon() {
-  if (burst) {
-    burst.more = true;
-    return;
-  }
-  const current = { more: true };
-  burst = current;
-  while (current.more) {
-    current.more = false;
-    const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
-    // One slow query must not hold back the others for long.
-    await Promise.all([pause(burstMs), Promise.race([refreshQueries(), pause(burstMs * 8)])]);
-  }
-  burst = undefined;
-}
-
 export function followProjects(token: string): () => void {
   return openSocket({
     origin: endpoint.origin,
     hello: { token },
     onMessage(message) {
-      void refreshSoon();
+      void refreshOn(message);
       if (message.type === 'ready') connectionListeners.forEach((listener) => listener());
       if ('projectId' in message) listeners.forEach((listener) => listener(message));
     },

@@ -20,11 +20,12 @@ maybeCompleteAuthSession();
 export default function IntegrationsScreen({ route, navigation }: ScreenProps<'Integrations'>) {
   const { projectId } = route.params;
   const { t } = useTranslation('integrations');
+  const project = useApi('GET /projects/:id', { params: { id: projectId } });
   const integrations = useApi('GET /projects/:id/integrations', { params: { id: projectId } });
   const [connecting, setConnecting] = useState<ChatProvider>();
 
   return (
-    <Screen title={t('title')} onBack={navigation.goBack}>
+    <Screen title={t('title')} subtitle={project.data?.title} onBack={navigation.goBack}>
       <QueryState query={integrations}>
         {({ items, callbackUrl }) => (
           <View>
@@ -59,4 +60,4 @@ export default function IntegrationsScreen({ route, navigation }: ScreenProps<'I
   );
 }
 
-const styles = StyleSheet.create({ service: { gap: space.sm } });
+const styles = StyleSheet.create({ service: { gap: space.sm, marginTop: space.md } });

@@ -3,6 +3,7 @@ import type { Capability } from '../capability';
 import { found } from '../core/errors';
 import { sessions, users } from '../data/schema/accounts';
 import { comments } from '../data/schema/review';
+import { announceCommentChange } from '../review/writeComments';
 import { codeSignInRoutes } from './codeSignIn';
 import { closeAccount, eraseAccount, eraseAccountQueue } from './deletion';
 import { passkeyListRoutes } from './passkeyList';
@@ -26,8 +27,14 @@ export const accounts: Capability = (services) => ({
         .set({ displayName, language })
         .where(eq(users.id, user.id))
         .returning();
-      if (displayName !== user.displayName)
-        await tx.update(comments).set({ authorName: displayName }).where(eq(comments.authorUserId, user.id));
+      if (displayName !== user.displayName) {
+        const signed = await tx
+          .update(comments)
+          .set({ authorName: displayName })
+          .where(eq(comments.authorUserId, user.id))
+          .returning();
+        await announceCommentChange(services, tx, signed);
+      }
       await services.events.accountsChanged(tx, [user.id]);
       return presentUser(found(rows));
     });

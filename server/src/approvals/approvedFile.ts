@@ -2,12 +2,12 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { HttpError } from '../core/errors';
 import type { Database } from '../data/database';
 import { exportJobs } from '../data/schema/render';
+import { documentAddress, documentId } from '../http/documentTickets';
 import type { Router } from '../http/router';
 import { ensureExport } from '../render/exports/exportRuns';
 import { sendExport } from '../render/exports/presentExport';
 import type { Services } from '../services';
 import { roundsReaching } from './decisions';
-import { documentAddress, documentId } from './documentTickets';
 import { loadApprovals } from './records';
 
 const notAllowed = () => new HttpError(403, 'approvals:downloadNotAllowed');

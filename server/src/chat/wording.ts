@@ -21,6 +21,7 @@ export function wordPost(
     type,
     decision,
     projectId,
+    itemId,
     projectTitle,
     versionNumber,
     actorName,
@@ -38,7 +39,12 @@ export function wordPost(
     time: formatTimecode(timeMs),
     total: count ?? 0,
   });
-  const page = type === 'comment.created' || type === 'review.finished' ? '/feedback' : '';
+  const page =
+    type === 'comment.created'
+      ? `/feedback?commentId=${itemId}`
+      : type === 'review.finished'
+        ? '/feedback'
+        : '';
   return [heading, news, text && inert(text, markdown), `${publicUrl}/app/projects/${projectId}${page}`]
     .flatMap((line) => (line ? [line.replace(/ +/g, ' ').trim()] : []))
     .join('\n');

@@ -9,7 +9,7 @@ import { shareLinks, type ReviewerRow, type ShareLinkRow } from '../data/schema/
 import type { Services } from '../services';
 import { findActiveLink, findReviewer, findSession, linkIsActive, sessionIsLive } from './credentials';
 import type { Membership } from './membership';
-import { readTicket, type Ticket, type Viewer } from './tickets';
+import { linkViewer, readTicket, type Ticket, type Viewer } from './tickets';
 
 export interface UserCaller {
   user: UserRow;
@@ -54,7 +54,11 @@ async function ticketCaller({ db, secrets }: Services, scope: TicketScope, text:
   if (!ticket) throw notFound();
   const { viewer, projectId } = ticket;
   if (viewer.kind === 'link') {
-    if (!(await db.$count(shareLinks, and(eq(shareLinks.id, viewer.id), linkIsActive)))) throw linkInactive();
+    const [link] = await db
+      .select({ passcodeCount: shareLinks.passcodeCount })
+      .from(shareLinks)
+      .where(and(eq(shareLinks.id, viewer.id), linkIsActive));
+    if (!link || link.passcodeCount !== viewer.passcodeCount) throw linkInactive();
   } else {
     const [member] = await db
       .select({ userId: sessions.userId })
@@ -83,7 +87,7 @@ export async function identify(
     if (!link) throw linkInactive();
     const reviewer = token ? await findReviewer(db, link.id, token) : undefined;
     if (access === 'reviewer' && !reviewer) throw new HttpError(401, 'common:name_needed');
-    return { link, reviewer, projectId: link.projectId, viewer: { kind: 'link', id: link.id, origin } };
+    return { link, reviewer, projectId: link.projectId, viewer: linkViewer(link, origin) };
   }
   if (access !== 'user' && 'ticket' in access)
     return ticketCaller(services, access.ticket, params.ticket ?? '', origin);

@@ -32,6 +32,9 @@ export async function serveWebApp(app: FastifyInstance, reviewPageHead: ReviewPa
   for (const path of ['/app', '/app/*'])
     app.get(path, hidden, (_request, reply) => sendPage(reply, 'index.html'));
   app.get<{ Params: { token: string } }>('/r/:token', hidden, async ({ params }, reply) => {
+    // Mail and chat apps often take the full stop or the words after a link to be part of it.
+    const token = /^([\w-]+)[^\w-]/.exec(params.token)?.[1];
+    if (token) return reply.redirect(`/r/${token}`);
     const head = await reviewPageHead(params.token);
     return sendPage(reply.code(head === undefined ? 410 : 200), 'review.html', head);
   });

@@ -8,13 +8,13 @@ import { formatTimecode } from '@core/timeline/timecode';
 import contentDisposition from 'content-disposition';
 import { stringify } from 'csv-stringify/sync';
 import { eq, inArray } from 'drizzle-orm';
-import { found, notFound } from '../core/errors';
+import { found } from '../core/errors';
 import type { Translate } from '../core/i18n';
 import type { Database } from '../data/database';
 import { versions, type VersionRow } from '../data/schema/projects';
 import { comments, shareLinks } from '../data/schema/review';
+import { documentAddress, documentId } from '../http/documentTickets';
 import type { Router } from '../http/router';
-import { signTicket } from '../http/tickets';
 import { loadVersion } from '../projects/versionLog';
 import type { Services } from '../services';
 import { titleOf } from './projectTitle';
@@ -25,8 +25,6 @@ const formats = [
   { format: 'resolve', ending: 'Resolve.edl', type: 'text/plain' },
   { format: 'premiere', ending: 'Premiere.xml', type: 'application/xml' },
 ] as const;
-/** Other capabilities sign documents too. */
-const subjectPrefix = 'comments ';
 
 async function threadsOn(db: Database, version: VersionRow) {
   const rows = await db
@@ -105,31 +103,25 @@ const markerSheet = (threads: Threads, { timeline }: VersionRow, title: string) 
 
 /** Comments as files for a spreadsheet, DaVinci Resolve and Premiere. */
 export function commentFileRoutes(router: Router, services: Services): void {
-  const { db, secrets } = services;
+  const { db } = services;
   const nameOf = async ({ projectId, number }: VersionRow) => `${await titleOf(db, projectId)} v${number}`;
   const fileName = (name: string, ending: string) => `${name.replace(/[\\/:*?"<>|]/g, '_')} ${ending}`;
 
   router.handle('GET /versions/:id/comment-files', async ({ projectId, params, viewer }) => {
     const name = await nameOf(await loadVersion(db, projectId, params.id));
-    const ticket = signTicket(secrets, {
-      scope: 'document',
-      projectId,
-      subject: subjectPrefix + params.id,
-      viewer,
-    });
+    const address = documentAddress(services, viewer, 'comment-files', { id: params.id, projectId });
     return {
       items: formats.map(({ format, ending }) => ({
         format,
         fileName: fileName(name, ending),
-        url: `${viewer.origin}/comment-files/${ticket}/${format}`,
+        url: `${address}/${format}`,
       })),
     };
   });
 
   router.handle('GET /comment-files/:ticket/:format', async ({ projectId, params, ticket, reply, t }) => {
-    if (!ticket.subject.startsWith(subjectPrefix)) throw notFound();
     const { format, ending, type } = found(formats.filter((known) => known.format === params.format));
-    const version = await loadVersion(db, projectId, ticket.subject.slice(subjectPrefix.length));
+    const version = await loadVersion(db, projectId, documentId(ticket, 'comment-files'));
     const [name, threads] = [await nameOf(version), await threadsOn(db, version)];
     reply
       .type(`${type}; charset=utf-8`)

@@ -1,20 +1,19 @@
 import { and, eq } from 'drizzle-orm';
-import { found, HttpError, notFound } from '../core/errors';
+import { found, HttpError } from '../core/errors';
 import { exportJobs } from '../data/schema/render';
 import { shareLinks } from '../data/schema/review';
+import { documentAddress, documentId } from '../http/documentTickets';
 import type { Router } from '../http/router';
-import { signTicket } from '../http/tickets';
 import { ensureExport } from '../render/exports/exportRuns';
 import { sendExport } from '../render/exports/presentExport';
 import type { Services } from '../services';
 import { requireSentVersion } from './links';
 
-const subjectPrefix = 'review-file ';
 const downloadOff = () => new HttpError(403, 'review:download_off');
 
 /** The 1080p export of a sent version, on links that allow it. */
 export function downloadRoutes(router: Router, services: Services): void {
-  const { db, secrets } = services;
+  const { db } = services;
 
   router.handle('POST /review/:token/download', async ({ link, projectId, viewer, body }) => {
     if (!link.allowDownload) throw downloadOff();
@@ -28,18 +27,17 @@ export function downloadRoutes(router: Router, services: Services): void {
         )
       : await db.transaction((tx) => ensureExport(services, tx, version));
     if (status === 'failed' || status === 'cancelled') throw new HttpError(409, 'review:download_failed');
-    const ticket = signTicket(secrets, { scope: 'document', projectId, subject: subjectPrefix + id, viewer });
     return {
       exportId: id,
       progress,
-      url: status === 'done' ? `${viewer.origin}/review-files/${ticket}` : null,
+      url: status === 'done' ? documentAddress(services, viewer, 'review-files', { id, projectId }) : null,
     };
   });
 
-  router.handle('GET /review-files/:ticket', async ({ ticket: { subject, viewer }, reply }) => {
-    if (!subject.startsWith(subjectPrefix)) throw notFound();
+  router.handle('GET /review-files/:ticket', async ({ ticket, viewer, reply }) => {
+    const exportId = documentId(ticket, 'review-files');
     const allows = and(eq(shareLinks.id, viewer.id), eq(shareLinks.allowDownload, true));
     if (!(await db.$count(shareLinks, allows))) throw downloadOff();
-    return sendExport(services, reply, subject.slice(subjectPrefix.length));
+    return sendExport(services, reply, exportId);
   });
 }

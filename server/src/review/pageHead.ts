@@ -1,6 +1,7 @@
 import { formatTimecode } from '@core/timeline/timecode';
 import escapeHtml from 'escape-html';
 import { findActiveLink } from '../http/credentials';
+import { linkViewer } from '../http/tickets';
 import { posterUrl } from '../render/addresses';
 import type { Services } from '../services';
 import { sentVersions } from './links';
@@ -18,7 +19,7 @@ export async function reviewPageHead(services: Services, token: string): Promise
     'og:title': await titleOf(db, link.projectId),
     ...(version && {
       'og:description': `v${version.number} · ${formatTimecode(version.durationMs)}`,
-      'og:image': posterUrl(services, { kind: 'link', id: link.id, origin: publicUrl }, version),
+      'og:image': posterUrl(services, linkViewer(link, publicUrl), version),
       'twitter:card': 'summary_large_image',
     }),
   };

@@ -18,7 +18,8 @@ export async function setPasscode(
 ) {
   const passcodeHash = passcode && secrets.sign('passcode', signed(link.id, passcode));
   if (passcodeHash === link.passcodeHash) return;
-  await tx.update(shareLinks).set({ passcodeHash }).where(eq(shareLinks.id, link.id));
+  const passcodeCount = link.passcodeCount + (passcodeHash ? 1 : 0);
+  await tx.update(shareLinks).set({ passcodeHash, passcodeCount }).where(eq(shareLinks.id, link.id));
   if (passcodeHash)
     await tx
       .update(reviewers)

@@ -91,6 +91,9 @@ export function shareRoutes(router: Router, services: Services): void {
     refuseRevoked(before);
     const link = await applyOptions(tx, before, body);
     await announceLinkChange(services, tx, link);
+    // The team's lists show each comment with its link's label.
+    if (link.label !== before.label)
+      await services.events.publish(tx, { type: 'comment.updated', projectId });
     return found(await presentLinks(services, tx, [link]));
   });
 

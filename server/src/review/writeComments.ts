@@ -27,7 +27,7 @@ export async function lockComment(tx: Database, id: string, among: SQL | undefin
 }
 
 async function tellAudiences({ events }: Services, tx: Database, changed: CommentRow[]): Promise<void> {
-  const audienceIds = changed.flatMap(({ audienceId }) => audienceId ?? []);
+  const audienceIds = [...new Set(changed.flatMap(({ audienceId }) => audienceId ?? []))];
   const links = await tx
     .select({ id: shareLinks.id })
     .from(shareLinks)
@@ -40,10 +40,9 @@ async function tellAudiences({ events }: Services, tx: Database, changed: Commen
 
 /** The event names the comment when only one changed, so that open lists can fetch just that one. */
 export async function announceCommentChange(services: Services, tx: Database, changed: CommentRow[]) {
-  const [first] = changed;
-  if (!first) return;
-  const itemId = changed.length === 1 ? first.id : undefined;
-  await services.events.publish(tx, { type: 'comment.updated', projectId: first.projectId, itemId });
+  const itemId = changed.length === 1 ? changed[0]?.id : undefined;
+  for (const projectId of new Set(changed.map((comment) => comment.projectId)))
+    await services.events.publish(tx, { type: 'comment.updated', projectId, itemId });
   await tellAudiences(services, tx, changed);
 }
 

@@ -61,6 +61,15 @@ const pauses = {
   chatC: (reply) => reply.code(429).send({ errcode: 'M_LIMIT_EXCEEDED', retry_after_ms: 3000 }),
 };
 
+test("a comment's post links to that comment", async () => {
+  await withChannel(await editor.post(path, byToken('chatA')));
+  const { id } = await comment('brighter');
+  const [{ text }] = await posted(1);
+  expect(text.split('\n').at(-1)).toBe(
+    `${server.url}/app/projects/${version.projectId}/feedback?commentId=${id}`,
+  );
+});
+
 describe.each(['chatA', 'chatB', 'chatC'])('%s', (provider) => {
   test('a new version is posted with its title, number and link, and mentions nobody', async () => {
     const { target } = await withChannel(

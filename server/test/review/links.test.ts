@@ -157,6 +157,33 @@ it('shuts earlier reviewers out when a passcode is set, and knows them again onc
   expect(await again.read()).toMatchObject([{ mine: true }]);
 });
 
+it('ends every address that was handed out before a passcode was set or changed', async () => {
+  const { editor, link, rin } = await inReview(server, { options: { allowDownload: true } });
+  await rin.say('brighter here');
+  async function addressesOf(reviewer) {
+    const { version } = await reviewer.get(link.path);
+    const [{ frameUrl }] = await reviewer.read();
+    const file = await until(
+      async () => (await reviewer.post(`${link.path}/download`, { versionId: version.id })).url,
+    );
+    return [version.streamUrl, version.posterUrl, frameUrl, file];
+  }
+  const statusesOf = (addresses) =>
+    Promise.all(addresses.map(async (address) => (await server.anonymous.call('GET', address)).status));
+  const change = (options) => editor.patch(`/share-links/${link.id}`, options);
+
+  let addresses = await addressesOf(rin);
+  for (const passcode of ['first', 'second']) {
+    await change({ passcode });
+    expect(await statusesOf(addresses)).toEqual([410, 410, 410, 410]);
+    addresses = await addressesOf(await join(server, link, 'Aoi', { passcode }));
+    expect(await statusesOf(addresses)).toEqual([200, 200, 200, 200]);
+  }
+  await change({ passcode: 'second', label: 'Café' });
+  await change({ passcode: null });
+  expect(await statusesOf(addresses)).toEqual([200, 200, 200, 200]);
+});
+
 it('limits passcode guesses, also when they come all at once', async () => {
   const { link } = await inReview(server, { options: { passcode: '2468' } });
   const guess = (passcode) =>
@@ -166,6 +193,34 @@ it('limits passcode guesses, also when they come all at once', async () => {
   expect((await guess('2468')).status).toBe(429);
 });
 
+it('opens a link that a chat app joined to what followed it', async () => {
+  const { link } = await inReview(server);
+  for (const tail of ['.', ')', '>,', '。ご確認ください', '%20thanks']) {
+    const { headers } = await fetch(link.url + tail, { redirect: 'manual' });
+    expect(headers.get('location')).toBe(`/r/${link.token}`);
+  }
+});
+
+it("tells open lists when a member's name or a link's label changes", async () => {
+  const { editor, project, version, link, rin } = await inReview(server);
+  const { id } = await rin.say('brighter here');
+  const reply = await editor.post(`/versions/${version.id}/comments`, { parentId: id, text: 'Will do' });
+  const [member, reviewer] = [
+    await server.socket({ token: editor.token }),
+    await server.socket({ linkToken: link.token }),
+  ];
+  await editor.patch('/account', { displayName: 'Mika' });
+  await reviewer.next('review.updated');
+  await editor.patch(`/share-links/${link.id}`, { label: 'Café' });
+  const updates = () => member.messages.filter(({ type }) => type === 'comment.updated');
+  await until(() => updates().length === 2);
+  expect(updates().map(({ projectId, itemId }) => [projectId, itemId])).toEqual([
+    [project.id, reply.id],
+    [project.id, undefined],
+  ]);
+  for (const socket of [member, reviewer]) socket.close();
+});
+
 it('takes names of 1 to 40 characters, and limits new reviewers', async () => {
   const { link } = await inReview(server);
   const status = async (name) =>
@@ -173,6 +228,7 @@ it('takes names of 1 to 40 characters, and limits new reviewers', async () => {
   expect([await status('  '), await status('凛'.repeat(41)), await status('🙂'.repeat(40))]).toEqual([
     400, 400, 200,
   ]);
+  expect(await status('\u200b\u3164 ')).toBe(400);
   const statuses = await Promise.all(Array.from({ length: 62 }, () => status('Guest')));
   expect(statuses.filter((code) => code === 429)).toHaveLength(4);
 });

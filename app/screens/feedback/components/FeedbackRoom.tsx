@@ -62,6 +62,7 @@ export function FeedbackRoom({ version, playback, firstCommentId }: Props) {
       <StreamPlayer
         playback={playback}
         source={{ streamUrl, durationMs, ratio, fps: timeline.canvas.fps, posterUrl: version.thumbnailUrl }}
+        inviting={!drawing && !selectedId}
         pins={pins}
         onPinPress={setSelectedId}
         thumbnailAt={thumbnailAt}

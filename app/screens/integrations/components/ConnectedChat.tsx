@@ -69,6 +69,7 @@ export function ConnectedChat({
       )}
       {accountName !== null && (
         <Row
+          flush
           title={t('channel')}
           subtitle={targetName || t('noChannel')}
           chevron={canPickChannel}

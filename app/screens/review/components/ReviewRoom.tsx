@@ -72,6 +72,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
       ...changes,
       select(comment) {
         showComment(playback, comment);
+        composer.turnTo(comment.id);
         setSelectedId(comment.id);
       },
       reply(comment) {
@@ -178,6 +179,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
               playback={playback}
               version={version}
               compared={compared && difference && { version: compared, spans: difference.sync }}
+              inviting={!drawing && !selected?.annotation}
               pins={pins}
               bands={changed.bands}
               onPinPress={setSelectedId}

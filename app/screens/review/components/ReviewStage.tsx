@@ -23,6 +23,7 @@ interface Props extends Omit<ScrubberMarks, 'thumbnailAt'> {
   version: SentVersion;
   /** An older version to play beside it. */
   compared?: Comparison;
+  inviting: boolean;
   children: ReactNode;
 }
 
@@ -55,7 +56,7 @@ function OlderPlayer({ leader, version, spans }: Comparison & { leader: Playback
 }
 
 /** The player, or two in step under one bar, arranged whichever way gives the larger pictures. */
-export function ReviewStage({ playback, version, compared, children, ...marks }: Props) {
+export function ReviewStage({ playback, version, compared, inviting, children, ...marks }: Props) {
   const styles = useStyles();
   const [roomRatio, setRoomRatio] = useState(1);
   const thumbnailAt = useMemo(() => thumbnailsOf(version.streamUrl), [version.streamUrl]);
@@ -70,6 +71,7 @@ export function ReviewStage({ playback, version, compared, children, ...marks }:
           playback={playback}
           source={version}
           controls={!compared}
+          inviting={inviting}
           thumbnailAt={thumbnailAt}
           {...marks}
         >

@@ -27,6 +27,8 @@ export const shareLinks = pgTable(
     /** An approver's link, which only the approval flow may change. */
     personal: boolean().notNull().default(false),
     passcodeHash: text(),
+    /** How often a passcode was set. Media addresses carry it, so a new passcode ends the earlier ones. */
+    passcodeCount: integer().notNull().default(0),
     allowDownload: boolean().notNull().default(false),
     expiresAt: moment(),
     revokedAt: moment(),

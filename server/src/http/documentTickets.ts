@@ -1,9 +1,9 @@
 import { notFound } from '../core/errors';
-import { signTicket, type Ticket, type Viewer } from '../http/tickets';
 import type { Services } from '../services';
+import { signTicket, type Ticket, type Viewer } from './tickets';
 
-/** Other capabilities sign documents too, so each ticket says which kind it opens. */
-type DocumentKind = 'sign-off' | 'approved-file';
+/** The first segment of a document's path. It is signed too, so one kind's ticket opens no other kind. */
+type DocumentKind = 'sign-off' | 'approved-file' | 'comment-files' | 'review-files';
 
 export const documentAddress = (
   { secrets }: Services,
