@@ -7,8 +7,8 @@ import { chatAccounts, integrations, type ChatAccountRow } from '../data/schema/
 import type { Services } from '../services';
 import { ChatFailure, createChatHttp, readAddress, tolerate, type ChatHttp } from './chatHttp';
 import { finishOAuth, refreshLogin } from './oauth';
-import { chatServices } from './services/byProvider';
-import type { Channel, ChatLogin, ChatPost } from './services/chatService';
+import { chatProtocols } from './services/byProvider';
+import type { Channel, ChatLogin, ChatPost } from './services/chatProtocol';
 
 type Secret = ChatLogin | { webhookUrl: string };
 
@@ -58,7 +58,7 @@ export class ChatAccounts {
             login: { serverUrl, token: connection.token, userId: connection.userId },
           }));
     for (const { provider, login } of candidates) {
-      const me = await chatServices[provider]
+      const me = await chatProtocols[provider]
         .whoAmI(this.http, login)
         .catch(tolerate('not_found', 'wrong_service'));
       if (me) return row(provider, login.serverUrl, me.name, me.id, { ...login, userId: me.id });
@@ -70,7 +70,7 @@ export class ChatAccounts {
     const secret = this.open(account);
     if ('webhookUrl' in secret) return [];
     const channels = await this.withFreshToken(account, secret, (login) =>
-      chatServices[account.provider].channels(this.http, login),
+      chatProtocols[account.provider].channels(this.http, login),
     );
     return channels.sort((a, b) => a.name.localeCompare(b.name));
   }
@@ -83,7 +83,7 @@ export class ChatAccounts {
     if ('webhookUrl' in secret)
       return this.http({ method: 'POST', url: secret.webhookUrl, body: { text: post.text } }, z.unknown());
     return this.withFreshToken(account, secret, (login) =>
-      chatServices[account.provider].post(this.http, login, post),
+      chatProtocols[account.provider].post(this.http, login, post),
     );
   }
 

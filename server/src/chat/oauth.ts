@@ -5,8 +5,8 @@ import { HttpError, notFound } from '../core/errors';
 import { randomToken } from '../core/secrets';
 import type { Services } from '../services';
 import { ChatFailure, tolerate, type ChatHttp } from './chatHttp';
-import { chatServices } from './services/byProvider';
-import type { ChatLogin, OAuthClient } from './services/chatService';
+import { chatProtocols } from './services/byProvider';
+import type { ChatLogin, OAuthClient } from './services/chatProtocol';
 
 /** Kept by the app, encrypted, while the user is in the browser. So only who began a sign-in can finish it. */
 interface Flow {
@@ -39,7 +39,7 @@ export async function beginOAuth(
   asked: ChatAuthorization,
 ) {
   const { provider, returnTo } = asked;
-  const { authorizeUrl, client, extraQuery } = await chatServices[provider].startOAuth(
+  const { authorizeUrl, client, extraQuery } = await chatProtocols[provider].startOAuth(
     http,
     serverUrl,
     callbackUrl(services),

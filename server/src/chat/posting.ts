@@ -10,7 +10,7 @@ import { projectMembers } from '../data/schema/projects';
 import type { Services } from '../services';
 import type { ChatAccounts } from './chatAccounts';
 import { ChatFailure } from './chatHttp';
-import { chatServices } from './services/byProvider';
+import { chatProtocols } from './services/byProvider';
 import { wordPost, type Announcement } from './wording';
 
 export interface Connected {
@@ -65,7 +65,7 @@ export function textFor(
   event: Announcement,
 ): string {
   // Whatever is behind a webhook, it most likely reads Markdown.
-  const markdown = account.name === null || chatServices[account.provider].markdown;
+  const markdown = account.name === null || chatProtocols[account.provider].markdown;
   return wordPost(event, { t: translator(language), markdown, publicUrl });
 }
 

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { HttpError } from '../../core/errors';
 import { ChatFailure, tolerate, type ChatHttp } from '../chatHttp';
-import { bearer, type Channel, type ChatLogin, type ChatService } from './chatService';
+import { bearer, type Channel, type ChatLogin, type ChatProtocol } from './chatProtocol';
 
 const api = (login: ChatLogin, path: string) => ({
   url: `${login.serverUrl}/_matrix/client/v3${path}`,
@@ -63,7 +63,7 @@ const authMetadata = z.object({
 });
 const roomsAtOnce = 8;
 
-export const matrix: ChatService = {
+export const matrix: ChatProtocol = {
   markdown: false,
 
   async startOAuth(http, serverUrl, callbackUrl) {

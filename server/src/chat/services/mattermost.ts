@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bearer, type ChatLogin, type ChatService } from './chatService';
+import { bearer, type ChatLogin, type ChatProtocol } from './chatProtocol';
 import { startWithRegisteredApp } from './registeredApp';
 
 const api = (login: ChatLogin, path: string) => ({
@@ -10,7 +10,7 @@ const api = (login: ChatLogin, path: string) => ({
 const named = z.object({ id: z.string(), display_name: z.string() });
 const channelList = z.array(named.extend({ type: z.string(), team_id: z.string(), delete_at: z.number() }));
 
-export const mattermost: ChatService = {
+export const mattermost: ChatProtocol = {
   markdown: true,
   startOAuth: startWithRegisteredApp('/oauth/access_token'),
 

@@ -1,9 +1,9 @@
 import { HttpError } from '../../core/errors';
-import type { ChatService } from './chatService';
+import type { ChatProtocol } from './chatProtocol';
 
 /** The start of OAuth for a service whose admin registers this server by hand. */
 export const startWithRegisteredApp =
-  (tokenPath: string): ChatService['startOAuth'] =>
+  (tokenPath: string): ChatProtocol['startOAuth'] =>
   async (_http, serverUrl, _callbackUrl, { clientId, clientSecret }) => {
     if (!clientId) throw new HttpError(400, 'chat:client_id_needed', {}, { field: 'clientId' });
     return {

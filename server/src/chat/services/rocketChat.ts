@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { HttpError } from '../../core/errors';
 import { tolerate } from '../chatHttp';
-import { bearer, type ChatLogin, type ChatService } from './chatService';
+import { bearer, type ChatLogin, type ChatProtocol } from './chatProtocol';
 import { startWithRegisteredApp } from './registeredApp';
 
 function api(login: ChatLogin, path: string) {
@@ -22,7 +22,7 @@ const room = z.object({
   muted: z.array(z.string()).optional(),
 });
 
-export const rocketChat: ChatService = {
+export const rocketChat: ChatProtocol = {
   markdown: true,
   startOAuth: startWithRegisteredApp('/oauth/token'),
 

@@ -33,7 +33,7 @@ export interface OAuthStart {
   extraQuery?: Record<string, string>;
 }
 
-export interface ChatService {
+export interface ChatProtocol {
   /** Whether it reads posts as Markdown. */
   markdown: boolean;
   startOAuth(
