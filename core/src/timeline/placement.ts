@@ -27,7 +27,8 @@ export function placeClips({ canvas: { fps }, clips }: Footage): PlacedClip[] {
   });
 }
 
-export const frameCountOf = (footage: Footage): number => placeClips(footage).at(-1)?.endFrame ?? 0;
+export const frameCountOf = ({ canvas: { fps }, clips }: Footage): number =>
+  clips.reduce((frames, { inMs, outMs }) => frames + frameAt(outMs, fps) - frameAt(inMs, fps), 0);
 
 export const durationOf = (footage: Footage): number => msOfFrame(frameCountOf(footage), footage.canvas.fps);
 

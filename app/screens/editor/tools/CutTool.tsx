@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OptionChips } from '@components/OptionChips';
@@ -11,105 +11,117 @@ import { changeClip } from '@core/editing/items';
 import { msOfFrame } from '@core/timeline/frames';
 import { aspects, clipDefaults } from '@core/timeline/options';
 import { placeClips, type PlacedClip } from '@core/timeline/placement';
-import { clipSchema, type Canvas } from '@core/timeline/timeline.schema';
+import { clipSchema, type Canvas, type Clip } from '@core/timeline/timeline.schema';
 import { IconTile } from '../components/IconTile';
 import { useEditor, useEditorSession, useSources } from '../editorContext';
 import { useCurrentClip } from '../hooks/useCurrentClip';
 import type { Importer } from '../hooks/useImporter';
-import { drawnFrom } from './drawnFrom';
 import { EditSlider, percent, rangeOf } from './EditSlider';
 import { Sections } from './Sections';
 import { TimeField } from './TimeField';
 
-const ClipControls = drawnFrom(
-  ({ placed: { clip, index } }: { placed: PlacedClip }) => [
-    clip.id,
-    clip.assetId,
-    clip.volume,
-    clip.muted,
-    index,
-  ],
-  function ClipControls({ placed: { clip, index } }: { placed: PlacedClip }) {
-    const { t } = useTranslation(['editor', 'common']);
-    const { store, commands } = useEditorSession();
-    const total = useEditor(({ timeline }) => timeline.clips.length);
-    const asset = useSources().assets.get(clip.assetId);
-    const target = { kind: 'clip', id: clip.id } as const;
+interface ActionProps {
+  /** Asked on a press, so that a cut, which changes the clip but not these buttons, does not render them. */
+  current: () => PlacedClip;
+  first: boolean;
+  last: boolean;
+}
+
+const ClipActions = memo(function ClipActions({ current, first, last }: ActionProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const { store, commands } = useEditorSession();
+  const target = () => ({ kind: 'clip', id: current().clip.id }) as const;
+
+  function moveBy(places: number) {
+    const { clip, index } = current();
     const { edit, select } = store.getState();
+    edit((timeline) => moveClip(timeline, clip.id, index + places));
+    select({ kind: 'clip', id: clip.id });
+    commands.showClip(clip.id);
+  }
 
-    function moveTo(toIndex: number) {
-      edit((timeline) => moveClip(timeline, clip.id, toIndex));
-      select(target);
-      commands.showClip(clip.id);
-    }
+  return (
+    <View style={styles.actions}>
+      <IconTile style={styles.action} icon="cut-outline" label={t('cut.split')} onPress={commands.split} />
+      <IconTile
+        style={styles.action}
+        icon="copy-outline"
+        label={t('duplicate')}
+        onPress={() => commands.duplicate(target())}
+      />
+      <IconTile
+        style={styles.action}
+        icon="arrow-back-outline"
+        label={t('cut.earlier')}
+        disabled={first}
+        onPress={() => moveBy(-1)}
+      />
+      <IconTile
+        style={styles.action}
+        icon="arrow-forward-outline"
+        label={t('cut.later')}
+        disabled={last}
+        onPress={() => moveBy(1)}
+      />
+      <IconTile
+        style={styles.action}
+        icon="trash-outline"
+        label={t('common:delete')}
+        disabled={first && last}
+        onPress={() => commands.remove(target())}
+      />
+    </View>
+  );
+});
 
-    return (
-      <>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {t('cut.which', { number: index + 1, total })}
-          {asset && ` · ${asset.fileName}`}
-        </Text>
-        <View style={styles.actions}>
-          <IconTile
-            style={styles.action}
-            icon="cut-outline"
-            label={t('cut.split')}
-            onPress={commands.split}
-          />
-          <IconTile
-            style={styles.action}
-            icon="copy-outline"
-            label={t('duplicate')}
-            onPress={() => commands.duplicate(target)}
-          />
-          <IconTile
-            style={styles.action}
-            icon="arrow-back-outline"
-            label={t('cut.earlier')}
-            disabled={index === 0}
-            onPress={() => moveTo(index - 1)}
-          />
-          <IconTile
-            style={styles.action}
-            icon="arrow-forward-outline"
-            label={t('cut.later')}
-            disabled={index === total - 1}
-            onPress={() => moveTo(index + 1)}
-          />
-          <IconTile
-            style={styles.action}
-            icon="trash-outline"
-            label={t('common:delete')}
-            disabled={total === 1}
-            onPress={() => commands.remove(target)}
-          />
-        </View>
-        {asset?.hasAudio === false ? (
-          <Text color="muted">{t('cut.silent')}</Text>
-        ) : (
-          <>
-            <EditSlider
-              label={t('volume')}
-              value={clip.volume ?? clipDefaults.volume}
-              defaultValue={clipDefaults.volume}
-              {...rangeOf(clipSchema.shape.volume.unwrap())}
-              {...percent}
-              disabled={clip.muted}
-              apply={(timeline, volume) => changeClip(timeline, clip.id, { volume })}
-            />
-            <ToggleRow
-              label={t('cut.mute')}
-              value={!!clip.muted}
-              onChange={(muted) =>
-                edit((timeline) => changeClip(timeline, clip.id, { muted: muted || undefined }))
-              }
-            />
-          </>
-        )}
-      </>
-    );
-  },
-);
+const ClipVolume = memo(function ClipVolume({ id, volume, muted }: Pick<Clip, 'id' | 'volume' | 'muted'>) {
+  const { t } = useTranslation('editor');
+  const { edit } = useEditorSession().store.getState();
+  return (
+    <>
+      <EditSlider
+        label={t('volume')}
+        value={volume ?? clipDefaults.volume}
+        defaultValue={clipDefaults.volume}
+        {...rangeOf(clipSchema.shape.volume.unwrap())}
+        {...percent}
+        disabled={muted}
+        apply={(timeline, volume) => changeClip(timeline, id, { volume })}
+      />
+      <ToggleRow
+        label={t('cut.mute')}
+        value={!!muted}
+        onChange={(muted) => edit((timeline) => changeClip(timeline, id, { muted: muted || undefined }))}
+      />
+    </>
+  );
+});
+
+function ClipControls({ placed }: { placed: PlacedClip }) {
+  const { t } = useTranslation('editor');
+  const { clip, index } = placed;
+  const total = useEditor(({ timeline }) => timeline.clips.length);
+  const asset = useSources().assets.get(clip.assetId);
+  const latest = useRef(placed);
+  useLayoutEffect(() => {
+    latest.current = placed;
+  });
+  const current = useCallback(() => latest.current, []);
+  return (
+    <>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {t('cut.which', { number: index + 1, total })}
+        {asset && ` · ${asset.fileName}`}
+      </Text>
+      <ClipActions current={current} first={index === 0} last={index === total - 1} />
+      {asset?.hasAudio === false ? (
+        <Text color="muted">{t('cut.silent')}</Text>
+      ) : (
+        <ClipVolume id={clip.id} volume={clip.volume} muted={clip.muted} />
+      )}
+    </>
+  );
+}
 
 function TrimControls({ placed: { clip, index, startMs } }: { placed: PlacedClip }) {
   const { t } = useTranslation('editor');
@@ -202,7 +214,7 @@ const FootageControls = memo(function FootageControls({ importer }: { importer: 
   );
 });
 
-export function CutTool({ importer }: { importer: Importer }) {
+export const CutTool = memo(function CutTool({ importer }: { importer: Importer }) {
   const { t } = useTranslation('editor');
   const placed = useCurrentClip();
   if (!placed) return null;
@@ -216,7 +228,7 @@ export function CutTool({ importer }: { importer: Importer }) {
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
