@@ -139,6 +139,25 @@ test.describe('at a PC', () => {
     await expectNumber(page, numbers.at(-1));
   });
 
+  test('a short stream gets sharp in a pause, on the same frame, and plays on', async ({ page, editor }) => {
+    const { version } = await createProject(editor, { file: await makeNumberedVideo({ seconds: 2 }) });
+    // However soon the server is done, the player first finds the large rendition unrendered.
+    await page.route(
+      '**/main.m3u8',
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, body: (await response.text()).replace('"yes"', '"no"') });
+      },
+      { times: 1 },
+    );
+    await openReview(page, editor, version);
+    await button(page, 'Next frame').click();
+    await expect(page.locator('video')).toHaveJSProperty('videoHeight', 1080, { timeout: 120_000 });
+    await expectNumber(page, 1);
+    await button(page, 'Play').click();
+    await expectNumber(page, 59);
+  });
+
   test('a stream that cannot be loaded says so, and plays after Try again', async ({ page, editor }) => {
     const { version, numbers } = await cutVersion(editor);
     await page.route('**/main.m3u8', (route) => route.fulfill({ status: 404 }));

@@ -67,3 +67,31 @@ test.describe('on a phone', () => {
     expect((await ui.save()).timeline.texts[0]).toMatchObject({ x: 0.5, y: 0.3, sizePt: 120 });
   });
 });
+
+test.describe('on a PC', () => {
+  test.use(desktop);
+
+  test('arrow keys nudge a title after any handling of it, and step frames again after Escape', async ({
+    page,
+    editor,
+  }) => {
+    const { project, version } = await createProject(editor, { color: 'teal' });
+    await saveVersion(editor, version, { texts: [aText({ y: 0.3 })] });
+    const ui = await openEditor(page, editor, project);
+    await page.getByTestId('title').waitFor();
+    await ui.hand.press(visible(page, 'stage').getByRole('button', { name: /^Title/ }));
+    await page.keyboard.press('Shift+ArrowDown');
+    for (const grip of ['corner-grip', 'side-grip']) {
+      await ui.hand.drag(await pointOn(page.getByTestId(grip)), -8);
+      await page.keyboard.press('ArrowRight');
+    }
+    expect(await ui.playheadMs()).toBe(0);
+    await page.keyboard.press('Escape');
+    await page.keyboard.press('ArrowRight');
+    await expect.poll(ui.playheadMs).toBe(40);
+
+    const [{ x, y }] = (await ui.save()).timeline.texts;
+    expect(x).toBeCloseTo(0.51, 3);
+    expect(y).toBeCloseTo(0.35, 3);
+  });
+});

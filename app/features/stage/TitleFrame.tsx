@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Text } from '@components/Text';
@@ -40,6 +41,7 @@ export function TitleFrame({ text, canvas, selected, grab, onType, onSnap }: Pro
   const { t } = useTranslation('player');
   const styles = useStyles();
   const picture = usePictureSize();
+  const box = useRef<View>(null);
   const lettering = letteringOf(text, canvas);
   const drawing = useTitleDrawing(lettering);
   const scale = Math.min(picture.width, picture.height) / referenceShortSide;
@@ -59,6 +61,8 @@ export function TitleFrame({ text, canvas, selected, grab, onType, onSnap }: Pro
       end(moved) {
         gesture.end();
         onSnap(undefined);
+        // A press on a grip takes the focus away, and the arrow keys with it.
+        if (Platform.OS === 'web' && moved) box.current?.focus();
         if (!moved) onTap?.();
       },
     };
@@ -105,6 +109,7 @@ export function TitleFrame({ text, canvas, selected, grab, onType, onSnap }: Pro
   return (
     <>
       <View
+        ref={box}
         {...body}
         {...(Platform.OS === 'web' && webProps)}
         accessible

@@ -119,6 +119,9 @@ export function createCommands(store: EditorStore, playback: Playback) {
 
     addSpeech(text: string) {
       const id = newItemId();
+      const { frame, frameCount } = playback.getState();
+      // Playback rests on the last frame, where nothing of it would be heard.
+      if (frame === frameCount - 1) playback.seek(0);
       const item = { id, text, voice: 'default', startMs: playheadMs() };
       return attempt((timeline) => addSpeech(timeline, item), 'too_many_speech', { kind: 'speech', id });
     },

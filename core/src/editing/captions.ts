@@ -4,7 +4,8 @@ import { frameCountOf } from '../timeline/placement';
 import type { SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
 
 const wide = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}ー、。！？]/u;
-const captionWidth = 40;
+/** About one line of a 9:16 canvas. */
+const captionWidth = 26;
 
 /** In Latin letters. A Japanese character is twice as wide, and takes about twice as long to say. */
 const widthOf = (text: string) => [...text].reduce((sum, letter) => sum + (wide.test(letter) ? 2 : 1), 0);
@@ -17,7 +18,7 @@ const sentenceEnd = /(?<=[.!?…]["'”’)]?)\s+|(?<=[。！？])(?![。！？�
 function wordsOf(sentence: string): string[] {
   return sentence.split(wordEnd).flatMap((word) => {
     if (widthOf(word) <= captionWidth) return [word];
-    return word.match(/(?:\P{M}\p{M}*){1,16}|\p{M}+/gu) ?? [];
+    return word.match(/(?:\P{M}\p{M}*){1,12}|\p{M}+/gu) ?? [];
   });
 }
 
@@ -55,6 +56,21 @@ const captionPrefix = (item: SpeechItem) => `${[...item.id].slice(0, 48).join(''
 
 export const captionsOf = (timeline: Timeline, item: SpeechItem): TextItem[] =>
   timeline.texts.filter(({ id }) => id.startsWith(captionPrefix(item)));
+
+/** The captions that were made together with a text, itself included. An ordinary text has none. */
+export function fellowCaptions(timeline: Timeline, id: string): TextItem[] {
+  const prefix = /^.*:caption(?=\d+$)/su.exec(id)?.[0];
+  return prefix ? timeline.texts.filter((text) => text.id.startsWith(prefix)) : [];
+}
+
+/** Gives a caption's look and place to its fellows, which keep their words and times. */
+export function matchCaptions(timeline: Timeline, id: string): Timeline {
+  const fellows = new Set(fellowCaptions(timeline, id));
+  const model = timeline.texts.find((text) => text.id === id);
+  if (!model || fellows.size < 2) return timeline;
+  const styled = ({ id, content, startMs, endMs }: TextItem) => ({ ...model, id, content, startMs, endMs });
+  return { ...timeline, texts: timeline.texts.map((text) => (fellows.has(text) ? styled(text) : text)) };
+}
 
 /**
  * Shows a speech item's words as it says them, in `lengthMs`. Its earlier captions are replaced, and pass on

@@ -51,7 +51,7 @@ function moveText(timeline: Timeline, text: TextItem, startFrame: number): Timel
   });
 }
 
-/** Starts a text or a speech item at another time. Speech takes its captions along. */
+/** Starts a text or a speech item at another time. Speech takes its captions along, as far as they can go. */
 export function moveItem(timeline: Timeline, id: string, startMs: number): Timeline {
   const { fps } = timeline.canvas;
   const text = timeline.texts.find((candidate) => candidate.id === id);
@@ -59,9 +59,13 @@ export function moveItem(timeline: Timeline, id: string, startMs: number): Timel
   const item = timeline.speech.find((candidate) => candidate.id === id);
   if (!item) return timeline;
 
-  const start = clamp(frameAt(startMs, fps), 0, frameCountOf(timeline) - 1);
-  const shift = start - frameAt(item.startMs, fps);
-  return captionsOf(timeline, item).reduce(
+  const captions = captionsOf(timeline, item);
+  const from = frameAt(item.startMs, fps);
+  // Captions that were pushed against the video's end would pile up there, and lose their timing.
+  const reach = Math.max(1, ...captions.map(({ endMs }) => frameAt(endMs, fps) - from));
+  const start = clamp(frameAt(startMs, fps), 0, frameCountOf(timeline) - reach);
+  const shift = start - from;
+  return captions.reduce(
     (moved, caption) => moveText(moved, caption, frameAt(caption.startMs, fps) + shift),
     changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) }),
   );

@@ -55,6 +55,7 @@ export async function probeMedia(
 
   if (!video || !first) {
     if (video || !soundTrack || soundStart === undefined) throw new MediaRefusal('damaged');
+    if (clockRestarts(soundTrack)) throw new MediaRefusal('joined');
     // Packets before the stream's start hold the encoder's warm-up.
     const zero = Math.max(soundStart, audio?.start_time ?? 0);
     const durationMs = checkLength(soundTrack.end - zero);

@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { beforeAll, expect, test } from 'vitest';
@@ -119,15 +119,32 @@ test.each(['mp3', 'm4a', 'wav', 'flac', 'ogg', 'opus'])(
   },
 );
 
-test('sound stays on time when its channels change within the file', async () => {
-  const part = (source, channels) => makeMedia('ac3', ['-f', 'lavfi', '-i', source, '-ac', channels]);
+test.for([
+  ['channels change', '6', 48_000],
+  ['sample rate changes', '2', 32_000],
+] as const)('sound stays on time when its %s within the file', async ([, channels, rate]) => {
+  const part = (source, count) => makeMedia('ac3', ['-f', 'lavfi', '-i', source, '-ac', count]);
   // 1.024 s is a whole number of AC-3 frames.
-  const parts = [await part('anullsrc=r=48000:d=1.024', '2'), await part(beepAt(0.5, 1, 48_000), '6')];
+  const parts = [await part('anullsrc=r=48000:d=1.024', '2'), await part(beepAt(0.5, 1, rate), channels)];
   const { asset } = await add(
     await makeMedia('ts', ['-i', `concat:${parts.join('|')}`, '-c', 'copy']),
     'audio',
   );
   expect(Math.abs(onsetMs(await soundOf(asset.playUrl)) - 1524)).toBeLessThan(10);
+});
+
+test.for([48_000, 32_000])('Ogg tracks in a chain are refused, not cut short (then %i Hz)', async (rate) => {
+  const links = await Promise.all(
+    [beepAt(0, 1, 48_000), beepAt(0.5, 1.5, rate)].map((source) =>
+      makeMedia('ogg', ['-f', 'lavfi', '-i', source]),
+    ),
+  );
+  const path = join(server.dataDir, 'chain.ogg');
+  writeFileSync(path, Buffer.concat(links.map((link) => readFileSync(link))));
+  expect(await upload(editor, path, { kind: 'audio', projectId: project.id })).toMatchObject({
+    status: 'failed',
+    error: expect.stringContaining('joined end to end'),
+  });
 });
 
 test('a very short clip without sound still gets a proxy and a filmstrip', async () => {

@@ -1,4 +1,5 @@
 import type Hls from 'hls.js';
+import { secondsAhead, steerRenditions } from './renditions';
 
 interface Options {
   startSeconds: () => number;
@@ -7,32 +8,6 @@ interface Options {
 
 /** A segment may be encoded only when it is asked for, and a busy server makes it wait its turn. */
 const firstByteMs = 30_000;
-
-/** Buffered seconds at which the large rendition is allowed, and below which it is given up again. */
-const headroom = { enough: 10, tooLittle: 4 };
-
-function secondsAhead({ buffered, currentTime }: HTMLMediaElement): number {
-  for (let range = 0; range < buffered.length; range++) {
-    if (buffered.start(range) > currentTime + 0.1 || buffered.end(range) < currentTime) continue;
-    return buffered.end(range) - currentTime;
-  }
-  return 0;
-}
-
-/** Until the server has rendered the large rendition, it comes no faster than it plays, however fast the network. */
-function holdBackUnrendered(hls: Hls, { Events }: typeof Hls, element: HTMLMediaElement) {
-  hls.once(Events.MANIFEST_PARSED, (_event, { sessionData }) => {
-    if (sessionData?.['review.rendered']?.VALUE !== 'no') return;
-    const review = () => {
-      const ahead = secondsAhead(element);
-      if (ahead >= headroom.enough) hls.autoLevelCapping = -1;
-      else if (ahead < headroom.tooLittle) hls.autoLevelCapping = 0;
-    };
-    review();
-    hls.on(Events.FRAG_BUFFERED, review);
-    element.onseeking = review;
-  });
-}
 
 /**
  * When a segment is late, Chromium plays the sound on past it. hls.js then skips that segment, and the picture
@@ -84,7 +59,7 @@ export function attachStream(element: HTMLMediaElement, url: string, { startSeco
         fragLoadPolicy: { default: { ...fragLoadPolicy.default, maxTimeToFirstByteMs: firstByteMs } },
       });
       hls.on(Player.Events.ERROR, (_event, { fatal }) => fatal && onFailure());
-      holdBackUnrendered(hls, Player, element);
+      steerRenditions(hls, Player, element);
       waitForLatePicture(hls, Player, element);
       // Attaching reloads the element, which cancels a play() made meanwhile; the engine asks again.
       hls.attachMedia(element);

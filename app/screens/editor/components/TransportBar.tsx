@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@components/Button';
 import { IconButton } from '@components/IconButton';
@@ -13,17 +13,21 @@ import { useEditor, useEditorSession } from '../editorContext';
 import { preciseTime } from '../preciseTime';
 import { zoomBy, zoomToFit } from '../timeline/viewport';
 
+/** A narrower window has no room for the video's length beside the playhead's time. */
+const roomForLength = 350;
+
 function Clock() {
+  const { width } = useWindowDimensions();
   const { playback } = useEditorSession();
   // Hundredths only flicker during playback.
   const now = usePlaybackValue(playback, ({ timeMs, playing }) =>
     playing ? formatTimecode(timeMs) : preciseTime(timeMs),
   );
-  const total = usePlaybackValue(playback, ({ durationMs }) => formatTimecode(durationMs));
+  const total = usePlaybackValue(playback, ({ durationMs }) => preciseTime(durationMs));
   return (
     <Text testID="clock" tabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
       {now}
-      <Text color="muted"> / {total}</Text>
+      {width >= roomForLength && <Text color="muted"> / {total}</Text>}
     </Text>
   );
 }
@@ -157,5 +161,5 @@ const useStyles = themedStyles(({ colors, type }) => ({
   ruled: { borderTopWidth: 1, paddingHorizontal: space.lg, paddingVertical: 2 },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   right: { justifyContent: 'flex-end' },
-  clock: { width: type.body.fontSize * 10, paddingLeft: space.sm },
+  clock: { width: type.body.fontSize * 11, paddingLeft: space.sm },
 }));

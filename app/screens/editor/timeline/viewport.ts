@@ -75,7 +75,8 @@ export function zoomToFit(viewport: Viewport, durationMs: number): void {
 
 /** The scroll position that keeps the playhead in the middle, or turns the page when it leaves the view. */
 export function scrollToShow(state: ViewportState, playheadMs: number, durationMs: number): number {
-  const { width, scale, scrollX, centred } = state;
+  const { width, scale, centred } = state;
+  const scrollX = limitScroll(state, state.scrollX, durationMs);
   const x = playheadMs * scale;
   if (centred) return x - width / 2;
   const inView = x >= scrollX && x <= scrollX + width - margin / 2;

@@ -20,6 +20,7 @@ import { TimeField } from './TimeField';
 import { useWordsProblem, WordsField } from './WordsField';
 
 const { shape } = speechSchema;
+const breathMs = 200;
 
 function NewSpeech() {
   const { t } = useTranslation('editor');
@@ -58,16 +59,25 @@ function NewSpeech() {
 
 function SpeechActions({ item }: { item: SpeechItem }) {
   const { t } = useTranslation(['editor', 'common']);
-  const { store, commands, projectId } = useEditorSession();
+  const { store, commands, playback, projectId } = useEditorSession();
   const videoMs = useEditor(({ settled }) => durationOf(settled));
   const captioned = useEditor(({ settled }) => captionsOf(settled, item).length > 0);
   const spoken = useSources().spoken.find(({ id }) => id === item.id) ?? item;
   const audioMs = useSources().speech.get(item.id)?.durationMs;
   const lengthMs = spoken.text === item.text ? audioMs : undefined;
+  const endMs = item.startMs + (lengthMs ?? 0);
 
   function caption() {
     if (lengthMs && commands.attempt((timeline) => addCaptions(timeline, item, lengthMs), 'too_many_texts'))
-      showToast(t('speech.captioned'));
+      showToast(t(endMs > videoMs ? 'speech.partlyCaptioned' : 'speech.captioned'));
+  }
+
+  /** New speech starts at the playhead, where it must not talk over this one. */
+  function addAnother() {
+    const { timeMs } = playback.getState();
+    if (timeMs >= item.startMs && timeMs < endMs && endMs + breathMs < videoMs)
+      playback.seek(endMs + breathMs);
+    store.getState().select(undefined);
   }
 
   return (
@@ -85,7 +95,7 @@ function SpeechActions({ item }: { item: SpeechItem }) {
           style={styles.action}
           icon="add-circle-outline"
           label={t('speech.another')}
-          onPress={() => store.getState().select(undefined)}
+          onPress={addAnother}
         />
         <IconTile
           style={styles.action}

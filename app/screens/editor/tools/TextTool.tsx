@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { Text } from '@components/Text';
+import { showToast } from '@components/toast';
+import { fellowCaptions, matchCaptions } from '@core/editing/captions';
 import { changeText } from '@core/editing/items';
 import { textSchema, type TextItem } from '@core/timeline/timeline.schema';
 import { IconTile } from '../components/IconTile';
@@ -20,6 +22,13 @@ const TextWords = drawnFrom(
     const { store, commands } = useEditorSession();
     const [fresh] = useState(store.getState().typeInto === text.id);
     useEffect(() => store.setState({ typeInto: undefined }), [store]);
+    const count = useEditor(({ settled }) => fellowCaptions(settled, text.id).length);
+
+    function styleAllCaptions() {
+      store.getState().edit((timeline) => matchCaptions(timeline, text.id));
+      showToast(t('text.matched', { total: count }));
+    }
+
     return (
       <>
         <WordsField
@@ -36,8 +45,16 @@ const TextWords = drawnFrom(
           }
         />
         <View style={styles.actions}>
+          {count > 1 && (
+            <IconTile
+              style={styles.wideAction}
+              icon="color-wand-outline"
+              label={t('text.match')}
+              onPress={styleAllCaptions}
+            />
+          )}
           <IconTile
-            style={styles.action}
+            style={count > 1 ? styles.wideAction : styles.action}
             icon="add-circle-outline"
             label={t('text.add')}
             onPress={commands.addText}
@@ -99,4 +116,5 @@ export function TextTool() {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   action: { flex: 1 },
+  wideAction: { flex: 1.5 },
 });
