@@ -30,7 +30,8 @@ function slidersFor({ patch, durationMs, maxVolume }: Suggestion) {
   };
 }
 
-const valuesOf = ({ field, value }: Patch): Values => (typeof value === 'object' ? { ...value } : { [field]: value });
+const valuesOf = ({ field, value }: Patch): Values =>
+  typeof value === 'object' ? { ...value } : { [field]: value };
 
 /** A control for each value of a card. Each change is saved as it ends, and the "after" frame follows. */
 export function AdjustControls({ card }: { card: Suggestion }) {
@@ -65,7 +66,14 @@ export function AdjustControls({ card }: { card: Suggestion }) {
         return (
           typeof value === 'number' &&
           range && (
-            <Slider key={field} {...range} label={t(`field.${field}`)} value={value} onChange={change(field)} onCommit={save(field)} />
+            <Slider
+              key={field}
+              {...range}
+              label={t(`field.${field}`)}
+              value={value}
+              onChange={change(field)}
+              onCommit={save(field)}
+            />
           )
         );
       })}

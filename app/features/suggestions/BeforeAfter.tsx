@@ -23,14 +23,24 @@ export function BeforeAfter({ preview, ratio, isCut, label, onPress }: Props) {
   const styles = useStyles();
   const frame = (url: string, caption: string) => (
     <View style={[styles.side, { maxWidth: tallest * ratio }]}>
-      <Image source={url} accessibilityLabel="" transition={120} style={[styles.picture, { aspectRatio: ratio }]} />
+      <Image
+        source={url}
+        accessibilityLabel=""
+        transition={120}
+        style={[styles.picture, { aspectRatio: ratio }]}
+      />
       <Text variant="caption" color="onStage" center>
         {caption}
       </Text>
     </View>
   );
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={({ pressed }) => [styles.stage, pressed && styles.pressed]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.stage, pressed && styles.pressed]}
+    >
       {frame(preview.beforeUrl, t(isCut ? 'frames.removed' : 'frames.before'))}
       <Icon name="play-circle-outline" color="onStage" size={28} />
       {frame(preview.afterUrl, t(isCut ? 'frames.continues' : 'frames.after'))}

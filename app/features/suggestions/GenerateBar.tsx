@@ -20,7 +20,9 @@ function ModelNotice() {
   return (
     <>
       <Text variant="caption" color="muted">
-        {progress === null ? t(`model.${status}`) : t('model.downloading', { percent: Math.round(progress * 100) })}
+        {progress === null
+          ? t(`model.${status}`)
+          : t('model.downloading', { percent: Math.round(progress * 100) })}
       </Text>
       {progress !== null && <ProgressBar progress={progress} label={t('model.progress')} />}
     </>
@@ -37,7 +39,8 @@ export function GenerateBar({ projectId, board }: { projectId: string; board: Su
   const { run, openCommentCount, newCommentCount } = board;
   const running = run?.status === 'running';
   const reading = running && t('reading', { done: run.readCount, total: run.commentCount });
-  const waiting = newCommentCount > 0 ? t('unread', { count: newCommentCount }) : t('allRead', { count: openCommentCount });
+  const waiting =
+    newCommentCount > 0 ? t('unread', { count: newCommentCount }) : t('allRead', { count: openCommentCount });
 
   return (
     <View style={styles.bar}>

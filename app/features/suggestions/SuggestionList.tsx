@@ -29,7 +29,17 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
 
   const commentRow = (commentId: string, reason?: string) => {
     const comment = comments.find(({ id }) => id === commentId);
-    return comment && <SourceComment key={commentId} comment={comment} newestNumber={board.video.number} reason={reason} onPress={onComment} />;
+    return (
+      comment && (
+        <SourceComment
+          key={commentId}
+          comment={comment}
+          newestNumber={board.video.number}
+          reason={reason}
+          onPress={onComment}
+        />
+      )
+    );
   };
   const cardRow = (card: Suggestion) => (
     <SuggestionCard
@@ -56,7 +66,11 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
       ListHeaderComponent={header}
       ListEmptyComponent={
         emptiness && needsPerson.length + rejected.length === 0 && board.run?.status !== 'running' ? (
-          <EmptyState icon="sparkles-outline" title={t(`${emptiness}.title`)} message={t(`${emptiness}.message`)} />
+          <EmptyState
+            icon="sparkles-outline"
+            title={t(`${emptiness}.title`)}
+            message={t(`${emptiness}.message`)}
+          />
         ) : null
       }
       ListFooterComponent={
@@ -65,7 +79,9 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
             <>
               <SectionHeader band title={t('needsPerson', { count: needsPerson.length })} />
               <View style={styles.comments}>
-                {needsPerson.map(({ commentId, reason }) => commentRow(commentId, reason === 'no_edit' ? undefined : t(`reason.${reason}`)))}
+                {needsPerson.map(({ commentId, reason }) =>
+                  commentRow(commentId, reason === 'no_edit' ? undefined : t(`reason.${reason}`)),
+                )}
               </View>
             </>
           )}
@@ -73,7 +89,13 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
             <SectionHeader
               band
               title={t('rejectedCount', { count: rejected.length })}
-              action={<Button variant="plain" label={t(showsRejected ? 'hide' : 'show')} onPress={() => setShowsRejected(!showsRejected)} />}
+              action={
+                <Button
+                  variant="plain"
+                  label={t(showsRejected ? 'hide' : 'show')}
+                  onPress={() => setShowsRejected(!showsRejected)}
+                />
+              }
             />
           )}
           {showsRejected && rejected.map(cardRow)}

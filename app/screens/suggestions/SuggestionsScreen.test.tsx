@@ -56,7 +56,10 @@ test('conflicting cards are applied only after a warning', async () => {
   ];
   const { requests } = open(
     { items },
-    { 'POST /projects/:id/suggestions/apply': { id: 'v3', number: 3 }, 'GET /projects/:id/share-links': listOf([]) },
+    {
+      'POST /projects/:id/suggestions/apply': { id: 'v3', number: 3 },
+      'GET /projects/:id/share-links': listOf([]),
+    },
   );
   fireEvent.press(await screen.findByRole('button', { name: 'Apply approved (2)' }));
   const goOn = await screen.findByRole('button', { name: 'Apply anyway' });

@@ -28,24 +28,42 @@ export default function SuggestionsScreen({ route, navigation }: ScreenProps<'Su
   return (
     <Screen
       title={t('title')}
-      subtitle={project && `${project.title} · ${t('common:versionShort', { number: project.currentVersionNumber })}`}
+      subtitle={
+        project && `${project.title} · ${t('common:versionShort', { number: project.currentVersionNumber })}`
+      }
       onBack={navigation.goBack}
       scroll={false}
       fullWidth
       actions={
         <>
-          <IconButton icon="chatbubbles-outline" label={t('openFeedback')} onPress={() => navigation.navigate('Feedback', { projectId })} />
-          <IconButton icon="cut-outline" label={t('openEditor')} onPress={() => navigation.navigate('Editor', { projectId })} />
+          <IconButton
+            icon="chatbubbles-outline"
+            label={t('openFeedback')}
+            onPress={() => navigation.navigate('Feedback', { projectId })}
+          />
+          <IconButton
+            icon="cut-outline"
+            label={t('openEditor')}
+            onPress={() => navigation.navigate('Editor', { projectId })}
+          />
         </>
       }
     >
       <View style={styles.panes}>
-        {staged && <View style={styles.fill}>{focused && <ChangePlayer projectId={projectId} board={board} showing={showing} />}</View>}
+        {staged && (
+          <View style={styles.fill}>
+            {focused && <ChangePlayer projectId={projectId} board={board} showing={showing} />}
+          </View>
+        )}
         <View style={staged ? styles.side : styles.fill}>
           <SuggestionsPanel
             projectId={projectId}
             stage={wide ? { showing, show } : undefined}
-            onSeek={wide ? undefined : (_timeMs, commentId) => navigation.navigate('Feedback', { projectId, commentId })}
+            onSeek={
+              wide
+                ? undefined
+                : (_timeMs, commentId) => navigation.navigate('Feedback', { projectId, commentId })
+            }
             onApplied={() => show(start)}
           />
         </View>

@@ -53,7 +53,6 @@ const planSources = z.object({
     }),
   ),
 });
-export type PlanSources = z.input<typeof planSources>;
 
 export const approvalRoutes = defineRoutes({
   'GET /projects/:id/approval': {

@@ -77,7 +77,11 @@ export const suggestionRoutes = defineRoutes({
     access: { member: 'project' },
     response: runSchema,
   },
-  'GET /suggestion-runs/:id': { summary: 'One run', access: { member: 'suggestionRun' }, response: runSchema },
+  'GET /suggestion-runs/:id': {
+    summary: 'One run',
+    access: { member: 'suggestionRun' },
+    response: runSchema,
+  },
   'GET /projects/:id/suggestions': {
     summary: 'The suggestions that are yet to be applied, with their comments and conflicts',
     access: { member: 'project' },

@@ -33,28 +33,24 @@ export async function createProject(
   const [projectId, versionId] = [randomUUID(), randomUUID()];
   const clips = [{ id: 'clip-1', assetId, inMs: 0, outMs: video.durationMs }];
   const timeline = { canvas: canvasOfVideo(video), clips, texts: [], color: neutralColor, speech: [] };
-  await tx
-    .insert(projects)
-    .values({
-      id: projectId,
-      ownerId: owner.id,
-      title,
-      searchTitle: searchForm(title),
-      currentVersionId: versionId,
-    });
+  await tx.insert(projects).values({
+    id: projectId,
+    ownerId: owner.id,
+    title,
+    searchTitle: searchForm(title),
+    currentVersionId: versionId,
+  });
   await tx.insert(projectMembers).values({ projectId, userId: owner.id, role: 'owner' });
   await tx.update(assets).set({ projectId }).where(eq(assets.id, assetId));
-  await tx
-    .insert(versions)
-    .values({
-      id: versionId,
-      projectId,
-      number: 1,
-      ...timelineColumns(timeline),
-      note: '',
-      authorId: owner.id,
-      source: 'manual',
-    });
+  await tx.insert(versions).values({
+    id: versionId,
+    projectId,
+    number: 1,
+    ...timelineColumns(timeline),
+    note: '',
+    authorId: owner.id,
+    source: 'manual',
+  });
   await events.publish(tx, {
     type: 'project.created',
     projectId,

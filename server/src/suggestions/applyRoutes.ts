@@ -25,7 +25,9 @@ async function pendingBatch(db: Database, newest: VersionRow) {
 
 function noteOf(lines: string[]): string {
   const characters = [...lines.join('\n')];
-  return characters.length > limits.noteLength ? `${characters.slice(0, limits.noteLength - 1).join('')}…` : characters.join('');
+  return characters.length > limits.noteLength
+    ? `${characters.slice(0, limits.noteLength - 1).join('')}…`
+    : characters.join('');
 }
 
 export function applyRoutes(router: Router, services: Services): void {
@@ -41,10 +43,26 @@ export function applyRoutes(router: Router, services: Services): void {
     const after = await lockNewestVersion(tx, projectId);
     const { cards, taken, timeline } = await pendingBatch(tx, after);
     const note = noteOf(diffTimelines(after.timeline, timeline).map((change) => describeChange(change, t)));
-    const version = await appendVersion(services, tx, { after, timeline, author: user, source: 'ai_apply', note });
-    await tx.update(suggestions).set({ status: 'applied' }).where(inArray(suggestions.id, taken.map(({ id }) => id)));
+    const version = await appendVersion(services, tx, {
+      after,
+      timeline,
+      author: user,
+      source: 'ai_apply',
+      note,
+    });
+    await tx
+      .update(suggestions)
+      .set({ status: 'applied' })
+      .where(
+        inArray(
+          suggestions.id,
+          taken.map(({ id }) => id),
+        ),
+      );
 
-    const undecided = cards.filter((card) => card.status !== 'rejected' && !taken.includes(card)).flatMap(({ commentIds }) => commentIds);
+    const undecided = cards
+      .filter((card) => card.status !== 'rejected' && !taken.includes(card))
+      .flatMap(({ commentIds }) => commentIds);
     const answered = taken.flatMap(({ commentIds }) => commentIds).filter((id) => !undecided.includes(id));
     await resolveComments(services, tx, answered, version);
     await announceSuggestions(services, tx, projectId);

@@ -27,8 +27,14 @@ export async function newestVersion(db: Database, projectId: string): Promise<Ve
 }
 
 /** Loads each version once. */
-export async function timelinesOf(db: Database, versionIds: string[]): Promise<(versionId: string) => Timeline> {
-  const rows = await db.select().from(versions).where(inArray(versions.id, [...new Set(versionIds)]));
+export async function timelinesOf(
+  db: Database,
+  versionIds: string[],
+): Promise<(versionId: string) => Timeline> {
+  const rows = await db
+    .select()
+    .from(versions)
+    .where(inArray(versions.id, [...new Set(versionIds)]));
   return (versionId) => found(rows.filter(({ id }) => id === versionId)).timeline;
 }
 
@@ -50,20 +56,35 @@ export async function loadCards(db: Database, newest: VersionRow, which: SQL | u
     .select({ suggestionId: suggestionSources.suggestionId, commentId: comments.id })
     .from(suggestionSources)
     .innerJoin(comments, eq(comments.id, suggestionSources.commentId))
-    .where(and(inArray(suggestionSources.suggestionId, rows.map(({ id }) => id)), eq(comments.deleted, false)))
+    .where(
+      and(
+        inArray(
+          suggestionSources.suggestionId,
+          rows.map(({ id }) => id),
+        ),
+        eq(comments.deleted, false),
+      ),
+    )
     .orderBy(comments.createdAt, comments.id);
-  const timelineOf = await timelinesOf(db, rows.flatMap((row) => [row.versionId, row.approvedOnVersionId ?? row.versionId]));
+  const timelineOf = await timelinesOf(
+    db,
+    rows.flatMap((row) => [row.versionId, row.approvedOnVersionId ?? row.versionId]),
+  );
 
   return rows.map((row) => {
     const timeline = timelineOf(row.versionId);
-    const commentIds = sources.filter(({ suggestionId }) => suggestionId === row.id).map(({ commentId }) => commentId);
+    const commentIds = sources
+      .filter(({ suggestionId }) => suggestionId === row.id)
+      .map(({ commentId }) => commentId);
     if (row.status === 'applied') return { ...row, timeline, commentIds, state: 'same', patches: [] };
     const carried = carryPatch(row.patch, timeline, newest.timeline);
     const approvedOn = row.approvedOnVersionId && timelineOf(row.approvedOnVersionId);
     const accepted =
       carried.state === 'changed' &&
       approvedOn &&
-      carryPatch(row.patch, timeline, approvedOn).patches.every((patch) => carryPatch(patch, approvedOn, newest.timeline).state === 'same');
+      carryPatch(row.patch, timeline, approvedOn).patches.every(
+        (patch) => carryPatch(patch, approvedOn, newest.timeline).state === 'same',
+      );
     return { ...row, ...carried, ...(accepted && { state: 'same' as const }), timeline, commentIds };
   });
 }

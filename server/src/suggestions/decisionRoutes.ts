@@ -14,7 +14,9 @@ import { presentCards } from './presentCards';
 import { announceSuggestions } from './runs';
 
 type Decide = (card: Card, newest: VersionRow) => PgUpdateSetSource<typeof suggestions>;
-type CardCall = Pick<Call<'POST /suggestions/:id/approve'>, 'params' | 'projectId' | 'viewer' | 't'> & { tx: Database };
+type CardCall = Pick<Call<'POST /suggestions/:id/approve'>, 'params' | 'projectId' | 'viewer' | 't'> & {
+  tx: Database;
+};
 
 const unapproved = { approvedAt: null, approvedOnVersionId: null };
 
@@ -48,7 +50,11 @@ export function decisionRoutes(router: Router, services: Services): void {
   }
 
   router.transact('POST /suggestions/:id/approve', (call) => change(call, approve));
-  router.transact('POST /suggestions/:id/reject', (call) => change(call, () => ({ status: 'rejected', ...unapproved })));
-  router.transact('POST /suggestions/:id/reopen', (call) => change(call, () => ({ status: 'proposed', ...unapproved })));
+  router.transact('POST /suggestions/:id/reject', (call) =>
+    change(call, () => ({ status: 'rejected', ...unapproved })),
+  );
+  router.transact('POST /suggestions/:id/reopen', (call) =>
+    change(call, () => ({ status: 'proposed', ...unapproved })),
+  );
   router.transact('PATCH /suggestions/:id', (call) => change(call, adjustTo(call.body.value)));
 }

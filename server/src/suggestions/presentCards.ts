@@ -25,14 +25,27 @@ export async function presentCards(
 ) {
   const approved = await loadCards(db, newest, eq(suggestions.status, 'approved'));
   const { conflicts } = approvedBatch(approved, newest);
-  const sources = await db.select().from(comments).where(inArray(comments.id, cards.flatMap(({ commentIds }) => commentIds.slice(0, 1))));
-  const timelineOf = await timelinesOf(db, sources.map(({ versionId }) => versionId));
+  const sources = await db
+    .select()
+    .from(comments)
+    .where(
+      inArray(
+        comments.id,
+        cards.flatMap(({ commentIds }) => commentIds.slice(0, 1)),
+      ),
+    );
+  const timelineOf = await timelinesOf(
+    db,
+    sources.map(({ versionId }) => versionId),
+  );
 
   async function previewOf(card: Card) {
     const [patch] = card.patches;
     if (!patch || card.status === 'rejected') return null;
     const source = sources.find(({ id }) => id === card.commentIds[0]);
-    const commentedMs = source ? timeMapper(timelineOf(source.versionId), newest.timeline)(source.timeMs).timeMs : 0;
+    const commentedMs = source
+      ? timeMapper(timelineOf(source.versionId), newest.timeline)(source.timeMs).timeMs
+      : 0;
     const timeMs = momentOfPatch(patch, newest.timeline, commentedMs);
     const { timeline } = applyBatch(newest.timeline, [card]);
     const after = await previewAddresses(services, db, viewer, newest.projectId, timeline);

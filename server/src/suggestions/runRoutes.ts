@@ -16,14 +16,24 @@ import { loadRun, startRun } from './runs';
 export function runRoutes(router: Router, services: Services): void {
   const { db } = services;
 
-  async function presentRun(tx: Database, call: Pick<Call<'GET /suggestion-runs/:id'>, 'viewer' | 't'>, runId: string) {
+  async function presentRun(
+    tx: Database,
+    call: Pick<Call<'GET /suggestion-runs/:id'>, 'viewer' | 't'>,
+    runId: string,
+  ) {
     const run = await loadRun(tx, runId);
     if (!run) throw notFound();
     const newest = await newestVersion(tx, run.projectId);
-    const touched = tx.select({ id: suggestionSources.suggestionId }).from(suggestionSources).where(eq(suggestionSources.runId, runId));
+    const touched = tx
+      .select({ id: suggestionSources.suggestionId })
+      .from(suggestionSources)
+      .where(eq(suggestionSources.runId, runId));
     const cards = await loadCards(tx, newest, inArray(suggestions.id, touched));
     const shown = cards.filter((card) => card.runId === runId || card.status !== 'rejected');
-    return { ...summarizeRun(run, call.t), suggestions: await presentCards(services, tx, call, newest, shown) };
+    return {
+      ...summarizeRun(run, call.t),
+      suggestions: await presentCards(services, tx, call, newest, shown),
+    };
   }
 
   router.transact('POST /projects/:id/suggestions', async (call) =>
@@ -35,11 +45,21 @@ export function runRoutes(router: Router, services: Services): void {
   router.handle('GET /projects/:id/suggestions', async (call) => {
     const { projectId, t, viewer } = call;
     const newest = await newestVersion(db, projectId);
-    const [run] = await db.select().from(suggestionRuns).where(eq(suggestionRuns.projectId, projectId)).orderBy(desc(suggestionRuns.position)).limit(1);
+    const [run] = await db
+      .select()
+      .from(suggestionRuns)
+      .where(eq(suggestionRuns.projectId, projectId))
+      .orderBy(desc(suggestionRuns.position))
+      .limit(1);
     const cards = await loadCards(db, newest, isPending);
     const open = await openCommentsWithReadings(db, projectId);
-    const needsPerson = open.flatMap(({ id, reading }) => (reading?.shortfall ? [{ commentId: id, reason: reading.shortfall }] : []));
-    const shownIds = [...cards.flatMap(({ commentIds }) => commentIds), ...needsPerson.map(({ commentId }) => commentId)];
+    const needsPerson = open.flatMap(({ id, reading }) =>
+      reading?.shortfall ? [{ commentId: id, reason: reading.shortfall }] : [],
+    );
+    const shownIds = [
+      ...cards.flatMap(({ commentIds }) => commentIds),
+      ...needsPerson.map(({ commentId }) => commentId),
+    ];
     const shown = await db.select().from(comments).where(inArray(comments.id, shownIds));
     return {
       items: await presentCards(services, db, call, newest, cards),

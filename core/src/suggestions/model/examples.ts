@@ -10,7 +10,11 @@ export const examples: [quoted: string, comment: string, ...answer: Answer][] = 
   ['', 'only got as far as the first word', 'text too brief'],
   ['', 'could we show the workshop from outside too', 'none other'],
   ['', 'nothing happens in this stretch, nobody would miss it', 'footage cut'],
-  ['Free repairs', 'we call it servicing these days, never repairs', { in: 'text', old: 'repairs', new: 'servicing' }],
+  [
+    'Free repairs',
+    'we call it servicing these days, never repairs',
+    { in: 'text', old: 'repairs', new: 'servicing' },
+  ],
   ['', 'この雰囲気、社内でも好評でした', 'none praise'],
   ['', 'words are sat on his helmet', 'text in the way'],
   ['', 'grass looks like a highlighter pen', 'picture too colorful'],

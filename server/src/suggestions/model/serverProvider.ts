@@ -7,7 +7,9 @@ import { longestAnswerTokens, type Provider } from './languageModel.types';
 const modelList = z.object({ data: z.array(z.object({ id: z.string() })).min(1) });
 const choice = z.object({
   message: z.object({ content: z.string().nullable() }),
-  logprobs: z.object({ content: z.array(z.object({ token: z.string(), logprob: z.number() })).nullish() }).nullish(),
+  logprobs: z
+    .object({ content: z.array(z.object({ token: z.string(), logprob: z.number() })).nullish() })
+    .nullish(),
 });
 const completion = z.object({ choices: z.tuple([choice], choice) });
 
@@ -40,7 +42,10 @@ export function serverProvider(address: string, key: string | undefined, name: s
     const { data } = await http.post<unknown>('chat/completions', request, { signal });
     const [{ message, logprobs }] = completion.parse(data).choices;
     const text = message.content ?? '';
-    const tokens = (logprobs?.content ?? []).map(({ token, logprob }) => ({ text: token, probability: Math.exp(logprob) }));
+    const tokens = (logprobs?.content ?? []).map(({ token, logprob }) => ({
+      text: token,
+      probability: Math.exp(logprob),
+    }));
     if (tokens.map((token) => token.text).join('') === text) return tokens;
     // Tokens that hold part of a character do not add up to the text, and some servers give none.
     return [{ text, probability: tokens.reduce((product, { probability }) => product * probability, 1) }];
