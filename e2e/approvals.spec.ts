@@ -170,7 +170,10 @@ test('in mid-round the owner replaces, revokes, skips and cancels', async ({ pag
   async function choose(menu, action) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await button(page, menu).click();
-    await button(dialog, action).click();
+    const item = await button(dialog, action).elementHandle();
+    await item.click();
+    // The menu keeps the keyboard until it has faded out.
+    await item.waitForElementState('hidden');
   }
 
   await choose('Actions for Lee', 'Replace');

@@ -28,6 +28,7 @@ export async function openEditor(page, client, project, query = '') {
 
     /** On a phone a tool's sections are tabs. */
     async open(tool, section) {
+      await timeline.waitFor({ state: 'attached' });
       if (!(await page.getByRole('heading', { name: tool, exact: true }).isVisible())) {
         await ui.closePanel();
         await hand.press(page.getByRole('toolbar').getByRole('button', { name: tool }));

@@ -86,6 +86,9 @@ export class TestServer {
         )
           process.stderr.write(chunk);
       });
+    this.process.once('exit', (code) => {
+      if (code && this.url) process.stderr.write(`The server crashed:\n${this.output.slice(-3000)}`);
+    });
     const [, address] = await until(() => {
       if (!this.isRunning) throw new Error(`The server ended:\n${this.output.slice(from)}`);
       return /is ready(?: at (\S+)\/app)?/.exec(this.output.slice(from));

@@ -3,7 +3,7 @@ import { sameData } from '@core/drafts/sameData';
 import type { Span } from '@core/sound/gain';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { useEditor, useSources } from '../editorContext';
-import { BarPlace } from './barParts';
+import { BarGroup, BarPlace } from './barParts';
 import { ClipBar } from './ClipBar';
 import { MusicBar, SpeechBar, TextBar } from './ItemBars';
 import { isSelected, type Bar, type TimelineLayout } from './layout';
@@ -19,6 +19,20 @@ function useSpeechSpans({ bars }: TimelineLayout): Span[] {
     if (!sameData(spans, last.current)) last.current = spans;
     return last.current;
   }, [bars]);
+}
+
+const groupSize = 25;
+
+/** A trim shifts every later bar. In groups, that moves a few layers and repaints nothing. */
+function groupsOf(bars: Bar[]) {
+  const groups: { key: string; startMs: number; bars: Bar[] }[] = [];
+  for (const bar of bars) {
+    const { kind, index, startMs } = bar;
+    if (index % groupSize === 0)
+      groups.push({ key: `${kind} ${index}`, startMs: index && startMs, bars: [] });
+    groups.at(-1)?.bars.push(bar);
+  }
+  return groups;
 }
 
 /** Draws only the bars near the view. */
@@ -54,15 +68,25 @@ export const Bars = memo(function Bars({ timeline, layout }: { timeline: Timelin
     );
   }
 
-  return layout.bars.map((bar) => {
+  return groupsOf(layout.bars).map(({ key, startMs, bars }) => {
     // On whole points, or seams show between the filmstrip's tiles.
-    const left = Math.round(bar.startMs * scale);
-    const width = Math.round((bar.endMs - bar.startMs) * scale);
-    if (left > to || left + width < from) return null;
+    const groupLeft = Math.round(startMs * scale);
+    const drawn = bars.flatMap((bar) => {
+      const left = Math.round((bar.startMs - startMs) * scale);
+      const width = Math.round((bar.endMs - bar.startMs) * scale);
+      if (groupLeft + left > to || groupLeft + left + width < from) return [];
+      return (
+        <BarPlace key={bar.id} left={left} top={bar.top}>
+          {draw(bar, groupLeft + left, width)}
+        </BarPlace>
+      );
+    });
     return (
-      <BarPlace key={`${bar.kind} ${bar.id}`} left={left} top={bar.top}>
-        {draw(bar, left, width)}
-      </BarPlace>
+      drawn.length > 0 && (
+        <BarGroup key={key} left={groupLeft}>
+          {drawn}
+        </BarGroup>
+      )
     );
   });
 });

@@ -1,5 +1,9 @@
 import { Pressable, View } from 'react-native';
-import type { BarButtonProps, BarPlaceProps } from './barParts.types';
+import type { BarButtonProps, BarGroupProps, BarPlaceProps } from './barParts.types';
+
+export function BarGroup({ left, children }: BarGroupProps) {
+  return <View style={{ position: 'absolute', top: 0, left }}>{children}</View>;
+}
 
 export function BarPlace({ left, top, children }: BarPlaceProps) {
   return <View style={{ position: 'absolute', left, top }}>{children}</View>;

@@ -13,3 +13,5 @@ export interface BarButtonProps {
   onPress: () => void;
   children: ReactNode;
 }
+
+export type BarGroupProps = Omit<BarPlaceProps, 'top'>;

@@ -1,5 +1,14 @@
 /** Plain elements cost a fraction of a View or a Pressable, which counts when one cut moves or renumbers hundreds of bars. */
-import type { BarButtonProps, BarPlaceProps } from './barParts.types';
+import type { BarButtonProps, BarGroupProps, BarPlaceProps } from './barParts.types';
+
+export function BarGroup({ left, children }: BarGroupProps) {
+  const transform = `translateX(${left}px)`;
+  return (
+    <div style={{ position: 'absolute', left: 0, top: 0, transform, willChange: 'transform' }}>
+      {children}
+    </div>
+  );
+}
 
 export function BarPlace({ left, top, children }: BarPlaceProps) {
   return <div style={{ position: 'absolute', left, top }}>{children}</div>;
