@@ -1,7 +1,8 @@
 import { approvalLimits } from '@core/approvals/options';
+import type { Database } from '../data/database';
 import { consumeRateLimit } from '../data/rateLimit';
+import type { Actor } from './history';
 import type { Approver } from './records';
-import type { Change } from './roundEffects';
 
 const perAccount = { max: approvalLimits.mailsPerDay, windowMs: 24 * 60 * 60_000 };
 
@@ -10,7 +11,7 @@ const perAccount = { max: approvalLimits.mailsPerDay, windowMs: 24 * 60 * 60_000
  * now and not when they open, so that the limit never refuses an approver's decision.
  */
 export async function spendMailBudget(
-  { tx, actor }: Pick<Change, 'tx' | 'actor'>,
+  { tx, actor }: { tx: Database; actor: Actor },
   people: Approver[],
 ): Promise<void> {
   for (const { email } of people) {
