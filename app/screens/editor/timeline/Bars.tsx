@@ -1,4 +1,5 @@
-import { memo, useMemo, useRef } from 'react';
+import { isValidElement, memo, useMemo, useRef, type ReactNode } from 'react';
+import { shallow } from 'zustand/shallow';
 import { sameData } from '@core/drafts/sameData';
 import type { Span } from '@core/sound/gain';
 import type { Timeline } from '@core/timeline/timeline.schema';
@@ -20,6 +21,14 @@ function useSpeechSpans({ bars }: TimelineLayout): Span[] {
     return last.current;
   }, [bars]);
 }
+
+const propsOf = (node: ReactNode) => (isValidElement(node) ? node.props : node);
+
+/** A bar that has only moved with its group is not visited again. */
+const SteadyPlace = memo(
+  BarPlace,
+  (a, b) => a.left === b.left && a.top === b.top && shallow(propsOf(a.children), propsOf(b.children)),
+);
 
 const groupSize = 25;
 
@@ -76,9 +85,9 @@ export const Bars = memo(function Bars({ timeline, layout }: { timeline: Timelin
       const width = Math.round((bar.endMs - bar.startMs) * scale);
       if (groupLeft + left > to || groupLeft + left + width < from) return [];
       return (
-        <BarPlace key={bar.id} left={left} top={bar.top}>
+        <SteadyPlace key={bar.id} left={left} top={bar.top}>
           {draw(bar, groupLeft + left, width)}
-        </BarPlace>
+        </SteadyPlace>
       );
     });
     return (
