@@ -27,13 +27,15 @@ export default function NewProjectScreen({ navigation }: ScreenProps<'NewProject
   const { t } = useTranslation(['home', 'common']);
   const [file, setFile] = useState(takeHandedFile);
   const [typedTitle, setTypedTitle] = useState<string>();
+  // A file takes a moment to open, and its name must not land in front of what is about to be typed.
+  const [aboutToType, setAboutToType] = useState(false);
   // Create was pressed, and the project is made as soon as the upload is done.
   const [submitted, setSubmitted] = useState(false);
   const [complaining, setComplaining] = useState(false);
 
   const upload = useVideoUpload(file);
   const usableFile = upload.error ? undefined : file;
-  const title = typedTitle ?? (usableFile ? titleFrom(usableFile) : '');
+  const title = typedTitle ?? (usableFile && !aboutToType ? titleFrom(usableFile) : '');
   const titleValid = projectTitle.safeParse(title).success;
   const { earlier, forget } = useUnfinishedProject(
     file && !problemWith(file) ? usableFile : undefined,
@@ -118,6 +120,8 @@ export default function NewProjectScreen({ navigation }: ScreenProps<'NewProject
         label={t('titleLabel')}
         value={title}
         onChangeText={setTypedTitle}
+        onFocus={() => setAboutToType(!title)}
+        onBlur={() => setAboutToType(false)}
         onSubmitEditing={submit}
         editable={!busy}
         selectTextOnFocus={typedTitle === undefined}
