@@ -30,9 +30,9 @@ export function ActionList({ actions, ...dialog }: Props) {
 
   function choose({ onPress }: Action) {
     dialog.onClose();
-    // iOS refuses a second dialog or a picker until this one has gone.
-    if (Platform.OS === 'ios') afterDismissal.current = onPress;
-    else onPress();
+    // Until this dialog has gone, iOS refuses another and a browser keeps the focus in it. Android reports no dismissal.
+    if (Platform.OS === 'android') onPress();
+    else afterDismissal.current = onPress;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@design/theme';
 import { radius, raisedShadow, size, space } from '@design/tokens';
 import { Text } from './Text';
@@ -18,12 +18,15 @@ interface Props {
   onDismiss?: () => void;
 }
 
+// On the web, a dialog that fades takes the keyboard late, and keeps it from whatever comes next.
+const animation = Platform.OS === 'web' ? 'none' : 'fade';
+
 export function Dialog({ visible, title, message, children, buttons, onClose, keepOpen, onDismiss }: Props) {
   const styles = useStyles();
   return (
     <Modal
       transparent
-      animationType="fade"
+      animationType={animation}
       visible={visible}
       aria-label={title}
       onRequestClose={onClose}

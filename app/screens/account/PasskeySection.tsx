@@ -6,17 +6,18 @@ import { Button } from '@components/Button';
 import { confirm } from '@components/confirm';
 import { IconButton } from '@components/IconButton';
 import { QueryState } from '@components/QueryState';
+import { LineDialog } from '@components/LineDialog';
 import { Row } from '@components/Row';
 import { SectionHeader } from '@components/SectionHeader';
 import { Text } from '@components/Text';
 import { showToast } from '@components/toast';
 import { passkeyLabel, type Passkey } from '@core/api/accounts.routes';
+import { limits } from '@core/limits';
 import { api } from '@features/api/api';
 import { errorMessage } from '@features/api/ApiError';
 import { useApiList, useApiMutation } from '@features/api/hooks';
 import { createPasskey } from '@features/auth/passkeys';
 import { timeAgo } from '@utils/dates';
-import { LineDialog } from './LineDialog';
 
 export function PasskeySection() {
   const { t } = useTranslation(['account', 'common']);
@@ -101,6 +102,7 @@ export function PasskeySection() {
           label={t('passkeys.label')}
           initial={renaming.label}
           rule={passkeyLabel}
+          ruleWords={t('nameRule', { max: limits.personNameLength })}
           saving={rename}
           onSave={(label) => rename.mutate({ params: { passkey: renaming.id }, body: { label } })}
           onClose={() => {

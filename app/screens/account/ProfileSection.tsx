@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LineDialog } from '@components/LineDialog';
 import { Row } from '@components/Row';
 import type { User } from '@core/api/accounts.routes';
+import { limits } from '@core/limits';
 import { personName } from '@core/fields';
 import { useApiMutation } from '@features/api/hooks';
 import { setUser } from '@features/auth/session';
-import { LineDialog } from './LineDialog';
 import { PasswordDialog } from './PasswordDialog';
 
 export function ProfileSection({ user }: { user: User }) {
@@ -50,6 +51,7 @@ export function ProfileSection({ user }: { user: User }) {
           label={t('name')}
           initial={user.displayName}
           rule={personName}
+          ruleWords={t('nameRule', { max: limits.personNameLength })}
           saving={rename}
           onSave={(displayName) => rename.mutate({ body: { displayName } })}
           onClose={close}

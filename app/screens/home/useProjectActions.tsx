@@ -2,11 +2,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionList } from '@components/ActionList';
 import { confirm } from '@components/confirm';
+import { LineDialog } from '@components/LineDialog';
 import { showToast } from '@components/toast';
-import type { Project } from '@core/api/projects.routes';
+import { projectTitle, type Project } from '@core/api/projects.routes';
+import { limits } from '@core/limits';
 import { useApiMutation } from '@features/api/hooks';
 import { useAppNavigation } from '@features/routing/routes';
-import { RenameDialog } from './RenameDialog';
 
 /** The actions of a row, with the dialogs that they need. */
 export function useProjectActions() {
@@ -21,6 +22,7 @@ export function useProjectActions() {
     setShowing('actions');
   }, []);
   const close = () => setShowing(undefined);
+  const rename = useApiMutation('PATCH /projects/:id', { silent: true, onSuccess: close });
 
   async function askToDelete({ id, title }: Project) {
     const question = {
@@ -53,7 +55,21 @@ export function useProjectActions() {
           },
         ]}
       />
-      {showing === 'rename' && <RenameDialog project={project} onClose={close} />}
+      {showing === 'rename' && (
+        <LineDialog
+          title={t('rename')}
+          label={t('titleLabel')}
+          initial={project.title}
+          rule={projectTitle}
+          ruleWords={t('titleRule', { max: limits.titleLength })}
+          saving={rename}
+          onSave={(title) => rename.mutate({ params: { id: project.id }, body: { title } })}
+          onClose={() => {
+            close();
+            rename.reset();
+          }}
+        />
+      )}
     </>
   );
   return { showActions, dialogs };

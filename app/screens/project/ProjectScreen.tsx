@@ -8,8 +8,8 @@ import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
 import { useIsWide } from '@design/useIsWide';
 import { useApi } from '@features/api/hooks';
+import { useRoundAwaitingMe } from '@features/approvals/useApproverWatching';
 import { useProjectApproval } from '@features/approvals/useProjectApproval';
-import { useSession } from '@features/auth/session';
 import type { ScreenProps } from '@features/routing/routes';
 import { timeAgo } from '@utils/dates';
 import { ApprovalPanel } from './components/ApprovalPanel';
@@ -27,7 +27,7 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
   const projectQuery = useApi('GET /projects/:id', { params: { id: projectId } });
   const approvalQuery = useProjectApproval(projectId);
   const work = useOpenWork(projectId);
-  const userId = useSession(({ user }) => user?.id);
+  const asked = useRoundAwaitingMe(projectId);
   const project = projectQuery.error?.status === 404 ? undefined : projectQuery.data;
 
   if (!project) {
@@ -59,15 +59,12 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
     <NextStepButton project={project} approval={approvalQuery.data} work={work} />
   );
   // Nobody should watch one version and decide on another.
-  const round = approvalQuery.data?.round;
-  const awaitsMe = round?.stages.some(({ approvers }) =>
-    approvers.some((approver) => approver.isAwaited && approver.userId === userId),
-  );
-  const earlier = awaitsMe && round?.versionId !== project.currentVersionId ? round : undefined;
+  const earlier = asked?.versionId === project.currentVersionId ? undefined : asked;
   const player = (
     <>
       {earlier && <Banner strip message={t('approval.showing', { number: earlier.versionNumber })} />}
       <ProjectPlayer
+        projectId={projectId}
         versionId={earlier?.versionId ?? project.currentVersionId}
         maxHeight={wide ? undefined : height * 0.42}
       />

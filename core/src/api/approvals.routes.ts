@@ -125,6 +125,11 @@ export const approvalRoutes = defineRoutes({
     body: z.object({ approverId: uuid }),
     response: versionApproval,
   },
+  'PUT /versions/:id/approval/progress': {
+    summary: 'How far a team member who is an approver has played the version',
+    access: { member: 'version' },
+    body: z.object({ watchedMs: z.int().min(0) }),
+  },
   'GET /projects/:id/approval-history': {
     summary: 'The append-only record, newest first',
     access: { member: 'project' },
@@ -134,7 +139,13 @@ export const approvalRoutes = defineRoutes({
   'GET /versions/:id/sign-off': {
     summary: "Addresses of this version's sign-off record",
     access: { member: 'version' },
-    query: z.object({ timeZone: timeZoneName.default('UTC') }),
+    query: z.object({
+      timeZone: timeZoneName.default('UTC'),
+      copy: z
+        .enum(['outside', 'team'])
+        .default('outside')
+        .describe("Only the team's copy has notes, reasons for skips and links' labels"),
+    }),
     response: z.object({ pageUrl: z.string(), csvUrl: z.string() }),
   },
   'GET /sign-off/:ticket/page': {

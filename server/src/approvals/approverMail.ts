@@ -37,7 +37,7 @@ export async function mailApprovers(
 export async function sendApproverMail(services: Services, job: MailJob, jobId: string): Promise<void> {
   const { db } = services;
   const [row] = await db
-    .select({ round: approvalRounds, sender: users.displayName })
+    .select({ round: approvalRounds, sender: { name: users.displayName, address: users.email } })
     .from(approvalRounds)
     .leftJoin(users, eq(users.id, approvalRounds.requestedById))
     .where(eq(approvalRounds.id, job.roundId));
@@ -58,7 +58,7 @@ export async function sendApproverMail(services: Services, job: MailJob, jobId: 
   const words = (key: string) =>
     t(`approvals:mail.${key}`, {
       name: approver.name,
-      sender: nameOrDeleted(t, row.sender),
+      sender: nameOrDeleted(t, row.sender?.name),
       title: project.title,
       version: row.round.versionNumber,
       earlier: seenBefore?.versionNumber,
@@ -76,5 +76,6 @@ export async function sendApproverMail(services: Services, job: MailJob, jobId: 
     words('personal'),
   ];
   const text = paragraphs.filter(Boolean).join('\n\n');
-  await sendMailNow(services, { to: approver.email, subject: words(`${job.kind}.subject`), text }, jobId);
+  const subject = words(`${job.kind}.subject`);
+  await sendMailNow(services, { to: approver.email, replyTo: row.sender ?? undefined, subject, text }, jobId);
 }

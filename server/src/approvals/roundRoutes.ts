@@ -7,6 +7,7 @@ import { loadVersion } from '../projects/versionLog';
 import type { Services } from '../services';
 import { decide, roundToAnswer } from './decisions';
 import { memberChange } from './memberChange';
+import { recordMemberViewing } from './memberViewing';
 import { openWork } from './openWork';
 import { presentPlan, presentRound } from './present';
 import { lastRoundOn, loadApprovals, peopleAmong, type Approvals } from './records';
@@ -85,6 +86,11 @@ export function roundRoutes(services: Services, router: Router): void {
     const change = await memberChange(services, call);
     const round = requireRound(change, call.params.id);
     return { names: await nudge(services, call.tx, { ...change, round, ...call.body }) };
+  });
+
+  router.transact('PUT /versions/:id/approval/progress', async ({ tx, projectId, params, user, body }) => {
+    const version = await loadVersion(tx, projectId, params.id);
+    await recordMemberViewing(services, tx, user, version, body.watchedMs);
   });
 
   router.transact('POST /versions/:id/decisions', async (call) => {

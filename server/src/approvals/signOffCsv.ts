@@ -18,13 +18,13 @@ const columns = [
 ] as const;
 
 /** One row for each entry, with the hash of the timeline, then one for each export, with that of its file. */
-export function signOffCsv(t: Translate, { title, version, entries, exports }: SignOff): string {
+export function signOffCsv(t: Translate, { forTeam, title, version, entries, exports }: SignOff): string {
   const rows = [
     ...entries.map((entry) => ({
       timeUtc: entry.createdAt.toISOString(),
       round: entry.roundNumber,
       stage: entry.stageName,
-      event: entry.kind,
+      event: t(`approvals:signOff.event.${entry.kind}`),
       summary: entry.summary,
       person: entry.actorName,
       email: entry.email,
@@ -34,7 +34,7 @@ export function signOffCsv(t: Translate, { title, version, entries, exports }: S
     })),
     ...exports.map(({ createdAt, resolution, sha256 }) => ({
       timeUtc: createdAt.toISOString(),
-      event: 'exported',
+      event: t('approvals:signOff.event.exported'),
       summary: t('approvals:signOff.export', { resolution }),
       sha256,
     })),
@@ -42,7 +42,9 @@ export function signOffCsv(t: Translate, { title, version, entries, exports }: S
   return stringify(
     rows.map((row) => ({ ...row, project: title, version: version.number })),
     {
-      columns: columns.map((key) => ({ key, header: t(`approvals:signOff.column.${key}`) })),
+      columns: columns
+        .filter((key) => forTeam || key !== 'note')
+        .map((key) => ({ key, header: t(`approvals:signOff.column.${key}`) })),
       header: true,
       // Without the mark, Excel reads UTF-8 as the system's legacy encoding.
       bom: true,

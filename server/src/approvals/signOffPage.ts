@@ -31,7 +31,7 @@ const table = (headings: string[], rows: string[][]) =>
   `<tbody>${rows.map((cells) => `<tr>${cells.map((html) => `<td>${html}</td>`).join('')}</tr>`).join('')}</tbody></table>`;
 
 export function signOffPage(signOff: SignOff, language: Language, timeZone: string): string {
-  const { title, version, status, approvedNumber, stages, entries, exports } = signOff;
+  const { forTeam, title, version, status, approvedNumber, stages, entries, exports } = signOff;
   const t = translator(language);
   const words = (key: string, values?: Record<string, unknown>) => t(`approvals:signOff.${key}`, values);
   const when = (moment: Date | string) => formatMoment(new Date(moment), language, timeZone);
@@ -73,16 +73,17 @@ export function signOffPage(signOff: SignOff, language: Language, timeZone: stri
     text('small', when(createdAt)),
     text('div', summary) + text('blockquote', note),
   ]);
+  const kind = words(forTeam ? 'teamTitle' : 'title');
   const heading = `${title} · ${words('version', { number: version.number })}`;
 
   return `<!doctype html>
 <html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-${text('title', `${words('title')} · ${heading}`)}
+${text('title', `${kind} · ${heading}`)}
 <style>${style}</style>
 <main>
-${text('small', words('title'))}
+${text('small', kind)}
 ${text('h1', heading)}
 <div class="status ${status}">${text('span', verdictLine)}${text('time', approval && when(approval.createdAt))}</div>
 ${status !== 'approved' && approvedNumber ? text('p', words('approvedVersion', { number: approvedNumber })) : ''}

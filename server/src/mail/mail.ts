@@ -9,6 +9,7 @@ import type { Services } from '../services';
 /** Plain text only, so that users' words need no escaping. */
 export interface Mail {
   to: string;
+  replyTo?: { name: string; address: string };
   subject: string;
   text: string;
   /** Shown by mail programs as their own unsubscribe button. */
@@ -37,6 +38,7 @@ export async function sendMailNow(
   const message = {
     from: settings.MAIL_FROM ?? `Video Review Editing <no-reply@${hostname}>`,
     to: { name: '', address: mail.to },
+    replyTo: mail.replyTo,
     subject: mail.subject,
     text: mail.text,
     messageId: `<${id}@${hostname}>`,

@@ -70,7 +70,8 @@ test("the request carries the link, the message and the due date in the editor's
     { 'accept-language': 'ja' },
   );
   await editor.post(`/versions/${version.id}/approval`);
-  const { subject, text } = await firstMailTo(rin);
+  const { subject, text, replyTo } = await firstMailTo(rin);
+  expect(replyTo.value).toEqual([{ name: editor.user.displayName, address: editor.user.email }]);
   expect(subject).toBe('承認のお願い：秋のメニュー <b>（バージョン1）');
   for (const part of [plan.stages[0].approvers[0].url, '価格をご確認ください', '2099年3月6日(金) 17:00 JST'])
     expect(text).toContain(part);

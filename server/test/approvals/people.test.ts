@@ -66,6 +66,15 @@ describe('who decided', () => {
     await expectHome(boss, 'waiting_for_me');
     await expectHome(owner, 'waiting_for_others');
 
+    const play = (client, watchedMs) =>
+      client.put(`/versions/${version.id}/approval/progress`, { watchedMs });
+    const seatOfBoss = async () =>
+      (await owner.get(`/versions/${version.id}/approval`)).stages[0].approvers[0];
+    await play(owner, 500);
+    expect(await seatOfBoss()).toMatchObject({ hasOpened: false, watchedFraction: 0 });
+    for (const watchedMs of [250, 100]) await play(boss, watchedMs);
+    expect(await seatOfBoss()).toMatchObject({ hasOpened: true, watchedFraction: 0.5 });
+
     const body = { approverId: stages[0].approvers[0].id, decision: 'approve' };
     expect((await owner.call('POST', `/versions/${version.id}/decisions`, body)).status).toBe(403);
     await boss.post(`/versions/${version.id}/decisions`, body);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@components/Button';
 import { Icon } from '@components/Icon';
@@ -20,9 +20,10 @@ const icons = {
   offline: 'cloud-offline-outline',
   preparing: 'hourglass-outline',
   failed: 'alert-circle-outline',
+  unplayable: 'alert-circle-outline',
 } as const;
 
-/** A grey ground in place of the footage, so that the canvas's edges and the titles on it stay visible. */
+/** A still or a grey ground in place of the footage, so that the canvas's edges and the titles on it stay visible. */
 export function MissingFootage({ engine, clips, media }: Props) {
   const { t } = useTranslation('player');
   const online = useOnline();
@@ -32,18 +33,31 @@ export function MissingFootage({ engine, clips, media }: Props) {
   );
   if (!assetId) return null;
 
-  const cause = !online ? 'offline' : media[assetId]?.url ? 'failed' : 'preparing';
+  const { url, posterUrl, unplayable } = media[assetId] ?? {};
+  const cause = !online ? 'offline' : url ? 'failed' : unplayable ? 'unplayable' : 'preparing';
   return (
     <View style={[StyleSheet.absoluteFill, styles.ground]}>
-      <Icon name={icons[cause]} color="onStage" />
-      <Text role="status" variant="caption" color="onStage" center>
-        {t(`footage.${cause}`)}
-      </Text>
-      {cause === 'failed' && <Button label={t('retry')} onPress={engine.retry} />}
+      {!!posterUrl && (
+        <Image
+          aria-hidden
+          testID="footage-poster"
+          source={{ uri: posterUrl }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={styles.notice}>
+        <Icon name={icons[cause]} color="onStage" />
+        <Text role="status" variant="caption" color="onStage" center>
+          {t(`footage.${cause}`)}
+        </Text>
+        {cause === 'failed' && <Button label={t('retry')} onPress={engine.retry} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { alignItems: 'center', gap: space.xs, padding: space.md, backgroundColor: palettes.dark.divider },
+  ground: { backgroundColor: palettes.dark.divider },
+  notice: { alignItems: 'center', gap: space.xs, padding: space.md, backgroundColor: palettes.dark.divider },
 });

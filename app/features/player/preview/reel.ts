@@ -7,6 +7,10 @@ import type { Timeline } from '@core/timeline/timeline.schema';
 export interface Playable {
   url?: string | null;
   durationMs?: number | null;
+  /** A still, for as long as there is no `url`. */
+  posterUrl?: string;
+  /** The server could not make it, so no `url` will come. */
+  unplayable?: boolean;
 }
 
 /** Footage that plays on without a jump. The clips on both sides of a plain split share one take. */

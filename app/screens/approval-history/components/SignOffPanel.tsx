@@ -5,6 +5,7 @@ import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
 import { OptionChips } from '@components/OptionChips';
 import { Text } from '@components/Text';
+import { ToggleRow } from '@components/ToggleRow';
 import { space } from '@design/tokens';
 import { useApi } from '@features/api/hooks';
 import { deviceTimeZone } from '@features/approvals/timeZone';
@@ -14,11 +15,12 @@ export function SignOffPanel({ projectId }: { projectId: string }) {
   const { t } = useTranslation(['approvals', 'common']);
   const versions = useProjectApproval(projectId).data?.versions ?? [];
   const [chosenId, setChosenId] = useState<string>();
+  const [withNotes, setWithNotes] = useState(false);
   const id = chosenId ?? (versions.find(({ status }) => status === 'approved') ?? versions[0])?.id;
   // Fetched ahead, since browsers open an address only during a tap.
   const { data, error, refetch } = useApi(
     'GET /versions/:id/sign-off',
-    { params: { id: id ?? '' }, query: { timeZone: deviceTimeZone() } },
+    { params: { id: id ?? '' }, query: { timeZone: deviceTimeZone(), copy: withNotes ? 'team' : 'outside' } },
     { enabled: !!id },
   );
   if (!id) return null;
@@ -48,6 +50,12 @@ export function SignOffPanel({ projectId }: { projectId: string }) {
         }))}
         value={id}
         onChange={setChosenId}
+      />
+      <ToggleRow
+        label={t('history.withNotes')}
+        hint={t('history.withNotesHint')}
+        value={withNotes}
+        onChange={setWithNotes}
       />
       {error && !data && (
         <Banner

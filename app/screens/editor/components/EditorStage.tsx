@@ -1,5 +1,5 @@
-import { memo, useMemo, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { changeText } from '@core/editing/items';
 import type { TeamComment } from '@core/review/comment.schema';
 import type { TextItem } from '@core/timeline/timeline.schema';
@@ -7,37 +7,20 @@ import { palettes } from '@design/tokens';
 import { CommentDrawing } from '@features/comments/CommentLayer';
 import { PreviewPlayer } from '@features/player/PreviewPlayer';
 import { TitleHandles } from '@features/stage/TitleHandles';
-import { useEditor, useEditorSession, useSources } from '../editorContext';
+import { useEditor, useEditorSession } from '../editorContext';
+import { usePlayables } from '../hooks/usePlayables';
 
-// Phones decode HEVC and HDR, so they need not wait for the proxy.
-const playsOriginals = Platform.OS !== 'web';
+interface Props {
+  baseId: string;
+  comment: TeamComment | undefined;
+}
 
-export const EditorStage = memo(function EditorStage({ comment }: { comment: TeamComment | undefined }) {
+export const EditorStage = memo(function EditorStage({ baseId, comment }: Props) {
   const { projectId, store, playback, readOnly } = useEditorSession();
   const timeline = useEditor((state) => state.timeline);
   const selectedId = useEditor(({ selection }) => (selection?.kind === 'text' ? selection.id : undefined));
   const comparingColor = useEditor((state) => state.comparingColor);
-  const { assets, speech } = useSources();
-
-  const media = useMemo(
-    () =>
-      Object.fromEntries(
-        [...assets].map(([id, { playUrl, originalUrl, durationMs }]) => [
-          id,
-          { url: playUrl ?? (playsOriginals ? originalUrl : null) ?? undefined, durationMs: durationMs ?? 0 },
-        ]),
-      ),
-    [assets],
-  );
-  const voices = useMemo(
-    () =>
-      Object.fromEntries(
-        [...speech].flatMap(([id, { url, durationMs }]) =>
-          url && durationMs ? [[id, { url, durationMs }]] : [],
-        ),
-      ),
-    [speech],
-  );
+  const { media, voices } = usePlayables(baseId);
 
   const { select, edit, endRun, tryEdit, settle } = store.getState();
   const dragged = useRef<Partial<TextItem>>({});

@@ -92,7 +92,7 @@ export function Workspace({ base, importer }: Props) {
     >
       <View style={styles.upper}>
         {wide && toolBar}
-        <EditorStage comment={selected} />
+        <EditorStage baseId={base.id} comment={selected} />
         {wide && panel && (
           <View role="region" aria-label={t(`tool.${panel}`)} style={styles.sidePanel}>
             <Text role="heading" aria-level={2} variant="subtitle" style={styles.sideTitle}>

@@ -4,6 +4,7 @@ import { sameData } from '@core/drafts/sameData';
 import type { Span } from '@core/sound/gain';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { useEditor, useSources } from '../editorContext';
+import { labelledWidth } from './BarLabel';
 import { BarGroup, BarPlace } from './barParts';
 import { ClipBar } from './ClipBar';
 import { MusicBar, SpeechBar, TextBar } from './ItemBars';
@@ -46,14 +47,15 @@ function groupsOf(bars: Bar[]) {
 
 /** Draws only the bars near the view. */
 export const Bars = memo(function Bars({ timeline, layout }: { timeline: Timeline; layout: TimelineLayout }) {
-  const { from, to, scale } = useDrawnRange();
+  const { from, to, edgeBefore, scale } = useDrawnRange();
   const selection = useEditor((state) => state.selection);
   const { assets, speech } = useSources();
   const speechSpans = useSpeechSpans(layout);
 
   function draw(bar: Bar, left: number, width: number) {
     const { kind, id, index, endMs, height } = bar;
-    const box = { width, height, selected: isSelected(bar, selection) };
+    const cutLeft = left < edgeBefore && width >= 2 * labelledWidth ? left : undefined;
+    const box = { width, height, selected: isSelected(bar, selection), cutLeft };
     const window = { from: Math.max(0, from - left), to: Math.min(width, to - left), scale };
 
     const clip = kind === 'clip' && timeline.clips[index];

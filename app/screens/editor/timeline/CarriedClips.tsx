@@ -6,7 +6,7 @@ import type { Clip } from '@core/timeline/timeline.schema';
 import { themedStyles } from '@design/theme';
 import { radius, raisedShadow, space } from '@design/tokens';
 import { useEditor, useEditorSession, useSources } from '../editorContext';
-import { BarLabel } from './BarFrame';
+import { BarLabel } from './BarLabel';
 import { carriedTileStep } from './drags';
 import { FilmTile } from './FilmTile';
 import { laneLooks } from './laneLooks';

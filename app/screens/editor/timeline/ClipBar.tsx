@@ -5,7 +5,8 @@ import type { Filmstrip, MediaAsset } from '@core/api/media.routes';
 import { clipGain } from '@core/sound/gain';
 import type { Clip } from '@core/timeline/timeline.schema';
 import { preciseTime } from '../preciseTime';
-import { BarFrame, BarLabel, labelledWidth, type BarBox, type BarWindow } from './BarFrame';
+import { BarFrame, type BarBox, type BarWindow } from './BarFrame';
+import { BarLabel, labelledWidth } from './BarLabel';
 import { FilmTile } from './FilmTile';
 import { labelBacking } from './laneLooks';
 import { useWaveform } from './useWaveform';
@@ -54,6 +55,7 @@ const ClipFace = memo(function ClipFace({
   width,
   height,
   selected,
+  cutLeft,
   ...window
 }: Omit<Props, 'number'>) {
   const roomy = width >= labelledWidth;
@@ -63,7 +65,7 @@ const ClipFace = memo(function ClipFace({
     <>
       {asset?.filmstrip && tilesOf(asset.filmstrip, clip, window, height)}
       {roomy && asset?.hasAudio && <ClipSound clip={clip} asset={asset} {...window} />}
-      {roomy && !!(words || mark) && <BarLabel plate icon={mark} text={words} />}
+      {roomy && !!(words || mark) && <BarLabel plate icon={mark} text={words} cutLeft={cutLeft} />}
     </>
   );
 });

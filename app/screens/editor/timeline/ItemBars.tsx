@@ -4,7 +4,8 @@ import type { MediaAsset } from '@core/api/media.routes';
 import type { SpeechAudio } from '@core/api/speech.routes';
 import { gainAt, musicCurves, musicPositionMs, type Span } from '@core/sound/gain';
 import type { Music, SpeechItem, TextItem } from '@core/timeline/timeline.schema';
-import { BarFrame, BarLabel, labelledWidth, type BarBox, type BarWindow } from './BarFrame';
+import { BarFrame, type BarBox, type BarWindow } from './BarFrame';
+import { BarLabel, labelledWidth } from './BarLabel';
 import { laneLooks } from './laneLooks';
 import { useWaveform } from './useWaveform';
 import { WaveformStrip } from './WaveformStrip';
@@ -20,7 +21,7 @@ export const TextBar = memo(function TextBar({
   const words = oneLine(content);
   return (
     <BarFrame kind="text" id={id} label={t('timeline.text', { words })} {...box}>
-      {box.width >= labelledWidth && <BarLabel text={words} />}
+      {box.width >= labelledWidth && <BarLabel text={words} cutLeft={box.cutLeft} />}
     </BarFrame>
   );
 });
@@ -42,7 +43,9 @@ export const SpeechBar = memo(function SpeechBar({ id, text, status, ...box }: S
   const shown = status === 'failed' ? t('timeline.speechFailed', { words }) : words;
   return (
     <BarFrame kind="speech" id={id} label={t('timeline.speech', { words: shown })} {...box}>
-      {box.width >= labelledWidth && <BarLabel icon={speechIcons[status]} text={shown} />}
+      {box.width >= labelledWidth && (
+        <BarLabel icon={speechIcons[status]} text={shown} cutLeft={box.cutLeft} />
+      )}
     </BarFrame>
   );
 });
@@ -74,7 +77,9 @@ export function MusicBar({ music, asset, videoMs, speech, from, to, scale, ...bo
   return (
     <BarFrame kind="music" id="music" label={t('timeline.music', { name })} {...box}>
       {waveform && <WaveformStrip {...{ waveform, from, to, scale, soundAt }} height={box.height - 2} />}
-      {box.width >= labelledWidth && <BarLabel plate icon={laneLooks.music.icon} text={name} />}
+      {box.width >= labelledWidth && (
+        <BarLabel plate icon={laneLooks.music.icon} text={name} cutLeft={box.cutLeft} />
+      )}
     </BarFrame>
   );
 }

@@ -10,5 +10,6 @@ export function useDrawnRange() {
   const from = useStore(viewport, ({ scrollX }) => (Math.floor(scrollX / step) - 1) * step);
   const width = useStore(viewport, (state) => state.width);
   const scale = useStore(viewport, (state) => state.scale);
-  return { from, to: from + width + 3 * step, scale };
+  // The view's left edge lies somewhere before `edgeBefore`.
+  return { from, to: from + width + 3 * step, edgeBefore: from + 2 * step, scale };
 }

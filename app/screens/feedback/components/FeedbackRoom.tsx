@@ -5,6 +5,7 @@ import type { Version } from '@core/api/projects.routes';
 import { canvasRatio } from '@core/timeline/canvas';
 import { themedStyles } from '@design/theme';
 import { size } from '@design/tokens';
+import { useApproverWatching } from '@features/approvals/useApproverWatching';
 import { CommentLayer } from '@features/comments/CommentLayer';
 import { pinsOf, showComment, thumbnailsOf } from '@features/comments/marks';
 import { useSideBySide } from '@features/comments/useSideBySide';
@@ -34,6 +35,7 @@ export function FeedbackRoom({ version, playback, firstCommentId }: Props) {
   const { id, projectId, streamUrl, durationMs, timeline } = version;
   const ratio = canvasRatio(timeline.canvas);
   const { comments, threads } = useComments(id);
+  useApproverWatching(projectId, id, playback);
   const composer = useNoteComposer(projectId, playback, version);
   const drawing = useStore(composer.store, (state) => state.drawing);
 

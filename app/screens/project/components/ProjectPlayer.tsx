@@ -4,17 +4,25 @@ import { useWindowDimensions, View } from 'react-native';
 import { canvasRatio } from '@core/timeline/canvas';
 import { useTheme } from '@design/theme';
 import { useApi } from '@features/api/hooks';
+import { useApproverWatching } from '@features/approvals/useApproverWatching';
 import { StreamPlayer } from '@features/player/StreamPlayer';
 import { usePlayback } from '@features/player/usePlayback';
 
 const transportHeight = 80;
 
-/** Without `maxHeight` it fills its parent. */
-export function ProjectPlayer({ versionId, maxHeight }: { versionId: string; maxHeight?: number }) {
+interface Props {
+  projectId: string;
+  versionId: string;
+  /** Without it the player fills its parent. */
+  maxHeight?: number;
+}
+
+export function ProjectPlayer({ projectId, versionId, maxHeight }: Props) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const playback = usePlayback();
   const version = useApi('GET /versions/:id', { params: { id: versionId } }).data;
+  useApproverWatching(projectId, versionId, playback);
   useFocusEffect(useCallback(() => () => playback.pause(), [playback]));
 
   const ratio = version ? canvasRatio(version.timeline.canvas) : 1;

@@ -86,7 +86,7 @@ export function NamePrompt({ review: { title, version, locked, personalFor }, on
           >{`${t('common:version', { number: version.number })} · ${formatTimecode(version.durationMs)}`}</Text>
         )}
         <Text color="muted" center>
-          {t(locked ? 'join.lockedHint' : 'join.invitation')}
+          {t(locked ? 'join.lockedHint' : personalFor === null ? 'join.invitation' : 'join.approval')}
         </Text>
       </View>
       <TextField

@@ -1,24 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
-import { Button } from '@components/Button';
-import { Dialog } from '@components/Dialog';
-import { TextField } from '@components/TextField';
-import { limits } from '@core/limits';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { TextField } from './TextField';
 
 interface Props {
   title: string;
   label: string;
   initial: string;
   rule: ZodType<string>;
+  /** Shown while the rule is broken. */
+  ruleWords: string;
   saving: { isPending: boolean; error: Error | null };
   onSave: (line: string) => void;
   onClose: () => void;
 }
 
-/** Asks for a name. */
-export function LineDialog({ title, label, initial, rule, saving, onSave, onClose }: Props) {
-  const { t } = useTranslation(['account', 'common']);
+/** Asks for one line, such as a name or a title. */
+export function LineDialog({ title, label, initial, rule, ruleWords, saving, onSave, onClose }: Props) {
+  const { t } = useTranslation();
   const [typed, setTyped] = useState(initial);
   const { data: line } = rule.safeParse(typed);
   const save = () => line && !saving.isPending && onSave(line);
@@ -29,14 +30,8 @@ export function LineDialog({ title, label, initial, rule, saving, onSave, onClos
       title={title}
       onClose={onClose}
       buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
-        <Button
-          key="save"
-          label={t('common:save')}
-          disabled={!line}
-          busy={saving.isPending}
-          onPress={save}
-        />,
+        <Button key="cancel" variant="secondary" label={t('cancel')} onPress={onClose} />,
+        <Button key="save" label={t('save')} disabled={!line} busy={saving.isPending} onPress={save} />,
       ]}
     >
       <TextField
@@ -46,7 +41,7 @@ export function LineDialog({ title, label, initial, rule, saving, onSave, onClos
         onSubmitEditing={save}
         autoFocus
         selectTextOnFocus
-        error={line ? saving.error?.message : t('nameRule', { max: limits.personNameLength })}
+        error={line ? saving.error?.message : ruleWords}
       />
     </Dialog>
   );

@@ -1,0 +1,6 @@
+export interface DateTimeFieldProps {
+  label: string;
+  value: Date;
+  earliest: Date;
+  onChange: (moment: Date) => void;
+}
