@@ -72,13 +72,21 @@ test('a teammate is invited, removed, leaves, and inherits a project', async ({
 
   const theirs = await openPage(desktop);
   const mate = await signIn(theirs, server, 'mate@example.com');
-  await expect(button(theirs, /^Autumn menu/)).toBeVisible();
+  await button(theirs, 'Decline the invitation to Autumn menu').click();
+  await expect(button(page, 'Withdraw the invitation to mate@example.com')).toBeHidden();
+  const inviteAndJoin = async () => {
+    await invite();
+    await button(theirs, 'Join Autumn menu').click();
+    await expect(button(theirs, /^Autumn menu/)).toBeVisible();
+  };
+
+  await inviteAndJoin();
   await button(page, 'Manage mate').click();
   await button(page, 'Remove from project').click();
   await button(page, 'Remove').click();
   await expect(theirs.getByText('No projects yet')).toBeVisible();
 
-  await invite();
+  await inviteAndJoin();
   await expect(button(page, 'Manage mate')).toBeVisible();
   await theirs.goto(teamPage);
   await button(theirs, 'Leave this project').click();
@@ -86,7 +94,7 @@ test('a teammate is invited, removed, leaves, and inherits a project', async ({
   await expect(theirs.getByText('No projects yet')).toBeVisible();
   await expect(button(page, 'Manage mate')).toBeHidden();
 
-  await invite();
+  await inviteAndJoin();
   await button(page, 'Manage mate').click();
   await button(page, 'Make owner').click();
   await button(page, 'Hand over').click();

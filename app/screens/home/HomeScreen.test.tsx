@@ -36,6 +36,20 @@ test('a row shows the version, the edited time and unread comments; a member can
   expect(screen.queryByText('Delete')).toBeNull();
 });
 
+test('an invitation waits for an answer', async () => {
+  const invitation = { id: 'asked', title: 'Winter menu', ownerName: 'Mate', ownerEmail: 'mate@example.com' };
+  let [invitations, projects] = [[invitation], []];
+  showHome(() => listOf(projects), {
+    'GET /account/invitations': () => listOf(invitations),
+    'POST /account/invitations/asked/accept': () => {
+      [invitations, projects] = [[], [project({ title: 'Winter menu' })]];
+    },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Join Winter menu' }));
+  await screen.findByText('v3 · 00:30 · Edited 3 days ago');
+  await waitFor(() => expect(screen.queryByText(/invited you/)).toBeNull());
+});
+
 test('of 1,000 projects, only those near the top are drawn', async () => {
   showHome(listOf(Array.from({ length: 1000 }, (_, n) => project({ id: `p${n}`, title: `Project ${n}` }))));
   await screen.findByText('Project 0');

@@ -18,6 +18,7 @@ import type { PickedFile } from '@features/uploads/pickedFile';
 import { pickVideo } from '@features/uploads/pickers';
 import { useDroppedFile } from '@features/uploads/useDroppedFile';
 import { VideoDropZone } from '@features/uploads/VideoDropZone';
+import { Invitations } from './Invitations';
 import { ProjectRow } from './ProjectRow';
 import { useProjectActions } from './useProjectActions';
 import { useProjectList } from './useProjectList';
@@ -72,6 +73,7 @@ export default function HomeScreen() {
         )
       }
     >
+      <Invitations />
       {hasProjects && (
         <View style={styles.filters}>
           <TextField

@@ -16,11 +16,19 @@ const teamSchema = z.object({
   members: z.array(memberSchema),
   invitations: z
     .array(z.object({ id: uuid, email: z.string(), createdAt: timestamp }))
-    .describe('People who join when they create their account'),
+    .describe('People who have not answered yet'),
 });
 
 const sharedProject = z.object({ id: uuid, title: z.string(), members: z.array(memberSchema) });
 export type SharedProject = z.input<typeof sharedProject>;
+
+const receivedInvitation = z.object({
+  id: uuid,
+  projectId: uuid,
+  title: z.string(),
+  ownerName: z.string(),
+  ownerEmail: z.string(),
+});
 
 const asOwner = { member: 'project', role: 'owner' } as const;
 
@@ -31,12 +39,23 @@ export const teamRoutes = defineRoutes({
     response: teamSchema,
   },
   'POST /projects/:id/invitations': {
-    summary: 'Invite someone by email; with an account, they are a member at once',
+    summary: 'Invite someone by email; they are a member once they accept',
     access: asOwner,
     body: z.object({ email: emailAddress }),
     response: teamSchema,
   },
   'DELETE /projects/:id/invitations/:invitationId': { summary: 'Withdraw an invitation', access: asOwner },
+  'GET /account/invitations': {
+    summary: 'Open invitations to your address, the newest first',
+    access: 'user',
+    response: listOf(receivedInvitation),
+  },
+  'POST /account/invitations/:id/accept': {
+    summary: 'Join the project',
+    access: 'user',
+    response: z.object({ projectId: uuid }),
+  },
+  'DELETE /account/invitations/:id': { summary: 'Decline an invitation', access: 'user' },
   'DELETE /projects/:id/members/:userId': { summary: 'Remove a member', access: asOwner },
   'POST /projects/:id/leave': {
     summary: 'Leave a project that you do not own',

@@ -41,12 +41,17 @@ async function closeOwnProjects({ events }: Services, tx: Database, userId: stri
 }
 
 /** Ends every way in at once, frees the address for a new account, and leaves the rest to `eraseAccount`. */
-export async function closeAccount(services: Services, tx: Database, { id: userId }: UserRow): Promise<void> {
+export async function closeAccount(
+  services: Services,
+  tx: Database,
+  { id: userId, email }: UserRow,
+): Promise<void> {
   await tx
     .update(users)
     .set({ deleteRequestedAt: new Date(), email: `${userId}@deleted.invalid`, passwordHash: null })
     .where(eq(users.id, userId));
   await tx.delete(passkeys).where(eq(passkeys.userId, userId));
+  await tx.delete(invitations).where(eq(invitations.email, email));
   await endSessions(services, tx, userId);
   await closeOwnProjects(services, tx, userId);
   const memberships = await tx.select().from(projectMembers).where(eq(projectMembers.userId, userId));

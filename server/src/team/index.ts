@@ -5,7 +5,7 @@ import { found } from '../core/errors';
 import type { Database } from '../data/database';
 import { projectMembers, projects } from '../data/schema/projects';
 import { invitations } from '../data/schema/team';
-import { invite } from './invitations';
+import { acceptInvitation, closeInvitation, invitationsTo, invite, ownInvitation } from './invitations';
 import { handOver, listMembers, lockOwnProject, membership, removeMember } from './members';
 
 const teamOf = async (db: Database, projectId: string) => ({
@@ -40,9 +40,21 @@ export const team: Capability = (services) => ({
 
     router.transact('DELETE /projects/:id/invitations/:invitationId', async ({ tx, projectId, params }) => {
       const which = and(eq(invitations.projectId, projectId), eq(invitations.id, params.invitationId));
-      found(await tx.delete(invitations).where(which).returning());
-      await services.events.publish(tx, { type: 'project.updated', projectId });
+      await closeInvitation(services, tx, which);
     });
+
+    router.handle('GET /account/invitations', async ({ user }) => ({
+      items: await invitationsTo(services.db, user),
+      nextCursor: null,
+    }));
+
+    router.transact('POST /account/invitations/:id/accept', async ({ tx, user, params }) => ({
+      projectId: await acceptInvitation(services, tx, user, params.id),
+    }));
+
+    router.transact('DELETE /account/invitations/:id', ({ tx, user, params }) =>
+      closeInvitation(services, tx, ownInvitation(user, params.id)),
+    );
 
     router.transact('DELETE /projects/:id/members/:userId', async ({ tx, projectId, user, params }) => {
       await lockOwnProject(tx, projectId, user);

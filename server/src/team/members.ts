@@ -28,7 +28,7 @@ export const listMembers = (db: Database, which: SQL | undefined) =>
 export const membership = (projectId: string, userId: string) =>
   and(eq(projectMembers.projectId, projectId), eq(projectMembers.userId, userId));
 
-const lockProject = async (tx: Database, projectId: string) =>
+export const lockProject = async (tx: Database, projectId: string) =>
   found(await tx.select().from(projects).where(eq(projects.id, projectId)).for('no key update'));
 
 /** Changes to a team take turns, and the project may have been handed over while this one waited. */

@@ -5,7 +5,7 @@ import { goRound, joinLink } from '../support/loop';
 import { aText, createProject, makeVideo, saveVersion, upload } from '../support/projects';
 import { until } from '../support/until';
 import { useServer } from '../support/useServer';
-import { memberStage, teammate } from './team';
+import { addToTeam, memberStage, teammate } from './team';
 
 const server = useServer();
 
@@ -33,11 +33,13 @@ test("deleting an account leaves nothing of it, and other people's projects whol
   await leaver.put('/account/push-token', { token: 'device-of-leaver', platform: 'ios' });
 
   const own = await goRound(leaver);
-  await leaver.post(`/projects/${own.project.id}/invitations`, { email: other.user.email });
+  await addToTeam(leaver, own.project, other);
   await leaver.post(`/projects/${own.project.id}/invitations`, { email: 'invited-by-leaver@example.com' });
   const unused = await upload(leaver, await makeVideo({ seconds: 1 }));
   const handed = await createProject(leaver, { title: 'Handed over', seconds: 1 });
-  await leaver.post(`/projects/${handed.project.id}/invitations`, { email: other.user.email });
+  await addToTeam(leaver, handed.project, other);
+  const unanswered = await createProject(other, { seconds: 1 });
+  await other.post(`/projects/${unanswered.project.id}/invitations`, { email: leaver.user.email });
   expect((await leaver.get('/account/shared-projects')).items).toHaveLength(2);
   await leaver.put(`/projects/${handed.project.id}/owner`, { userId: other.user.id });
 

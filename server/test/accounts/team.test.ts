@@ -19,21 +19,49 @@ async function newProject() {
 const roles = async (client, path) =>
   (await client.get(`${path}/team`)).members.map(({ userId, role }) => [userId, role]);
 
-test('an invited address joins when it signs up, unless the invitation was withdrawn', async () => {
+test('an invited address signs up and joins, unless the invitation was withdrawn', async () => {
   const { project, version, path } = await newProject();
   const [email, dropped] = [addressOf('new'), addressOf('dropped')];
   await owner.post(`${path}/invitations`, { email: ` ${email.toUpperCase()} ` });
   const { invitations } = await owner.post(`${path}/invitations`, { email: dropped });
   await owner.delete(`${path}/invitations/${invitations.find((one) => one.email === dropped).id}`);
   const mail = await until(async () => (await server.mailsTo(email))[0]);
-  expect(mail.text).toContain(`${server.url}/app/projects/${project.id}`);
+  expect(mail.text).toContain(`${server.url}/app`);
 
   const member = await server.signIn(email);
+  const [{ id }] = (await member.get('/account/invitations')).items;
+  expect(await member.post(`/account/invitations/${id}/accept`)).toEqual({ projectId: project.id });
   expect((await member.get('/projects')).items).toMatchObject([{ id: project.id, role: 'member' }]);
   expect((await saveVersion(member, version, { texts: [aText()] })).number).toBe(2);
   expect((await member.call('DELETE', path)).status).toBe(403);
   expect((await owner.get(`${path}/team`)).invitations).toEqual([]);
-  expect((await (await server.signIn(dropped)).get('/projects')).items).toEqual([]);
+  expect((await (await server.signIn(dropped)).get('/account/invitations')).items).toEqual([]);
+});
+
+test('an invitation makes nobody a member, and only its addressee answers it', async () => {
+  const { project, path } = await newProject();
+  const [invited, stranger] = [await server.signIn(), await server.signIn()];
+  const socket = await server.socket({ token: invited.token });
+  await owner.post(`${path}/invitations`, { email: invited.user.email });
+  await socket.next('account.updated');
+  socket.close();
+  await server.signIn(invited.user.email);
+
+  expect(await roles(owner, path)).toEqual([[owner.user.id, 'owner']]);
+  expect((await invited.call('GET', path)).status).toBe(404);
+  expect((await owner.call('PUT', `${path}/owner`, { userId: invited.user.id })).status).toBe(400);
+  const { items } = await invited.get('/account/invitations');
+  expect(items).toMatchObject([
+    { projectId: project.id, title: project.title, ownerEmail: owner.user.email },
+  ]);
+
+  const invitation = `/account/invitations/${items[0].id}`;
+  expect((await stranger.call('POST', `${invitation}/accept`)).status).toBe(404);
+  expect((await stranger.call('DELETE', invitation)).status).toBe(404);
+  await invited.delete(invitation);
+  expect((await invited.call('POST', `${invitation}/accept`)).status).toBe(404);
+  expect((await owner.get(`${path}/team`)).invitations).toEqual([]);
+  expect((await invited.get('/projects')).items).toEqual([]);
 });
 
 test('an invitation that cannot work says why', async () => {

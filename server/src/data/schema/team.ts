@@ -2,7 +2,7 @@ import { index, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { momentNow, primaryId } from './columns';
 import { inProject } from './projects';
 
-/** For an address that has no account yet. */
+/** Open until the account with that address accepts or declines it. */
 export const invitations = pgTable(
   'invitations',
   { id: primaryId(), projectId: inProject(), email: text().notNull(), createdAt: momentNow() },
