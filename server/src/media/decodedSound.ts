@@ -7,6 +7,7 @@ import { assetKey, inScratchFolder } from './assetFiles';
 import { findAsset } from './assetRecords';
 import { guardedInput, runFfmpeg, streamFfmpeg } from './ffmpeg';
 import { soundFromZero } from './picture';
+import { hasFalseClock } from './probeDecoding';
 
 /** Two channels of 16 bits. */
 export const bytesPerSample = 4;
@@ -35,7 +36,9 @@ function writeSamples(
     { signal },
   );
   const filters = [
-    soundFromZero({ ...facts, zeroUs: facts.zeroUs + leadSeconds * 1e6 }),
+    hasFalseClock(facts.container)
+      ? 'asetpts=N/SR/TB'
+      : soundFromZero({ ...facts, zeroUs: facts.zeroUs + leadSeconds * 1e6 }),
     // ffmpeg's own upmix is 3 dB quieter than players play mono.
     ...(isMono ? ['pan=stereo|c0=c0|c1=c0'] : []),
     // A clip may end up to a frame past the measured length.

@@ -5,7 +5,7 @@ import { frameAt, secondsOfFrame } from '@core/timeline/frames';
 import { formatTimecode } from '@core/timeline/timecode';
 import { guardedInput } from './ffmpeg';
 import { inputFrom } from './picture';
-import { decodePictures } from './probeDecoding';
+import { decodePictures, decodeSoundLength, hasFalseClock } from './probeDecoding';
 import { choosePicture, chooseSound, colorOf, liesOnItsSide, readHeader } from './probeHeader';
 import type { StreamHeader } from './probeHeader';
 import { scanPackets, type Track } from './probePackets';
@@ -13,7 +13,7 @@ import { MediaRefusal } from './probeRefusal';
 
 const timeLimitMs = 120_000;
 /** Encoders pad a track a little, so a recording of exactly the limit measures slightly more. */
-const lengthGraceMs = 500;
+const longestMs = limits.videoMs + 500;
 /** A picture that starts this soon after the sound is late only by the recorder's start-up. */
 const startUpSeconds = 0.1;
 const keyframeSpacingSeconds = 0.5;
@@ -54,11 +54,17 @@ export async function probeMedia(
   const common = { container, hasAudio: sound !== undefined, sound };
 
   if (!video || !first) {
-    if (video || !soundTrack || soundStart === undefined) throw new MediaRefusal('damaged');
+    if (video || !audio || !soundTrack || soundStart === undefined) throw new MediaRefusal('damaged');
     if (clockRestarts(soundTrack)) throw new MediaRefusal('joined');
     // Packets before the stream's start hold the encoder's warm-up.
-    const zero = Math.max(soundStart, audio?.start_time ?? 0);
-    const durationMs = checkLength(soundTrack.end - zero);
+    const zero = Math.max(soundStart, audio.start_time);
+    let seconds = soundTrack.end - zero;
+    if (hasFalseClock(container)) {
+      const counted = await decodeSoundLength(path, audio, longestMs / 1000, options);
+      // Past the limit the count is cut short, and the refusal names the better estimate.
+      seconds = counted * 1000 > longestMs ? Math.max(counted, seconds) : counted;
+    }
+    const durationMs = checkLength(seconds);
     return { ...common, durationMs, width: 0, height: 0, fps: 30, zeroUs: microseconds(zero) };
   }
 
@@ -118,7 +124,7 @@ export async function probeMedia(
 
 function checkLength(seconds: number): number {
   const ms = Math.round(seconds * 1000);
-  if (ms > limits.videoMs + lengthGraceMs)
+  if (ms > longestMs)
     throw new MediaRefusal('tooLong', { length: formatTimecode(ms + 500), minutes: limits.videoMs / 60_000 });
   return ms;
 }

@@ -1,4 +1,4 @@
-import { FfmpegFailure, runFfmpeg, type RunOptions } from './ffmpeg';
+import { FfmpegFailure, guardedInput, runFfmpeg, streamFfmpeg, type RunOptions } from './ffmpeg';
 import type { StreamHeader } from './probeHeader';
 import { MediaRefusal } from './probeRefusal';
 
@@ -35,4 +35,31 @@ export async function decodePictures(
   const [, pts, scan] =
     [...log.matchAll(/^\[Parsed_showinfo.*\] n: *\d+ pts: *(-?\d+) .* i:([PTB]) /gm)].at(-1) ?? [];
   return pts === undefined ? undefined : { seconds: Number(pts) / 1e6, interlaced: scan !== 'P' };
+}
+
+/** Raw AAC has no clock, and ffmpeg makes one up from the first sample rate, even where the rate changes. */
+export const hasFalseClock = (container: string): boolean => container === 'aac';
+
+/** The length of a sound, by counting its decoded samples. It stops counting past `enoughSeconds`. */
+export async function decodeSoundLength(
+  path: string,
+  audio: StreamHeader,
+  enoughSeconds: number,
+  options: RunOptions,
+): Promise<number> {
+  const bytesPerSecond = 8000;
+  const output = ['-max_error_rate', '1', '-ar', String(bytesPerSecond), '-ac', '1', '-f', 'u8', '-'];
+  let seconds = 0;
+  try {
+    for await (const chunk of streamFfmpeg(
+      [...guardedInput(path), '-map', `0:${audio.index}`, ...output],
+      options,
+    ))
+      if ((seconds += chunk.length / bytesPerSecond) > enoughSeconds) break;
+  } catch (error) {
+    if (!(error instanceof FfmpegFailure) || error.reason !== 'failed') throw error;
+    throw new MediaRefusal('damaged');
+  }
+  if (seconds === 0) throw new MediaRefusal('damaged');
+  return seconds;
 }

@@ -133,6 +133,24 @@ test.for([
   expect(Math.abs(onsetMs(await soundOf(asset.playUrl)) - 1524)).toBeLessThan(10);
 });
 
+test.for([
+  [48_000, 16_000],
+  [16_000, 48_000],
+])('raw AAC that goes from %i to %i Hz keeps its length and timing', async ([first, second]) => {
+  // Whole numbers of AAC frames, and the encoder puts one more before each part.
+  const parts = await Promise.all(
+    [`anullsrc=r=${first}:cl=mono,atrim=0:1.024`, beepAt(1, 2.048, second)].map((source) =>
+      makeMedia('aac', ['-f', 'lavfi', '-i', source]),
+    ),
+  );
+  const path = join(server.dataDir, 'joined.aac');
+  writeFileSync(path, Buffer.concat(parts.map((part) => readFileSync(part))));
+  const { asset } = await add(path, 'audio');
+  const beepStartsMs = 1024 + 1024_000 / first + 1024_000 / second + 1000;
+  expect(Math.abs(asset.durationMs - (beepStartsMs + 1048))).toBeLessThan(30);
+  expect(Math.abs(onsetMs(await soundOf(asset.playUrl)) - beepStartsMs)).toBeLessThan(10);
+});
+
 test.for([48_000, 32_000])('Ogg tracks in a chain are refused, not cut short (then %i Hz)', async (rate) => {
   const links = await Promise.all(
     [beepAt(0, 1, 48_000), beepAt(0.5, 1.5, rate)].map((source) =>
