@@ -18,7 +18,9 @@ export function useServerField() {
     const origin = originOf(typed);
     const health = origin && (await api('GET /health', { origin }).catch(() => undefined));
     const found = !!health && 'pendingJobs' in health;
-    setError(found ? undefined : t(origin ? 'noServer' : 'badServer'));
+    // The system's refusal of plain HTTP looks like any other network failure.
+    const silence = origin?.startsWith('http:') ? 'noPlainServer' : 'noServer';
+    setError(found ? undefined : t(origin ? silence : 'badServer'));
     if (origin && found) await chooseServer(origin);
     return found;
   }
