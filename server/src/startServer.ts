@@ -15,6 +15,7 @@ import { serveWebApp } from './http/webApp';
 import { Events } from './realtime/events';
 import { serveSockets } from './realtime/socket';
 import { reviewPageHead } from './review/pageHead';
+import { threadReader } from './review/threadReader';
 import type { Services } from './services';
 
 async function startServices(settings: Settings, stopping: AbortSignal, onStop: OnStop): Promise<Services> {
@@ -66,7 +67,7 @@ export async function startServer(
   const app = await createHttpServer(services);
   const router = new Router(app, services);
   for (const part of parts) part.routes?.(router);
-  serveSockets(app, services);
+  serveSockets(app, services, threadReader(services));
   await serveWebApp(app, (token) => reviewPageHead(services, token));
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'

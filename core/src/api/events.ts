@@ -1,3 +1,5 @@
+import type { Comment } from '../review/comment.schema';
+
 /** Events that people are told about, by notification or in chat. */
 export const announcedEvents = [
   'comment.created',
@@ -42,14 +44,24 @@ export interface ProjectEvent {
   decision?: 'approve' | 'request_changes';
 }
 
-/** The first message on `/socket`: a session token, or a review link's token. */
-export type SocketHello = { token: string } | { linkToken: string };
+/** The first message on `/socket`: a session token, or a review link's token and, once they have one, the reviewer's. */
+export type SocketHello = { token: string } | { linkToken: string; reviewerToken?: string };
+
+/** One thread as the link's comment list now gives it to this reviewer. */
+export interface ThreadMessage {
+  type: 'review.thread';
+  /** The link's newest version, which `shown` refers to. */
+  versionId: string;
+  threadId: string;
+  comments: Comment[];
+}
 
 /**
  * `ready` follows the hello. `account.updated` means that the user's list of projects or settings changed.
- * Reviewers get only `review.updated`, which carries nothing, and then ask the API what they may see.
+ * Reviewers get `review.thread`, or else `review.updated`, which carries nothing: they then ask the API what they may see.
  */
-export type SocketMessage = ProjectEvent | { type: 'ready' | 'pong' | 'account.updated' | 'review.updated' };
+export type SocketMessage =
+  ProjectEvent | ThreadMessage | { type: 'ready' | 'pong' | 'account.updated' | 'review.updated' };
 
 /** After these the client must not reconnect. */
 export const socketCloseCodes = { signedOut: 4401, linkInactive: 4410 } as const;

@@ -20,3 +20,11 @@ export function threadsOf<Item extends Threadable>(comments: Item[]): Thread<Ite
     (a, b) => a.comment.shown.timeMs - b.comment.shown.timeMs || byAge(a.comment, b.comment),
   );
 }
+
+export const threadIdOf = ({ id, parentId }: Pick<Comment, 'id' | 'parentId'>): string => parentId ?? id;
+
+/** The list with all of one thread replaced. */
+export const withThread = (list: Comment[], threadId: string, comments: Comment[]): Comment[] => [
+  ...list.filter((comment) => threadIdOf(comment) !== threadId),
+  ...comments,
+];

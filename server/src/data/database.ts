@@ -22,10 +22,12 @@ export function connectDatabase(connectionString: string, log: Logger) {
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log.warn({ err: error }, 'lost a database connection'));
   const db: Database = drizzle(pool, naming);
+  const connections = new WeakMap<pg.PoolClient, Database>();
   // Drizzle keeps a connection for ever if it breaks at BEGIN, so a database restart could drain the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    const connection: Database = drizzle(client, naming);
+    const connection = connections.get(client) ?? drizzle(client, naming);
+    connections.set(client, connection);
     return connection.transaction(work, config).finally(() => client.release());
   };
   return { db, close: () => pool.end() };

@@ -77,8 +77,7 @@ export class Router {
       url,
       schema: schemaOf(spec),
       onRequest: async (request) => {
-        const origin = services.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-        callers.set(request, await identify(services, spec.access, request, origin));
+        callers.set(request, await identify(services, spec.access, request));
         const params = Object.entries(request.params as Record<string, string>);
         if (params.some(([name, value]) => /^id$|Id$/.test(name) && !z.guid().safeParse(value).success))
           throw notFound();

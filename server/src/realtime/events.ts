@@ -1,16 +1,24 @@
 import type { ProjectEvent } from '@core/api/events';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../data/database';
+import { prepared } from '../data/prepared';
 import { projects } from '../data/schema/projects';
 import { defineTopic, type Signals } from '../data/signals';
 
 export type EventSubscriber = (tx: Database, event: ProjectEvent) => Promise<void>;
 
 export const projectEventTopic = defineTopic<ProjectEvent>('project-event');
-export const linkChangedTopic = defineTopic<{ linkId: string }>('link-changed');
+export const linkChangedTopic = defineTopic<{ linkId: string; threadId?: string }>('link-changed');
 export const accountChangedTopic = defineTopic<{ userId: string }>('account-changed');
 
 const excerptLength = 200;
+
+const titleById = prepared((db) =>
+  db
+    .select({ title: projects.title })
+    .from(projects)
+    .where(eq(projects.id, sql.placeholder('id'))),
+);
 
 /** Tells other capabilities and open sockets what happened. Pass the transaction: sockets hear once it commits. */
 export class Events {
@@ -24,10 +32,7 @@ export class Events {
 
   /** For the project's members only. */
   async publish(tx: Database, details: Omit<ProjectEvent, 'projectTitle'>): Promise<void> {
-    const [project] = await tx
-      .select({ title: projects.title })
-      .from(projects)
-      .where(eq(projects.id, details.projectId));
+    const [project] = await titleById(tx).execute({ id: details.projectId });
     if (!project) return;
     const text = details.text && [...details.text].slice(0, excerptLength).join('');
     const event = { ...details, text, projectTitle: project.title };
@@ -35,9 +40,12 @@ export class Events {
     await this.signals.send(tx, projectEventTopic, event);
   }
 
-  /** Makes the links' open pages ask again what they may see, and closes those whose link is now inactive. */
-  async linksChanged(tx: Database, linkIds: string[]): Promise<void> {
-    for (const linkId of linkIds) await this.signals.send(tx, linkChangedTopic, { linkId });
+  /**
+   * Makes the links' open pages ask again what they may see, and closes those whose link is now inactive.
+   * If only one thread changed, name it: the pages are then sent that thread, and need not ask.
+   */
+  async linksChanged(tx: Database, linkIds: string[], threadId?: string): Promise<void> {
+    for (const linkId of linkIds) await this.signals.send(tx, linkChangedTopic, { linkId, threadId });
   }
 
   /** Makes the users' open apps refetch, and closes those whose session has ended. */

@@ -1,60 +1,55 @@
 import { socketCloseCodes } from '@core/api/events';
 import type { WebSocket } from '@fastify/websocket';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { prepared } from '../data/prepared';
 import { projectMembers } from '../data/schema/projects';
 import { signalsResumed } from '../data/signals';
-import { findActiveLink, findSession } from '../http/credentials';
+import { findSession } from '../http/credentials';
+import { originOf } from '../http/guards';
 import type { Services } from '../services';
 import { accountChangedTopic, linkChangedTopic, projectEventTopic } from './events';
-import { sendTo, SocketGroups } from './socketGroups';
+import { LinkPages, type ThreadReader } from './linkPages';
+import { sendTo, SocketGroups, tryAgainCode } from './socketGroups';
 
-const helloSchema = z.union([z.object({ token: z.string() }), z.object({ linkToken: z.string() })]);
+const helloSchema = z.union([
+  z.object({ token: z.string() }),
+  z.object({ linkToken: z.string(), reviewerToken: z.string().optional() }),
+]);
 const helloWithinMs = 10_000;
 const silenceLimitMs = 5 * 60_000;
-const longestTimerMs = 2 ** 31 - 1;
-const tryAgainCode = 1013;
+
+const membersOf = prepared((db) =>
+  db
+    .select({ userId: projectMembers.userId })
+    .from(projectMembers)
+    .where(eq(projectMembers.projectId, sql.placeholder('projectId'))),
+);
 
 /** `/socket`. The token comes in the first message, which keeps it out of the logs of proxies. */
-export function serveSockets(app: FastifyInstance, { db, signals, log }: Services): void {
-  const byUser = new SocketGroups();
-  const byLink = new SocketGroups();
+export function serveSockets(app: FastifyInstance, services: Services, readThread: ThreadReader): void {
+  const { db, signals } = services;
+  const byUser = new SocketGroups<string>();
+  const pages = new LinkPages(services, readThread);
 
-  const recheckLink = (linkId: string) =>
-    byLink.closeInvalid(linkId, (token) => findActiveLink(db, token), socketCloseCodes.linkInactive);
-
-  async function admit(socket: WebSocket, firstMessage: string): Promise<void> {
+  async function admit(socket: WebSocket, firstMessage: string, origin: string): Promise<void> {
     const hello = helloSchema.parse(JSON.parse(firstMessage));
-    if ('token' in hello) {
-      const session = await findSession(db, hello.token);
-      if (!session) return socket.close(socketCloseCodes.signedOut);
-      if (socket.readyState === socket.OPEN) byUser.add(session.user.id, socket, hello.token);
-    } else {
-      const link = await findActiveLink(db, hello.linkToken);
-      if (!link) return socket.close(socketCloseCodes.linkInactive);
-      if (socket.readyState === socket.OPEN) byLink.add(link.id, socket, hello.linkToken);
-      if (link.expiresAt) {
-        // The link may have been extended meanwhile, so the client is sent to ask again.
-        const waitMs = Math.min(link.expiresAt.getTime() - Date.now(), longestTimerMs);
-        const expiry = setTimeout(() => {
-          recheckLink(link.id)
-            .catch((error: unknown) => log.warn({ err: error }, 'could not check a link'))
-            .finally(() => socket.close(tryAgainCode));
-        }, waitMs).unref();
-        socket.once('close', () => clearTimeout(expiry));
-      }
-    }
+    if ('linkToken' in hello) return pages.admit(socket, { ...hello, origin });
+    const session = await findSession(db, hello.token);
+    if (!session) return socket.close(socketCloseCodes.signedOut);
+    if (socket.readyState === socket.OPEN) byUser.add(session.user.id, socket, hello.token);
     sendTo(socket, { type: 'ready' });
   }
 
-  app.get('/socket', { websocket: true, schema: { hide: true } }, (socket) => {
+  app.get('/socket', { websocket: true, schema: { hide: true } }, (socket, request) => {
+    const origin = originOf(services, request);
     let silence = setTimeout(() => socket.terminate(), helloWithinMs);
     socket.once('close', () => clearTimeout(silence));
     socket.once('message', (hello: Buffer) => {
       clearTimeout(silence);
       silence = setTimeout(() => socket.terminate(), silenceLimitMs);
-      admit(socket, String(hello)).catch(() => socket.close(tryAgainCode));
+      admit(socket, String(hello), origin).catch(() => socket.close(tryAgainCode));
       socket.on('message', () => {
         silence.refresh();
         sendTo(socket, { type: 'pong' });
@@ -65,27 +60,20 @@ export function serveSockets(app: FastifyInstance, { db, signals, log }: Service
   // Membership is read for each event, so a removed member hears nothing more.
   signals.on(projectEventTopic, async (event) => {
     if (byUser.isEmpty) return;
-    const members = await db
-      .select({ userId: projectMembers.userId })
-      .from(projectMembers)
-      .where(eq(projectMembers.projectId, event.projectId));
+    const members = await membersOf(db).execute({ projectId: event.projectId });
     for (const { userId } of members) byUser.send(userId, event);
   });
 
-  async function refreshLink({ linkId }: { linkId: string }): Promise<void> {
-    await recheckLink(linkId);
-    byLink.send(linkId, { type: 'review.updated' });
-  }
-
   async function refreshAccount({ userId }: { userId: string }): Promise<void> {
-    await byUser.closeInvalid(userId, (token) => findSession(db, token), socketCloseCodes.signedOut);
-    byUser.send(userId, { type: 'account.updated' });
+    for (const [socket, token] of byUser.of(userId))
+      if (await findSession(db, token)) sendTo(socket, { type: 'account.updated' });
+      else socket.close(socketCloseCodes.signedOut);
   }
 
-  signals.on(linkChangedTopic, refreshLink);
+  signals.on(linkChangedTopic, ({ linkId, threadId }) => pages.refresh(linkId, threadId));
   signals.on(accountChangedTopic, refreshAccount);
   signals.on(signalsResumed, async () => {
-    for (const linkId of byLink.ids) await refreshLink({ linkId });
+    for (const linkId of pages.linkIds) pages.refresh(linkId);
     for (const userId of byUser.ids) await refreshAccount({ userId });
   });
 }

@@ -1,6 +1,7 @@
 import type { SocketMessage } from '@core/api/events';
 import type { WebSocket } from '@fastify/websocket';
 
+export const tryAgainCode = 1013;
 const largestBacklogBytes = 1024 ** 2;
 
 export function sendTo(socket: WebSocket, message: SocketMessage): void {
@@ -9,9 +10,9 @@ export function sendTo(socket: WebSocket, message: SocketMessage): void {
   else socket.send(JSON.stringify(message));
 }
 
-/** Open sockets by user or by link, each with the token that it gave. */
-export class SocketGroups {
-  private readonly groups = new Map<string, Map<WebSocket, string>>();
+/** Open sockets by user or by link, each with what it said in its hello. */
+export class SocketGroups<Holder> {
+  private readonly groups = new Map<string, Map<WebSocket, Holder>>();
 
   get ids(): string[] {
     return [...this.groups.keys()];
@@ -21,28 +22,20 @@ export class SocketGroups {
     return this.groups.size === 0;
   }
 
-  add(id: string, socket: WebSocket, token: string): void {
-    const group = this.groups.get(id) ?? new Map<WebSocket, string>();
-    this.groups.set(id, group.set(socket, token));
+  add(id: string, socket: WebSocket, holder: Holder): void {
+    const group = this.groups.get(id) ?? new Map<WebSocket, Holder>();
+    this.groups.set(id, group.set(socket, holder));
     socket.once('close', () => {
       group.delete(socket);
       if (group.size === 0) this.groups.delete(id);
     });
   }
 
-  send(id: string, message: SocketMessage): void {
-    for (const socket of this.groups.get(id)?.keys() ?? []) sendTo(socket, message);
+  of(id: string): [WebSocket, Holder][] {
+    return [...(this.groups.get(id) ?? [])];
   }
 
-  /** Closes the group's sockets whose token no longer opens anything. */
-  async closeInvalid(
-    id: string,
-    isValid: (token: string) => Promise<unknown>,
-    closeCode: number,
-  ): Promise<void> {
-    const entries = [...(this.groups.get(id) ?? [])];
-    for (const token of new Set(entries.map(([, token]) => token)))
-      if (!(await isValid(token)))
-        for (const [socket, given] of entries) if (given === token) socket.close(closeCode);
+  send(id: string, message: SocketMessage): void {
+    for (const [socket] of this.of(id)) sendTo(socket, message);
   }
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { found } from '../core/errors';
 import { sha256 } from '../core/secrets';
 import type { Database } from '../data/database';
+import { prepared } from '../data/prepared';
 import { versions, type VersionRow } from '../data/schema/projects';
 import { linkVersions, shareLinks, type ShareLinkRow } from '../data/schema/review';
 import type { Services } from '../services';
@@ -39,7 +40,7 @@ export async function putVersionOnLink(services: Services, tx: Database, linkId:
   if (!added) return;
   const link = found(await tx.select().from(shareLinks).where(eq(shareLinks.id, linkId)));
   await announceLinkChange(services, tx, link);
-  const [newest] = await sentVersions(tx, linkId);
+  const newest = await newestSentVersion(tx, linkId);
   if (!link.personal && newest?.id === versionId) await mailNewVersion(services, tx, link, newest.number);
 }
 
@@ -58,9 +59,19 @@ const selectSent = (db: Database) =>
     .from(linkVersions)
     .innerJoin(versions, eq(versions.id, linkVersions.versionId));
 
+const onThatLink = eq(linkVersions.linkId, sql.placeholder('linkId'));
+const newestFirst = (db: Database) => selectSent(db).where(onThatLink).orderBy(desc(versions.number));
+const allSent = prepared(newestFirst);
+const newestSent = prepared((db) => newestFirst(db).limit(1));
+const oneSent = prepared((db) =>
+  selectSent(db).where(and(onThatLink, eq(versions.id, sql.placeholder('versionId')))),
+);
+
 /** All that a link shows, newest first. */
-export const sentVersions = (db: Database, linkId: string) =>
-  selectSent(db).where(eq(linkVersions.linkId, linkId)).orderBy(desc(versions.number));
+export const sentVersions = (db: Database, linkId: string) => allSent(db).execute({ linkId });
+
+export const newestSentVersion = async (db: Database, linkId: string) =>
+  (await newestSent(db).execute({ linkId })).at(0);
 
 /** Every version id that a reviewer names goes through here. */
 export async function requireSentVersion(
@@ -68,5 +79,5 @@ export async function requireSentVersion(
   linkId: string,
   versionId: string,
 ): Promise<VersionRow> {
-  return found(await selectSent(db).where(and(eq(linkVersions.linkId, linkId), eq(versions.id, versionId))));
+  return found(await oneSent(db).execute({ linkId, versionId }));
 }

@@ -4,16 +4,16 @@ import { findActiveLink } from '../http/credentials';
 import { linkViewer } from '../http/tickets';
 import { posterUrl } from '../render/addresses';
 import type { Services } from '../services';
-import { sentVersions } from './links';
+import { newestSentVersion } from './links';
 import { titleOf } from './projectTitle';
 
 /** Link-preview tags for `/r/<token>`, escaped; `undefined` for an inactive link. It records no visit. */
 export async function reviewPageHead(services: Services, token: string): Promise<string | undefined> {
   const { db, publicUrl } = services;
-  const link = await findActiveLink(db, token);
+  const link = (await findActiveLink(db, token))?.link;
   if (!link) return undefined;
   if (link.passcodeHash) return '';
-  const [version] = await sentVersions(db, link.id);
+  const version = await newestSentVersion(db, link.id);
   const tags = {
     'og:type': 'website',
     'og:title': await titleOf(db, link.projectId),

@@ -1,11 +1,12 @@
 import { commentPlacer } from '@core/review/commentPlacer';
 import { canvasRatio } from '@core/timeline/canvas';
-import { and, eq, inArray, max } from 'drizzle-orm';
+import { and, eq, inArray, max, sql } from 'drizzle-orm';
 import { found } from '../core/errors';
 import type { Database } from '../data/database';
+import { prepared } from '../data/prepared';
 import { versions, type VersionRow } from '../data/schema/projects';
 import { comments, linkVersions, shareLinks, type CommentRow } from '../data/schema/review';
-import type { CallerOf, UserCaller } from '../http/guards';
+import type { LinkCaller, UserCaller } from '../http/guards';
 import type { Viewer } from '../http/tickets';
 import { frameUrl } from '../render/addresses';
 import type { Services } from '../services';
@@ -19,8 +20,10 @@ async function placed(
   rows: CommentRow[],
   shownOn?: VersionRow,
 ) {
-  const versionIds = [...new Set(rows.map(({ versionId }) => versionId))];
-  const homes = (await db.select().from(versions).where(inArray(versions.id, versionIds))).map((version) => ({
+  const otherIds = [...new Set(rows.map(({ versionId }) => versionId))].filter((id) => id !== shownOn?.id);
+  const others =
+    otherIds.length > 0 ? await db.select().from(versions).where(inArray(versions.id, otherIds)) : [];
+  const homes = [...others, ...(shownOn ? [shownOn] : [])].map((version) => ({
     version,
     place: commentPlacer(version.timeline, (shownOn ?? version).timeline),
   }));
@@ -68,23 +71,28 @@ export async function presentToTeam(
   }));
 }
 
-/** The route's schema drops every column that is not meant for reviewers. */
-export async function presentToReviewer(
-  services: Services,
-  db: Database,
-  { link, reviewer, viewer }: CallerOf<'reviewer'>,
-  rows: CommentRow[],
-  shownOn?: VersionRow,
-) {
-  const sent = await db
+const sentNumbers = prepared((db) =>
+  db
     .select({ number: versions.number })
     .from(linkVersions)
     .innerJoin(versions, eq(versions.id, linkVersions.versionId))
-    .where(eq(linkVersions.linkId, link.id))
-    .orderBy(versions.number);
+    .where(eq(linkVersions.linkId, sql.placeholder('linkId')))
+    .orderBy(versions.number),
+);
+
+/** `commentSchema` then drops every column that is not meant for reviewers. */
+export async function presentToReviewer(
+  services: Services,
+  db: Database,
+  { link, reviewer, viewer }: Pick<LinkCaller, 'link' | 'reviewer' | 'viewer'>,
+  rows: CommentRow[],
+  shownOn?: VersionRow,
+) {
+  const anyFixed = rows.some(({ resolvedInNumber }) => resolvedInNumber !== null);
+  const sent = anyFixed ? await sentNumbers(db).execute({ linkId: link.id }) : [];
   return (await placed(services, db, viewer, rows, shownOn)).map((comment) => ({
     ...comment,
-    mine: comment.reviewerId === reviewer.id,
+    mine: comment.reviewerId === reviewer?.id,
     authorUserId: null,
     shareLinkId: comment.shareLinkId === link.id ? link.id : null,
     // To them a fix arrives with the first version that they are sent from then on.

@@ -9,7 +9,7 @@ import { comments, reviewers, viewings, type ReviewerRow } from '../data/schema/
 import type { Router } from '../http/router';
 import { posterUrl, streamUrl } from '../render/addresses';
 import type { Services } from '../services';
-import { sentVersions } from './links';
+import { newestSentVersion, sentVersions } from './links';
 import { requirePasscode } from './passcode';
 import { titleOf } from './projectTitle';
 import { recordViewing } from './viewings';
@@ -82,7 +82,7 @@ export function reviewerRoutes(router: Router, services: Services): void {
             .values({ ...identity, linkId: link.id })
             .returning(),
         );
-      const [newest] = await sentVersions(tx, link.id);
+      const newest = await newestSentVersion(tx, link.id);
       if (newest) await recordViewing(services, tx, reviewer, newest);
     });
     return { reviewerToken };

@@ -1,5 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { found } from '../core/errors';
 import type { Database } from '../data/database';
+import { prepared } from '../data/prepared';
 import type { VersionRow } from '../data/schema/projects';
 import { comments, viewings, type ReviewerRow } from '../data/schema/review';
 import type { Services } from '../services';
@@ -10,6 +12,26 @@ const progressSteps = 10;
 const viewingOf = (reviewer: ReviewerRow, version: VersionRow) =>
   and(eq(viewings.reviewerId, reviewer.id), eq(viewings.versionId, version.id));
 
+const saveViewing = prepared((db) =>
+  db
+    .insert(viewings)
+    .values({
+      reviewerId: sql.placeholder('reviewerId'),
+      versionId: sql.placeholder('versionId'),
+      watchedMs: sql.placeholder('watchedMs'),
+    })
+    .onConflictDoUpdate({
+      target: [viewings.reviewerId, viewings.versionId],
+      set: { watchedMs: sql`greatest(${viewings.watchedMs}, excluded.watched_ms)`, lastSeenAt: sql`now()` },
+    })
+    .returning({
+      // A subquery sees the table as it was before the statement.
+      beforeMs: sql<number | null>`(
+        select watched_ms from ${viewings} earlier
+        where (earlier.reviewer_id, earlier.version_id) = (${viewings}.reviewer_id, ${viewings}.version_id))`,
+    }),
+);
+
 export async function recordViewing(
   { events }: Services,
   tx: Database,
@@ -18,16 +40,10 @@ export async function recordViewing(
   playedMs = 0,
 ) {
   const watchedMs = Math.min(playedMs, version.durationMs);
-  const [before] = await tx.select().from(viewings).where(viewingOf(reviewer, version));
-  await tx
-    .insert(viewings)
-    .values({ reviewerId: reviewer.id, versionId: version.id, watchedMs })
-    .onConflictDoUpdate({
-      target: [viewings.reviewerId, viewings.versionId],
-      set: { watchedMs: sql`greatest(${viewings.watchedMs}, ${watchedMs})`, lastSeenAt: new Date() },
-    });
+  const values = { reviewerId: reviewer.id, versionId: version.id, watchedMs };
+  const { beforeMs } = found(await saveViewing(tx).execute(values));
   const step = (ms: number) => Math.floor((ms / version.durationMs) * progressSteps);
-  if (!before || step(watchedMs) > step(before.watchedMs))
+  if (beforeMs === null || step(watchedMs) > step(beforeMs))
     await events.publish(tx, { type: 'link.updated', projectId: version.projectId, itemId: reviewer.linkId });
 }
 

@@ -1,4 +1,5 @@
 import type { NewComment } from '@core/review/comment.schema';
+import { threadIdOf } from '@core/review/threads';
 import { formatTimecode } from '@core/timeline/timecode';
 import { and, eq, inArray, notExists, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -32,9 +33,11 @@ async function tellAudiences({ events }: Services, tx: Database, changed: Commen
     .select({ id: shareLinks.id })
     .from(shareLinks)
     .where(inArray(shareLinks.audienceId, audienceIds));
+  const [threadId, ...otherThreads] = new Set(changed.map(threadIdOf));
   await events.linksChanged(
     tx,
     links.map(({ id }) => id),
+    otherThreads.length === 0 ? threadId : undefined,
   );
 }
 

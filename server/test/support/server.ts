@@ -155,17 +155,21 @@ export class TestServer {
     });
   }
 
-  /** `hello` is `{token}` or `{linkToken}`. */
-  async socket(hello) {
+  /** `hello` is `{token}` or `{linkToken, reviewerToken}`. */
+  async socket(hello, onMessage?) {
     const socket = new WebSocket(`${this.url.replace('http', 'ws')}/socket`);
     const listener = {
       messages: [],
       closeCode: undefined,
       next: (type) =>
         until(() => listener.messages.find((message) => message.type === type), `a ${type} message`),
+      send: (text) => socket.send(text),
       close: () => socket.close(),
     };
-    socket.on('message', (data) => listener.messages.push(JSON.parse(String(data))));
+    socket.on('message', (data) => {
+      listener.messages.push(JSON.parse(String(data)));
+      onMessage?.(listener.messages.at(-1));
+    });
     socket.on('close', (code) => (listener.closeCode = code));
     await once(socket, 'open');
     socket.send(JSON.stringify(hello));

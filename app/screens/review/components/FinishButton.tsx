@@ -9,7 +9,8 @@ import type { Reviewer } from '@core/review/link.schema';
 import { errorMessage } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
 import type { Composer } from '@features/comments/useComposer';
-import { refreshReview, type LinkCall } from '../hooks/useReviewLink';
+import { refreshReview } from '../hooks/reviewCache';
+import type { LinkCall } from '../hooks/useReviewLink';
 import { MailSteps } from './MailSteps';
 
 interface Props {

@@ -6,7 +6,8 @@ import { TextField } from '@components/TextField';
 import { showToast } from '@components/toast';
 import { errorMessage } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
-import { refreshReview, type LinkCall } from '../hooks/useReviewLink';
+import { refreshReview } from '../hooks/reviewCache';
+import type { LinkCall } from '../hooks/useReviewLink';
 
 /** An address, then the code that was mailed to it. For the inside of a dialog. */
 export function MailSteps({ call, onDone }: { call: LinkCall; onDone: () => void }) {

@@ -6,7 +6,8 @@ import { TextField } from '@components/TextField';
 import { writeStored } from '@data/deviceStorage';
 import { errorMessage } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
-import { refreshReview, rememberedNameKey, type LinkCall } from '../hooks/useReviewLink';
+import { refreshReview } from '../hooks/reviewCache';
+import { rememberedNameKey, type LinkCall } from '../hooks/useReviewLink';
 
 /** For the inside of a dialog. */
 export function RenameStep({ call, before, onDone }: { call: LinkCall; before: string; onDone: () => void }) {

@@ -4,11 +4,9 @@ import type { Comment } from '@core/review/comment.schema';
 import { threadsOf } from '@core/review/threads';
 import type { ApiError } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
-import { queryClient } from '@features/api/queryClient';
 import type { Outgoing } from '@features/comments/useSending';
-import { refreshReview, type LinkCall } from './useReviewLink';
-
-const keyOf = ({ params }: LinkCall, versionId: string) => ['review', params.token, 'comments', versionId];
+import { changeComments, commentsKey, refreshReview } from './reviewCache';
+import type { LinkCall } from './useReviewLink';
 
 async function allComments(
   call: LinkCall,
@@ -27,7 +25,7 @@ async function allComments(
 /** The link's threads, placed on the version that is on screen. */
 export function useReviewComments(call: LinkCall, versionId: string) {
   const query = useQuery<Comment[], ApiError>({
-    queryKey: keyOf(call, versionId),
+    queryKey: commentsKey(call.params.token, versionId),
     queryFn: ({ signal }) => allComments(call, versionId, signal),
   });
   const threads = useMemo(() => threadsOf(query.data ?? []), [query.data]);
@@ -37,12 +35,15 @@ export function useReviewComments(call: LinkCall, versionId: string) {
     const at = (commentId: string) => ({ ...call, params: { ...call.params, commentId } });
     return {
       async post(body: Outgoing) {
-        const posted = await lightApi('POST /review/:token/comments', { ...call, body }).finally(
-          () => void refresh(),
+        const posted = await lightApi('POST /review/:token/comments', { ...call, body }).catch(
+          (error: unknown) => {
+            void refresh();
+            throw error;
+          },
         );
-        queryClient.setQueryData<Comment[]>(
-          keyOf(call, posted.versionId),
-          (list) => list && [...list.filter(({ id }) => id !== posted.id), posted],
+        // The socket may have brought it already, in a later state than this answer.
+        void changeComments(call.params.token, posted.versionId, (list) =>
+          list.some(({ id }) => id === posted.id) ? list : [...list, posted],
         );
         return posted;
       },

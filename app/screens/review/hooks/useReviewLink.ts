@@ -5,8 +5,8 @@ import { readStored, writeStored } from '@data/deviceStorage';
 import type { ApiError } from '@features/api/ApiError';
 import { endpoint } from '@features/api/endpoint';
 import { lightApi } from '@features/api/lightApi';
-import { queryClient } from '@features/api/queryClient';
 import { openSocket } from '@features/realtime/openSocket';
+import { followReview, linkKey } from './reviewCache';
 
 /** Spread it into a `lightApi` call. */
 export interface LinkCall {
@@ -18,10 +18,6 @@ export interface LinkCall {
 export const rememberedNameKey = 'reviewer-name';
 export const unsentKey = (token: string) => `unsent:${token}`;
 
-/** Every query of a link has a key that begins so, and is asked again when the server says that something changed. */
-export const refreshReview = (token: string) =>
-  queryClient.invalidateQueries({ queryKey: ['review', token] });
-
 /** What a link shows, kept current, and who this device is on it. */
 export function useReviewLink(token: string, server: string | undefined) {
   // With the server in the key, a link that names another server is never given this one's token.
@@ -29,7 +25,7 @@ export function useReviewLink(token: string, server: string | undefined) {
   const [ended, setEnded] = useState(false);
 
   const query = useQuery<Review & { reviewerToken?: string }, ApiError>({
-    queryKey: ['review', token, 'link', server],
+    queryKey: [...linkKey(token), server],
     async queryFn({ signal }) {
       const reviewerToken = await readStored<string>(identityKey);
       const review = await lightApi('GET /review/:token', {
@@ -53,11 +49,11 @@ export function useReviewLink(token: string, server: string | undefined) {
     if (!opened) return;
     return openSocket({
       origin: server ?? endpoint.origin,
-      hello: { linkToken: token },
-      onMessage: () => void refreshReview(token),
+      hello: { linkToken: token, reviewerToken },
+      onMessage: (message) => void followReview(token, message),
       onEnded: () => setEnded(true),
     });
-  }, [opened, token, server]);
+  }, [opened, token, reviewerToken, server]);
 
   async function join(name: string, passcode?: string) {
     const joined = await lightApi('POST /review/:token/reviewers', {
