@@ -1,7 +1,5 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
 import { Row } from './Row';
@@ -25,7 +23,6 @@ interface Props {
 
 /** Closes itself, then runs the chosen action. Keep it mounted and switch `visible`. */
 export function ActionList({ actions, ...dialog }: Props) {
-  const { t } = useTranslation();
   const afterDismissal = useRef<() => void>(undefined);
 
   function choose({ onPress }: Action) {
@@ -42,7 +39,7 @@ export function ActionList({ actions, ...dialog }: Props) {
         afterDismissal.current?.();
         afterDismissal.current = undefined;
       }}
-      buttons={[<Button key="cancel" variant="secondary" label={t('cancel')} onPress={dialog.onClose} />]}
+      cancellable
     >
       <View>
         {actions.map(

@@ -1,7 +1,9 @@
 import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@design/theme';
 import { radius, raisedShadow, size, space } from '@design/tokens';
+import { Button } from './Button';
 import { Text } from './Text';
 
 interface Props {
@@ -11,6 +13,8 @@ interface Props {
   children?: ReactNode;
   /** Buttons, which share one row equally. The main one goes last. */
   buttons?: ReactNode[];
+  /** Puts Cancel before them. */
+  cancellable?: boolean;
   /** Escape, Android's Back, or a tap outside. */
   onClose: () => void;
   /** Ignores taps outside, which would lose typed text. */
@@ -21,8 +25,22 @@ interface Props {
 // On the web, a dialog that fades takes the keyboard late, and keeps it from whatever comes next.
 const animation = Platform.OS === 'web' ? 'none' : 'fade';
 
-export function Dialog({ visible, title, message, children, buttons, onClose, keepOpen, onDismiss }: Props) {
+export function Dialog({
+  visible,
+  title,
+  message,
+  children,
+  buttons = [],
+  cancellable,
+  onClose,
+  keepOpen,
+  onDismiss,
+}: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const cancel = cancellable && (
+    <Button key="cancel" variant="secondary" label={t('cancel')} onPress={onClose} />
+  );
   return (
     <Modal
       transparent
@@ -56,7 +74,10 @@ export function Dialog({ visible, title, message, children, buttons, onClose, ke
             {children}
           </ScrollView>
           <View style={[styles.buttons, styles.inset]}>
-            {Children.map(buttons, (button) => button && <View style={styles.button}>{button}</View>)}
+            {Children.map(
+              [cancel, ...buttons],
+              (button) => button && <View style={styles.button}>{button}</View>,
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { themedStyles } from '@design/theme';
-import { size, space } from '@design/tokens';
+import { opacity, size, space } from '@design/tokens';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -13,7 +14,12 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
+interface Props extends HeaderProps {
+  /** Makes the subtitle one of several to choose from. */
+  chooser?: { label: string; onPress: () => void };
+}
+
+export function Header({ title, subtitle, onBack, actions, chooser }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -24,9 +30,25 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          <View style={styles.subtitle}>
+            <Text
+              variant="caption"
+              color={chooser ? 'accent' : 'muted'}
+              numberOfLines={1}
+              style={styles.shrink}
+            >
+              {subtitle}
+            </Text>
+            {chooser && <Icon name="chevron-down" size={14} color="accent" />}
+          </View>
+        )}
+        {chooser && (
+          <Pressable
+            role="button"
+            aria-label={chooser.label}
+            onPress={chooser.onPress}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          />
         )}
       </View>
       {actions}
@@ -46,6 +68,10 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: size.target, justifyContent: 'center' },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  shrink: { flexShrink: 1 },
+  target: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '100%', maxWidth: 240 },
+  pressed: { backgroundColor: colors.background, opacity: 1 - opacity.pressed },
   indented: { paddingLeft: space.lg - space.xs },
 }));

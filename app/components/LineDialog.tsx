@@ -29,8 +29,8 @@ export function LineDialog({ title, label, initial, rule, ruleWords, saving, onS
       keepOpen
       title={title}
       onClose={onClose}
+      cancellable
       buttons={[
-        <Button key="cancel" variant="secondary" label={t('cancel')} onPress={onClose} />,
         <Button key="save" label={t('save')} disabled={!line} busy={saving.isPending} onPress={save} />,
       ]}
     >

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { honorifics } from '@core/honorifics';
 import { languageOf } from '@core/languages';
 import type { memberStrings } from './memberStrings';
 import { reviewStrings } from './reviewStrings';
@@ -24,5 +25,6 @@ void i18n.use(initReactI18next).init({
   // React shows strings as text, so escaping would only garble names.
   interpolation: { escapeValue: false },
 });
+for (const [name, format] of Object.entries(honorifics)) i18n.services.formatter?.add(name, format);
 
 export const currentLanguage = () => languageOf(i18n.language);

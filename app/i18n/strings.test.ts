@@ -21,3 +21,11 @@ test('values are shown as typed', () => {
     `<b>R&D's</b> {{label}} $t(back), exact value`,
   );
 });
+
+test.each([
+  ['鈴木', '鈴木さん'],
+  ['鈴木様', '鈴木様'],
+  ['Rin さん', 'Rin さん'],
+])('in Japanese %s gets one honorific', (name, addressed) => {
+  expect(i18n.t('decision:onRecord', { lng: 'ja', name })).toBe(`${addressed}の回答として記録されます。`);
+});

@@ -51,7 +51,7 @@ export function DecisionDialog({
   onSubmit,
   onClose,
 }: Props) {
-  const { t } = useTranslation(['decision', 'common']);
+  const { t } = useTranslation('decision');
   const styles = useStyles();
   const [notes, setNotes] = useState({ approve: '', request_changes: '', withdraw: '' });
   const { approverName, versionNumber: number, openComments } = request;
@@ -66,8 +66,8 @@ export function DecisionDialog({
       title={t(`title.${action}`, { number })}
       message={t('onRecord', { name: approverName })}
       onClose={onClose}
+      cancellable
       buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
         <Button
           key="submit"
           variant={submitVariants[action]}

@@ -37,10 +37,8 @@ export function MomentDialog({ composer: { playback, setMoment }, moment, onClos
       visible
       title={t('time.title')}
       onClose={onClose}
-      buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
-        <Button key="done" label={t('common:done')} onPress={apply} />,
-      ]}
+      cancellable
+      buttons={[<Button key="done" label={t('common:done')} onPress={apply} />]}
     >
       {(['from', 'until'] as const).map((field) => (
         <TextField

@@ -22,8 +22,8 @@ export function RewordDialog({ before, onSave, onClose }: Props) {
       keepOpen={text !== before}
       title={t('thread.edit')}
       onClose={onClose}
+      cancellable
       buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
         <Button
           key="save"
           label={t('common:save')}

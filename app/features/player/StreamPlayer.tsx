@@ -13,6 +13,9 @@ import type { ScrubberMarks } from './transport/marks';
 import { TransportBar } from './transport/TransportBar';
 import type { Playback } from './usePlayback';
 
+/** What a narrow player needs beneath its picture. */
+export const transportHeight = 80;
+
 interface Props extends ScrubberMarks {
   playback: Playback;
   /** `ratio` is the canvas's width over its height. */

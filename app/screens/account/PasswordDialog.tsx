@@ -33,10 +33,8 @@ export function PasswordDialog({ hasPassword, onClose }: { hasPassword: boolean;
       keepOpen
       title={t(hasPassword ? 'password.change' : 'password.set')}
       onClose={onClose}
-      buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
-        <Button key="save" label={t('common:save')} busy={change.isPending} onPress={save} />,
-      ]}
+      cancellable
+      buttons={[<Button key="save" label={t('common:save')} busy={change.isPending} onPress={save} />]}
     >
       {hasPassword && (
         <PasswordField

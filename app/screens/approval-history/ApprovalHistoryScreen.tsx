@@ -5,7 +5,7 @@ import { QueryState } from '@components/QueryState';
 import { Screen } from '@components/Screen';
 import { SectionHeader } from '@components/SectionHeader';
 import { useIsWide } from '@design/useIsWide';
-import { useApiList } from '@features/api/hooks';
+import { useApi, useApiList } from '@features/api/hooks';
 import type { ScreenProps } from '@features/routing/routes';
 import { HistoryRow } from './components/HistoryRow';
 import { SignOffPanel } from './components/SignOffPanel';
@@ -14,6 +14,7 @@ export default function ApprovalHistoryScreen({ route, navigation }: ScreenProps
   const { t } = useTranslation('approvals');
   const { projectId } = route.params;
   const wide = useIsWide();
+  const project = useApi('GET /projects/:id', { params: { id: projectId } });
   const history = useApiList(
     'GET /projects/:id/approval-history',
     { params: { id: projectId } },
@@ -24,6 +25,7 @@ export default function ApprovalHistoryScreen({ route, navigation }: ScreenProps
   return (
     <Screen
       title={t('history.title')}
+      subtitle={project.data?.title}
       onBack={navigation.goBack}
       scroll={false}
       side={!!history.data?.some(({ roundNumber }) => roundNumber) && signOff}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { QueryState } from '@components/QueryState';
+import { Row } from '@components/Row';
 import { Screen } from '@components/Screen';
 import { SectionHeader } from '@components/SectionHeader';
 import { Text } from '@components/Text';
@@ -29,20 +30,33 @@ export default function IntegrationsScreen({ route, navigation }: ScreenProps<'I
       <QueryState query={integrations}>
         {({ items, callbackUrl }) => (
           <View>
-            <Text color="muted">{t('intro')}</Text>
+            <Text color="muted" style={styles.intro}>
+              {t('intro')}
+            </Text>
             {chatProviders.map((provider) => {
               const integration = items.find((item) => item.provider === provider);
               const service = t(`services.${provider}`);
               const connect = () => setConnecting(provider);
-              return (
+              return integration ? (
                 <View key={provider} style={styles.service}>
                   <SectionHeader title={service} />
-                  {integration ? (
-                    <ConnectedChat integration={integration} onReconnect={connect} />
-                  ) : (
-                    <Button variant="secondary" label={t('connectTo', { service })} onPress={connect} />
-                  )}
+                  <ConnectedChat integration={integration} onReconnect={connect} />
                 </View>
+              ) : (
+                <Row
+                  key={provider}
+                  flush
+                  icon="chatbubbles-outline"
+                  title={service}
+                  trailing={
+                    <Button
+                      variant="plain"
+                      label={t('connect')}
+                      accessibilityLabel={t('connectTo', { service })}
+                      onPress={connect}
+                    />
+                  }
+                />
               );
             })}
             {connecting && (
@@ -60,4 +74,7 @@ export default function IntegrationsScreen({ route, navigation }: ScreenProps<'I
   );
 }
 
-const styles = StyleSheet.create({ service: { gap: space.sm, marginTop: space.md } });
+const styles = StyleSheet.create({
+  intro: { marginBottom: space.sm },
+  service: { gap: space.sm, marginVertical: space.md },
+});

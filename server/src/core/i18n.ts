@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
+import { honorifics } from '@core/honorifics';
 import { languages, type Language } from '@core/languages';
 import { createInstance, type ResourceKey } from 'i18next';
 import { packagePath } from './paths';
@@ -22,6 +23,7 @@ void i18next.init({
   // The results are plain text; whatever puts them into HTML escapes them there.
   interpolation: { escapeValue: false },
 });
+for (const [name, format] of Object.entries(honorifics)) i18next.services.formatter?.add(name, format);
 
 /** Keys are `namespace:key`, the namespace being a file's name. */
 export const translator =

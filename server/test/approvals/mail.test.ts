@@ -56,7 +56,7 @@ async function runReminders(project, kind) {
 }
 
 test("the request carries the link, the message and the due date in the editor's language and zone", async () => {
-  const rin = guest('Rin');
+  const rin = { ...guest('Rin'), name: '鈴木様' };
   const { project, version } = await inReview(server, editor, [stage('Client', [rin])], {
     start: false,
     title: '秋のメニュー <b>',
@@ -72,6 +72,7 @@ test("the request carries the link, the message and the due date in the editor's
   await editor.post(`/versions/${version.id}/approval`);
   const { subject, text, replyTo } = await firstMailTo(rin);
   expect(replyTo.value).toEqual([{ name: editor.user.displayName, address: editor.user.email }]);
+  expect(text).toMatch(new RegExp(`^鈴木様\n\n${editor.user.displayName}さんから`));
   expect(subject).toBe('承認のお願い：秋のメニュー <b>（バージョン1）');
   for (const part of [plan.stages[0].approvers[0].url, '価格をご確認ください', '2099年3月6日(金) 17:00 JST'])
     expect(text).toContain(part);

@@ -30,10 +30,8 @@ export function NoteDialog({ visible, onSave, onClose }: Props) {
       visible={visible}
       title={t('save.withNote')}
       onClose={onClose}
-      buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
-        <Button key="save" label={t('common:save')} disabled={!!problem} onPress={save} />,
-      ]}
+      cancellable
+      buttons={[<Button key="save" label={t('common:save')} disabled={!!problem} onPress={save} />]}
     >
       <TextField
         multiline

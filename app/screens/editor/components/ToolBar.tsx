@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { IconName } from '@components/Icon';
 import { themedStyles } from '@design/theme';
-import { space } from '@design/tokens';
+import { size, space } from '@design/tokens';
 import { useEditor, useEditorSession } from '../editorContext';
 import { isTool, toolFor, tools, type Panel } from '../stores/editorStore';
 import { IconTile } from './IconTile';
@@ -61,7 +61,7 @@ export const ToolBar = memo(function ToolBar({
 
 const useStyles = themedStyles(({ colors, type }) => ({
   bar: { flexDirection: 'row', padding: 2, borderTopWidth: 1, borderColor: colors.divider },
-  barTile: { flex: 1 },
+  barTile: { flexGrow: 1, flexShrink: 1, minWidth: size.target },
   rail: { width: type.caption.fontSize * 8, borderRightWidth: 1, borderColor: colors.divider },
   railContent: { gap: space.xs, padding: space.sm },
   railTile: { minHeight: 60 },

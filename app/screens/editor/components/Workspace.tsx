@@ -17,6 +17,7 @@ import { usePins } from '../hooks/usePins';
 import type { Panel } from '../stores/editorStore';
 import { rulerHeight } from '../timeline/layout';
 import { TimelineView } from '../timeline/TimelineView';
+import { clamp } from '../timeline/viewport';
 import { ColorTool } from '../tools/ColorTool';
 import { CutTool } from '../tools/CutTool';
 import { MusicTool } from '../tools/MusicTool';
@@ -39,9 +40,13 @@ const oneRow = rulerHeight + 44;
 /** What a phone has room for. With a keyboard up or on a small screen, the stage and the open tool come first. */
 function phoneTimelineHeight(room: number, panel: Panel | undefined) {
   if (!panel) return room > 520 ? allLanes : clipLane;
-  if (room < 680) return 0;
+  if (room < 540) return 0;
   return panel === 'cut' || panel === 'color' ? clipLane : panel === 'feedback' ? rulerHeight : oneRow;
 }
+
+/** A phone's browser leaves about 580, where the panel scrolls so that the stage and the timeline both stay. */
+const panelHeight = (room: number, panel: Panel) =>
+  panel === 'feedback' ? Math.min(380, room * 0.5) : clamp(room * 0.42, 248, 304);
 
 /** The stage, the timeline and the tools, arranged for a phone or for a wide window. */
 export function Workspace({ base, importer }: Props) {
@@ -119,7 +124,7 @@ export function Workspace({ base, importer }: Props) {
             title={t(`tool.${panel}`)}
             scroll={false}
             key={String(panel === 'feedback')}
-            initialHeight={panel === 'feedback' ? 380 : 304}
+            initialHeight={panelHeight(room, panel)}
             onClose={() => showPanel(undefined)}
           >
             {panels[panel]}

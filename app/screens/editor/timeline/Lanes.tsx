@@ -29,7 +29,9 @@ export const Lanes = memo(function Lanes({ layoutOf, height }: Props) {
   );
   const [top, bottom] = focus ? [focus.top - 5, focus.top + focus.height + 5] : [lane?.top, lane?.bottom];
   useEffect(() => {
-    const { scrollY, held } = viewport.getState();
+    const { held, ...before } = viewport.getState();
+    // When a tool's panel gives the room back, the clips come into view again.
+    const scrollY = height > before.height ? 0 : before.scrollY;
     const room = height - rulerHeight;
     const showing =
       top === undefined || bottom === undefined || held ? scrollY : clamp(scrollY, bottom - room, top);

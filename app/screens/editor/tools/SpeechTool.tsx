@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@components/Button';
 import { TextField } from '@components/TextField';
 import { showToast } from '@components/toast';
@@ -11,11 +11,11 @@ import { durationOf } from '@core/timeline/placement';
 import { speechSchema, type SpeechItem } from '@core/timeline/timeline.schema';
 import { SpeechStatusRow } from '@features/speech/SpeechStatusRow';
 import { VoicePicker } from '@features/speech/VoicePicker';
-import { IconTile } from '../components/IconTile';
 import { useEditor, useEditorSession, useSources } from '../editorContext';
 import { EditSlider, percent, rangeOf } from './EditSlider';
 import { ItemList } from './ItemList';
 import { Sections } from './Sections';
+import { TileRow } from './TileRow';
 import { TimeField } from './TimeField';
 import { useWordsProblem, WordsField } from './WordsField';
 
@@ -46,13 +46,7 @@ function NewSpeech() {
         error={script.trim() ? problem : undefined}
       />
       <Button icon="add" label={t('speech.add')} disabled={!!problem} onPress={add} />
-      <ItemList
-        items={speech.map(({ id, text, startMs }) => ({ id, startMs, words: text }))}
-        onPress={(id) => {
-          store.getState().select({ kind: 'speech', id });
-          commands.showSpeech(id);
-        }}
-      />
+      <ItemList items={speech.map(({ id, text, startMs }) => ({ id, startMs, words: text }))} kind="speech" />
     </>
   );
 }
@@ -83,27 +77,18 @@ function SpeechActions({ item }: { item: SpeechItem }) {
   return (
     <>
       <SpeechStatusRow projectId={projectId} item={{ ...spoken, startMs: item.startMs }} videoMs={videoMs} />
-      <View style={styles.actions}>
-        <IconTile
-          style={styles.action}
-          icon="chatbox-ellipses-outline"
-          label={t(captioned ? 'speech.updateCaptions' : 'speech.addCaptions')}
-          disabled={!lengthMs}
-          onPress={caption}
-        />
-        <IconTile
-          style={styles.action}
-          icon="add-circle-outline"
-          label={t('speech.another')}
-          onPress={addAnother}
-        />
-        <IconTile
-          style={styles.action}
-          icon="trash-outline"
-          label={t('common:delete')}
-          onPress={commands.remove}
-        />
-      </View>
+      <TileRow
+        tiles={[
+          {
+            icon: 'chatbox-ellipses-outline',
+            label: t(captioned ? 'speech.updateCaptions' : 'speech.addCaptions'),
+            disabled: !lengthMs,
+            onPress: caption,
+          },
+          { icon: 'add-circle-outline', label: t('speech.another'), onPress: addAnother },
+          { icon: 'trash-outline', label: t('common:delete'), onPress: commands.remove },
+        ]}
+      />
     </>
   );
 }
@@ -173,8 +158,3 @@ export function SpeechTool() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-  action: { flex: 1 },
-});

@@ -1,18 +1,17 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { Text } from '@components/Text';
 import { showToast } from '@components/toast';
 import { fellowCaptions, matchCaptions } from '@core/editing/captions';
 import { changeText } from '@core/editing/items';
 import { textSchema, type TextItem } from '@core/timeline/timeline.schema';
-import { IconTile } from '../components/IconTile';
 import { useEditor, useEditorSession } from '../editorContext';
 import { drawnFrom } from './drawnFrom';
 import { ItemList } from './ItemList';
 import { Sections } from './Sections';
 import { TextColors, TextFont, TextPlace, TextTiming } from './TextControls';
+import { TileRow } from './TileRow';
 import { WordsField } from './WordsField';
 
 const TextWords = drawnFrom(
@@ -44,34 +43,14 @@ const TextWords = drawnFrom(
               .edit((timeline) => changeText(timeline, text.id, { content }), `words:${text.id}`)
           }
         />
-        <View style={styles.actions}>
-          {count > 1 && (
-            <IconTile
-              style={styles.wideAction}
-              icon="color-wand-outline"
-              label={t('text.match')}
-              onPress={styleAllCaptions}
-            />
-          )}
-          <IconTile
-            style={count > 1 ? styles.wideAction : styles.action}
-            icon="add-circle-outline"
-            label={t('text.add')}
-            onPress={commands.addText}
-          />
-          <IconTile
-            style={styles.action}
-            icon="copy-outline"
-            label={t('duplicate')}
-            onPress={commands.duplicate}
-          />
-          <IconTile
-            style={styles.action}
-            icon="trash-outline"
-            label={t('common:delete')}
-            onPress={commands.remove}
-          />
-        </View>
+        <TileRow
+          tiles={[
+            count > 1 && { icon: 'color-wand-outline', label: t('text.match'), onPress: styleAllCaptions },
+            { icon: 'add-circle-outline', label: t('text.add'), onPress: commands.addText },
+            { icon: 'copy-outline', label: t('duplicate'), onPress: commands.duplicate },
+            { icon: 'trash-outline', label: t('common:delete'), onPress: commands.remove },
+          ]}
+        />
       </>
     );
   },
@@ -79,7 +58,7 @@ const TextWords = drawnFrom(
 
 function AllTexts() {
   const { t } = useTranslation('editor');
-  const { store, commands } = useEditorSession();
+  const { commands } = useEditorSession();
   const texts = useEditor(({ settled }) => settled.texts);
   return (
     <>
@@ -87,10 +66,7 @@ function AllTexts() {
       {texts.length === 0 && <Text color="muted">{t('text.empty')}</Text>}
       <ItemList
         items={texts.map(({ id, content, startMs }) => ({ id, startMs, words: content }))}
-        onPress={(id) => {
-          store.getState().select({ kind: 'text', id });
-          commands.showText(id);
-        }}
+        kind="text"
       />
     </>
   );
@@ -112,9 +88,3 @@ export function TextTool() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-  action: { flex: 1 },
-  wideAction: { flex: 1.5 },
-});

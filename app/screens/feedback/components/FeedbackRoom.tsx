@@ -12,7 +12,7 @@ import { useSideBySide } from '@features/comments/useSideBySide';
 import { FeedbackPanel } from '@features/feedback/FeedbackPanel';
 import { useComments } from '@features/feedback/useComments';
 import { useNoteComposer } from '@features/feedback/useNoteComposer';
-import { StreamPlayer } from '@features/player/StreamPlayer';
+import { StreamPlayer, transportHeight } from '@features/player/StreamPlayer';
 import type { Playback } from '@features/player/usePlayback';
 
 interface Props {
@@ -22,7 +22,6 @@ interface Props {
   firstCommentId: string | undefined;
 }
 
-const transportHeight = 80;
 const largestStageShare = 0.5;
 /** Below this the keyboard is open, and only the stage and the input bar fit. */
 const crampedHeight = 400;

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@components/Button';
 import { Dialog } from '@components/Dialog';
 import { QueryState } from '@components/QueryState';
 import { Row } from '@components/Row';
@@ -8,18 +7,13 @@ import type { Integration } from '@core/api/chat.routes';
 import { useApi, useApiMutation } from '@features/api/hooks';
 
 export function ChannelPicker({ integration, onClose }: { integration: Integration; onClose: () => void }) {
-  const { t } = useTranslation(['integrations', 'common']);
+  const { t } = useTranslation('integrations');
   const params = { id: integration.id };
   const channels = useApi('GET /integrations/:id/channels', { params }, { gcTime: 0 });
   const pick = useApiMutation('PATCH /integrations/:id', { onSuccess: onClose });
 
   return (
-    <Dialog
-      visible
-      title={t('pickChannel')}
-      onClose={onClose}
-      buttons={[<Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />]}
-    >
+    <Dialog visible title={t('pickChannel')} onClose={onClose} cancellable>
       <QueryState
         query={{ ...channels, data: channels.data?.items }}
         empty={<Text color="muted">{t('noChannels')}</Text>}

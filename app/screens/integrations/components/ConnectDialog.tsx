@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function ConnectDialog({ projectId, provider, callbackUrl, onClose }: Props) {
-  const { t } = useTranslation(['integrations', 'common']);
+  const { t } = useTranslation('integrations');
   const [method, setMethod] = useState<(typeof methods)[number]>('browser');
   const [typed, setTyped] = useState(blank);
   const { connect, authorize, openBrowser, reset, problem, busy } = useChatSignIn(projectId, onClose);
@@ -64,10 +64,8 @@ export function ConnectDialog({ projectId, provider, callbackUrl, onClose }: Pro
       title={t('connectTo', { service })}
       message={authorize.data && t('openHint')}
       onClose={onClose}
-      buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
-        <Button key="go" busy={busy} {...action} />,
-      ]}
+      cancellable
+      buttons={[<Button key="go" busy={busy} {...action} />]}
     >
       {!authorize.data && (
         <>

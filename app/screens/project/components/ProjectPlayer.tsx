@@ -5,10 +5,8 @@ import { canvasRatio } from '@core/timeline/canvas';
 import { useTheme } from '@design/theme';
 import { useApi } from '@features/api/hooks';
 import { useApproverWatching } from '@features/approvals/useApproverWatching';
-import { StreamPlayer } from '@features/player/StreamPlayer';
+import { StreamPlayer, transportHeight } from '@features/player/StreamPlayer';
 import { usePlayback } from '@features/player/usePlayback';
-
-const transportHeight = 80;
 
 interface Props {
   projectId: string;

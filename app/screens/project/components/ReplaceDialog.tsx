@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function ReplaceDialog({ projectId, stage, approver: { id: approverId, name }, onClose }: Props) {
-  const { t } = useTranslation(['project', 'common']);
+  const { t } = useTranslation('project');
   const [successor, setSuccessor] = useState(blankApprover);
   const [wasTried, setTried] = useState(false);
   const replacing = useApiMutation('POST /projects/:id/approvers/:approverId/replace', {
@@ -40,8 +40,8 @@ export function ReplaceDialog({ projectId, stage, approver: { id: approverId, na
       title={t('approver.replaceTitle', { name })}
       message={t('approver.replaceHint', { name })}
       onClose={onClose}
+      cancellable
       buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
         <Button key="replace" label={t('approver.replace')} busy={replacing.isPending} onPress={submit} />,
       ]}
     >

@@ -16,7 +16,7 @@ export function SkipDialog({
   stage: RoundStageView;
   onClose: () => void;
 }) {
-  const { t } = useTranslation(['project', 'common']);
+  const { t } = useTranslation('project');
   const [reason, setReason] = useState('');
   const skipping = useApiMutation('POST /versions/:id/approval/skip', { silent: true, onSuccess: onClose });
   const isLast = stage.id === round.stages.at(-1)?.id;
@@ -27,8 +27,8 @@ export function SkipDialog({
       title={t('skip.action', { stage: stage.name })}
       message={t(isLast ? 'skip.hintLast' : 'skip.hint', { number: round.versionNumber })}
       onClose={onClose}
+      cancellable
       buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
         <Button
           key="skip"
           label={t('skip.confirm')}

@@ -1,13 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import { ActionList } from '@components/ActionList';
-import { Icon } from '@components/Icon';
-import { IconButton } from '@components/IconButton';
-import { Text } from '@components/Text';
+import { Header } from '@components/Header';
 import type { Review, SentVersion } from '@core/review/link.schema';
-import { themedStyles } from '@design/theme';
-import { opacity, size, space } from '@design/tokens';
 import { timeAgo } from '@utils/dates';
 
 interface Props {
@@ -27,34 +22,19 @@ export function ReviewHeader({
   children,
 }: Props) {
   const { t } = useTranslation(['review', 'common']);
-  const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
-  const several = versions.length > 1;
   const { number } = version;
+  const chooser = { label: t('versions.choose', { number }), onPress: () => setChoosing(true) };
 
   return (
-    <View style={styles.header}>
-      {onBack && <IconButton icon="chevron-back" label={t('common:back')} onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.indented]}>
-        <Text role="heading" variant="subtitle" numberOfLines={1}>
-          {title}
-        </Text>
-        <View style={styles.version}>
-          <Text variant="caption" color={several ? 'accent' : 'muted'}>
-            {t('common:version', { number })}
-          </Text>
-          {several && <Icon name="chevron-down" size={14} color="accent" />}
-        </View>
-        {several && (
-          <Pressable
-            role="button"
-            aria-label={t('versions.choose', { number })}
-            onPress={() => setChoosing(true)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-          />
-        )}
-      </View>
-      {children}
+    <>
+      <Header
+        title={title}
+        subtitle={t('common:version', { number })}
+        onBack={onBack}
+        actions={children}
+        chooser={versions.length > 1 ? chooser : undefined}
+      />
       <ActionList
         visible={choosing}
         title={t('versions.title')}
@@ -66,23 +46,6 @@ export function ReviewHeader({
           onPress: () => onShowVersion(sent.id),
         }))}
       />
-    </View>
+    </>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  header: {
-    minHeight: size.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  titles: { flex: 1, minHeight: size.target, justifyContent: 'center' },
-  indented: { paddingLeft: space.lg - space.xs },
-  version: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  target: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '100%', maxWidth: 240 },
-  pressed: { backgroundColor: colors.background, opacity: 1 - opacity.pressed },
-}));

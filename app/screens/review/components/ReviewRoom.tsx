@@ -48,11 +48,11 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
   // A version that arrives while someone is watching is offered, and never swapped in.
   const [versionId, setVersionId] = useState(newest.id);
   const version = review.versions.find(({ id }) => id === versionId) ?? newest;
-  const layout = useRoomLayout(version.ratio);
   useWatchReport(call, version.id, playback);
 
   const [comparedId, setComparedId] = useState<string>();
   const compared = review.versions.find(({ id }) => id === comparedId);
+  const layout = useRoomLayout(version.ratio, !!compared);
   const since = compared ?? lastSeenBefore(version, review.versions, reviewer);
   const changed = useChanges(call, since, version);
   const difference = changed.query.data;
@@ -179,7 +179,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
               playback={playback}
               version={version}
               compared={compared && difference && { version: compared, spans: difference.sync }}
-              inviting={!drawing && !selected?.annotation}
+              inviting={!drawing && !selected}
               pins={pins}
               bands={changed.bands}
               onPinPress={setSelectedId}
@@ -196,7 +196,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
                 <ListDock
                   open={showsList}
                   onOpenChange={setListOpen}
-                  openHeight={layout.listHeight - (decision ? decisionHeight : 0)}
+                  openHeight={layout.listHeight}
                   threadCount={threads.length}
                   changesLine={
                     since &&
@@ -210,7 +210,9 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
               </View>
             )}
             <CommentBar ref={bar} canDraw kind="comment" composer={composer} post={post} />
-            <View style={stageOnly && styles.hidden}>{!decisionInHeader && decision}</View>
+            <View style={stageOnly && styles.hidden} onLayout={layout.onFooterLayout}>
+              {!decisionInHeader && decision}
+            </View>
           </View>
         </View>
       </View>
@@ -218,8 +220,6 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
     </Screen>
   );
 }
-
-const decisionHeight = 60;
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },

@@ -23,10 +23,8 @@ export function LinkSettingsDialog({ link, onClose }: { link: ShareLink; onClose
       keepOpen
       title={t('link.settings')}
       onClose={onClose}
-      buttons={[
-        <Button key="cancel" variant="secondary" label={t('common:cancel')} onPress={onClose} />,
-        <Button key="save" label={t('common:save')} busy={save.isPending} onPress={submit} />,
-      ]}
+      cancellable
+      buttons={[<Button key="save" label={t('common:save')} busy={save.isPending} onPress={submit} />]}
     >
       <LinkFields form={form} />
       {save.error && <Banner tone="danger" message={save.error.message} />}
