@@ -14,7 +14,7 @@ export type ProjectResource =
   | 'integration';
 
 /** What a signed media address opens. */
-export type TicketScope = 'version' | 'draft' | 'asset' | 'export' | 'frame' | 'speech' | 'document';
+export type TicketScope = 'version' | 'asset' | 'export' | 'frame' | 'document';
 
 /**
  * Who may call a route.

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import en from '../../locales/en/changes.json';
+import { title as text } from '../../test/title';
 import { duplicateClip, moveClip } from '../editing/arrange';
 import { cutRange, splitAt } from '../editing/cuts';
 import { durationOf } from '../timeline/placement';
@@ -12,16 +13,6 @@ import { diffTimelines } from './diffTimelines';
 import { mergeTimelines } from './mergeTimelines';
 
 const assetId = '00000000-0000-4000-8000-000000000001';
-const text = (id, startMs, endMs) => ({
-  id,
-  content: id,
-  startMs,
-  endMs,
-  x: 0.5,
-  y: 0.5,
-  sizePt: 60,
-  color: '#fff',
-});
 const base = {
   canvas: { aspect: 'source', fit: 'fit', fps: 30, sourceRatio: 1 },
   clips: [

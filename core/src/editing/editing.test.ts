@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { title as text } from '../../test/title';
 import { limits } from '../limits';
 import { frameAt, frameRates, msOfFrame } from '../timeline/frames';
 import { durationOf, frameCountOf, placeClips } from '../timeline/placement';
@@ -14,16 +15,6 @@ import { findSnap, snapTargets } from './snapping';
 
 const sourceMs = 6000;
 const asset = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
-const text = (id, startMs, endMs) => ({
-  id,
-  content: id,
-  startMs,
-  endMs,
-  x: 0.5,
-  y: 0.5,
-  sizePt: 60,
-  color: '#fff',
-});
 const voice = (id, startMs, words = 'Hello') => ({ id, text: words, voice: 'default', startMs });
 const build = (ranges, texts = [], speech = [], fps = 30) => ({
   canvas: { aspect: 'source', fit: 'fit', fps, sourceRatio: 1 },

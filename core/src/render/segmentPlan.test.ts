@@ -1,22 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { title } from '../../test/title';
 import { textOpacity } from '../text/textTiming';
 import { frameRates, msOfFrame, secondsOfFrame } from '../timeline/frames';
 import { neutralColor } from '../timeline/options';
 import { frameCountOf, placeClips } from '../timeline/placement';
 import { planSegments } from './segmentPlan';
 
-const title = (id, startMs, endMs, more = {}) => ({
-  id,
-  content: id,
-  startMs,
-  endMs,
-  x: 0.5,
-  y: 0.5,
-  sizePt: 60,
-  color: '#FFF',
-  ...more,
-});
 const timelineOf = (fps, ranges, texts = []) => ({
   canvas: { aspect: 'source', fit: 'fit', fps, sourceRatio: 1 },
   clips: ranges.map(([from, to, assetId = 'a'], index) => ({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { frameRates, snapToFrame } from '../timeline/frames';
+import { frameAt, frameRates, msOfFrame } from '../timeline/frames';
 import { formatTimecode } from '../timeline/timecode';
 import { readTypedMoment } from './typedMoment';
 
@@ -30,7 +30,7 @@ it('gives a frame that reads back as it was typed, at every rate', () => {
       const from = formatTimecode(seconds * 1000);
       const moment = readTypedMoment({ from, until: '' }, { timeMs: 0 }, { durationMs: 1_800_000, fps });
       const timeMs = 'timeMs' in moment ? moment.timeMs : NaN;
-      expect([formatTimecode(timeMs), snapToFrame(timeMs, fps)]).toEqual([from, timeMs]);
+      expect([formatTimecode(timeMs), msOfFrame(frameAt(timeMs, fps), fps)]).toEqual([from, timeMs]);
     }),
   );
 });

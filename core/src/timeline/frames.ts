@@ -21,8 +21,6 @@ export function secondsOfFrame(frame: number, fps: FrameRate): number {
 export const msOfFrame = (frame: number, fps: FrameRate): number =>
   Math.round(secondsOfFrame(frame, fps) * 1000);
 
-export const snapToFrame = (ms: number, fps: FrameRate): number => msOfFrame(frameAt(ms, fps), fps);
-
 /** The frame that a player shows at its `currentTime`. */
 export function frameShownAt(currentSeconds: number, fps: FrameRate): number {
   const { frames, seconds } = exactRate(fps);

@@ -35,7 +35,7 @@ async function runPostgresProgram(name: string, databaseUrl: string, args: strin
 async function copyMedia(from: Storage, to: Storage): Promise<number> {
   let count = 0;
   for (const folder of topFolders)
-    for await (const { key } of from.list(folder)) {
+    for await (const key of from.list(folder)) {
       if (isCacheKey(key)) continue;
       try {
         await to.put(key, await from.read(key));

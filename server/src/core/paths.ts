@@ -5,6 +5,3 @@ const packageRoot = dirname(createRequire(import.meta.url).resolve('video-review
 
 /** A file that ships with the package, the same from the source and from the build. */
 export const packagePath = (...parts: string[]): string => join(packageRoot, ...parts);
-
-/** The built form of `<name>.child.ts`, for running in a child process. */
-export const childScript = (name: string): string => packagePath('dist/server', `${name}.child.js`);

@@ -2,8 +2,8 @@ import { and, eq, inArray, isNull, lt, ne, not, or, sql, type SQL } from 'drizzl
 import type { Database } from '../data/database';
 import { assets } from '../data/schema/media';
 import { assetFolder } from '../data/storage/storage';
-import { removeFoldersSoon } from '../projects/deleteProject';
 import type { Services } from '../services';
+import { removeFoldersSoon } from './removeFolders';
 
 /** Deletes assets with all their files, and says how many. */
 export async function removeAssets(

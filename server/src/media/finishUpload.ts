@@ -4,7 +4,6 @@ import type { Readable } from 'node:stream';
 import type { MediaFacts } from '@core/render/mediaFacts';
 import type { JobRun } from '../data/jobs';
 import type { AssetRow } from '../data/schema/media';
-import { removeFoldersSoon } from '../projects/deleteProject';
 import { assetFolder } from '../data/storage/storage';
 import type { Services } from '../services';
 import { chunkFolder, chunkKey, inScratchFolder } from './assetFiles';
@@ -13,6 +12,7 @@ import { chunkCount } from './chunks';
 import { probeMedia } from './probe';
 import { MediaRefusal } from './probeRefusal';
 import { proxyQueue } from './proxy';
+import { removeFoldersSoon } from './removeFolders';
 import { waveformQueue } from './waveform';
 
 /** Hides the round trips to S3. */

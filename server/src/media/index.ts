@@ -5,6 +5,7 @@ import { finishUploadQueue } from './chunks';
 import { removeAbandonedAssets } from './cleanUp';
 import { finishUpload } from './finishUpload';
 import { makeProxy, proxyQueue } from './proxy';
+import { startFolderRemoval } from './removeFolders';
 import { uploadRoutes } from './uploadRoutes';
 import { makeWaveform, waveformQueue } from './waveform';
 
@@ -28,6 +29,7 @@ export const media: Capability = (services) => ({
     );
     await jobs.work(proxyQueue, ({ assetId }, run) => makeProxy(services, assetId, run), sideBySide);
     await jobs.work(waveformQueue, ({ assetId }) => makeWaveform(services, assetId), sideBySide);
+    await startFolderRemoval(services);
     await jobs.repeat(cleanUpQueue, '41 * * * *', () => removeAbandonedAssets(services));
     // A laptop may never be running at that minute.
     await removeAbandonedAssets(services);

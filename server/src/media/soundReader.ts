@@ -1,4 +1,5 @@
 import type { ReadSound } from '@core/sound/mixPlan';
+import { LRUCache } from 'lru-cache';
 import type { Services } from '../services';
 import { bytesPerSample, decodedSound } from './decodedSound';
 
@@ -9,7 +10,7 @@ const keptPages = 16;
 /** Reads assets' sound through a small cache of its own, so memory stays the same however long the video. */
 export function createSoundReader(services: Services): ReadSound {
   const sounds = new Map<string, Awaited<ReturnType<typeof decodedSound>>>();
-  const pages = new Map<string, Int16Array>();
+  const pages = new LRUCache<string, Int16Array>({ max: keptPages });
 
   async function load(assetId: string, page: number): Promise<Int16Array> {
     const sound = sounds.get(assetId) ?? (await decodedSound(services, assetId));
@@ -33,11 +34,7 @@ export function createSoundReader(services: Services): ReadSound {
   async function pageOf(assetId: string, page: number): Promise<Int16Array> {
     const name = `${assetId} ${page}`;
     const values = pages.get(name) ?? (await load(assetId, page));
-    // A Map keeps its order, so the first entry is the one that was used longest ago.
-    pages.delete(name);
     pages.set(name, values);
-    const [oldest = name] = pages.keys();
-    if (pages.size > keptPages) pages.delete(oldest);
     return values;
   }
 

@@ -1,24 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../data/database';
-import { defineQueue } from '../data/jobs';
 import { assets } from '../data/schema/media';
 import { projectMembers, projects } from '../data/schema/projects';
 import { shareLinks } from '../data/schema/review';
 import { assetFolder, projectFolder } from '../data/storage/storage';
+import { removeFoldersSoon } from '../media/removeFolders';
 import type { Services } from '../services';
-
-export const removeFoldersQueue = defineQueue<{ folders: string[] }>('remove-folders', {
-  retryLimit: 100,
-  retryDelayMax: 6 * 3600,
-});
-
-const secondSweepSeconds = 3600;
-
-/** Removes stored folders after the transaction commits, and again later for files that running jobs still add. */
-export async function removeFoldersSoon({ jobs }: Services, tx: Database, folders: string[]): Promise<void> {
-  await jobs.enqueue(tx, removeFoldersQueue, { folders });
-  await jobs.enqueue(tx, removeFoldersQueue, { folders }, { startAfter: secondSweepSeconds });
-}
 
 /** The rows go at once, by cascade; a job removes the media. */
 export async function deleteProject(services: Services, tx: Database, projectId: string): Promise<void> {

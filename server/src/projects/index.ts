@@ -1,5 +1,4 @@
 import type { Capability } from '../capability';
-import { removeFoldersQueue } from './deleteProject';
 import { projectRoutes } from './projectRoutes';
 import { versionRoutes } from './versionRoutes';
 
@@ -8,9 +7,4 @@ export const projects: Capability = (services) => ({
     projectRoutes(router, services);
     versionRoutes(router, services);
   },
-
-  workers: () =>
-    services.jobs.work(removeFoldersQueue, async ({ folders }) => {
-      for (const folder of folders) await services.storage.removeFolder(folder);
-    }),
 });

@@ -8,7 +8,7 @@ import type { UserRow } from '../data/schema/accounts';
 import { projects, versions, type VersionRow } from '../data/schema/projects';
 import type { Services } from '../services';
 import { pinVoices } from '../speech/pinVoices';
-import { assertSavable } from './completeTimeline';
+import { assertSavable } from './assertSavable';
 
 export async function loadVersion(db: Database, projectId: string, versionId: string): Promise<VersionRow> {
   return found(

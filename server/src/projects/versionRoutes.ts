@@ -11,7 +11,8 @@ import { users } from '../data/schema/accounts';
 import { versions, type VersionRow } from '../data/schema/projects';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
-import { assertSavable, completeTimeline } from './completeTimeline';
+import { assertSavable } from './assertSavable';
+import { completeTimeline } from './completeTimeline';
 import { presentVersion } from './presentVersion';
 import { appendVersion, loadVersion, lockNewestVersion } from './versionLog';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import type { ByteRange, Storage, StoredFile, WriteOptions } from './storage';
+import type { ByteRange, Storage, WriteOptions } from './storage';
 
 function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
@@ -54,12 +54,12 @@ export class DiskStorage implements Storage {
     return this.pathOf(key);
   }
 
-  async *list(folder: string): AsyncIterable<StoredFile> {
+  async *list(folder: string): AsyncIterable<string> {
     for (const name of (await readdir(this.pathOf(folder)).catch(unlessMissing)) ?? []) {
       const key = `${folder}/${name}`;
       const entry = await stat(this.pathOf(key)).catch(unlessMissing);
       if (entry?.isDirectory()) yield* this.list(key);
-      else if (entry) yield { key, sizeBytes: entry.size, modifiedAt: entry.mtime };
+      else if (entry) yield key;
     }
   }
 

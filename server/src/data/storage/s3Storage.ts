@@ -7,7 +7,7 @@ import { NotFound, paginateListObjectsV2, S3, S3ServiceException } from '@aws-sd
 import { Upload } from '@aws-sdk/lib-storage';
 import { HttpError } from '../../core/errors';
 import type { Settings } from '../../core/settings';
-import type { ByteRange, Storage, StoredFile } from './storage';
+import type { ByteRange, Storage } from './storage';
 
 const localCopyLifeMs = 30 * 60_000;
 
@@ -98,13 +98,12 @@ export class S3Storage implements Storage {
     return path;
   }
 
-  async *list(folder: string): AsyncIterable<StoredFile> {
+  async *list(folder: string): AsyncIterable<string> {
     for await (const page of paginateListObjectsV2(
       { client: this.s3 },
       { Bucket: this.bucket, Prefix: `${folder}/` },
     ))
-      for (const { Key = '', Size = 0, LastModified = new Date() } of page.Contents ?? [])
-        yield { key: Key, sizeBytes: Size, modifiedAt: LastModified };
+      for (const { Key = '' } of page.Contents ?? []) yield Key;
   }
 
   async remove(key: string): Promise<void> {
@@ -113,7 +112,7 @@ export class S3Storage implements Storage {
   }
 
   async removeFolder(folder: string): Promise<void> {
-    for await (const { key } of this.list(folder)) await this.remove(key);
+    for await (const key of this.list(folder)) await this.remove(key);
   }
 
   private object(key: string) {

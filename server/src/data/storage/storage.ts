@@ -6,12 +6,6 @@ export interface ByteRange {
   end: number;
 }
 
-export interface StoredFile {
-  key: string;
-  sizeBytes: number;
-  modifiedAt: Date;
-}
-
 /**
  * Media, on disk or in S3. A write is atomic, so a reader sees all of a file or nothing.
  * Every key starts with `assetFolder` or `projectFolder`, which is how deletion finds it.
@@ -25,7 +19,7 @@ export interface Storage {
   size(key: string): Promise<number | undefined>;
   /** A path for programs such as ffmpeg, to be opened soon. The content of that key must never change. */
   localPath(key: string): Promise<string>;
-  list(folder: string): AsyncIterable<StoredFile>;
+  list(folder: string): AsyncIterable<string>;
   remove(key: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
 }

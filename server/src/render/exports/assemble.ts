@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 import { secondsOfFrame } from '@core/timeline/frames';
 import pMap, { pMapIterable } from 'p-map';
@@ -115,15 +114,4 @@ function promiseOfNews() {
   let resolve = () => {};
   const promise = new Promise<void>((settle) => (resolve = settle));
   return { promise, resolve };
-}
-
-export async function sha256OfFile(file: FileHandle): Promise<string> {
-  const hash = createHash('sha256');
-  const block = Buffer.allocUnsafe(1024 ** 2);
-  for (let position = 0; ;) {
-    const { bytesRead } = await file.read(block, 0, block.length, position);
-    if (bytesRead === 0) return hash.digest('hex');
-    hash.update(block.subarray(0, bytesRead));
-    position += bytesRead;
-  }
 }

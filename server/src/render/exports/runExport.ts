@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { open, rm } from 'node:fs/promises';
+import { createHash, randomUUID } from 'node:crypto';
+import { open, rm, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { durationOf } from '@core/timeline/placement';
 import { and, eq, inArray } from 'drizzle-orm';
@@ -13,7 +13,7 @@ import type { Renderer } from '../renderer';
 import { planSound } from '../soundPlan';
 import { trimCacheSoon } from '../work/eviction';
 import { causeOf, refusalFor } from '../work/failures';
-import { assemble, sha256OfFile } from './assemble';
+import { assemble } from './assemble';
 import { announceExport, exportQueue, whileExportRuns } from './exportRuns';
 
 const progressEveryMs = 250;
@@ -27,6 +27,17 @@ async function update(db: Database, { id, runId }: ExportRow, values: Partial<Ex
     eq(exportJobs.status, 'rendering'),
   );
   return (await db.update(exportJobs).set(values).where(ownRun).returning())[0];
+}
+
+async function sha256OfFile(file: FileHandle): Promise<string> {
+  const hash = createHash('sha256');
+  const block = Buffer.allocUnsafe(1024 ** 2);
+  for (let position = 0; ;) {
+    const { bytesRead } = await file.read(block, 0, block.length, position);
+    if (bytesRead === 0) return hash.digest('hex');
+    hash.update(block.subarray(0, bytesRead));
+    position += bytesRead;
+  }
 }
 
 async function writeExport(renderer: Renderer, job: ExportRow, signal: AbortSignal, cancel: () => void) {

@@ -1,5 +1,4 @@
-import { execaNode } from 'execa';
-import { childScript } from '../../core/paths';
+import { startChild } from '../../core/childProcess';
 import type { Settings } from '../../core/settings';
 import { setModelState } from '../../data/modelStates';
 import type { Services } from '../../services';
@@ -31,17 +30,6 @@ export function obstacleTo({ SPEECH_MODEL }: Settings) {
   }
 }
 
-const startChild = (folder: string) =>
-  execaNode(childScript('kokoro'), [folder], {
-    env: { ORT_DISABLE_TELEMETRY: '1' },
-    nodeOptions: [],
-    ipc: true,
-    stdout: 'ignore',
-    buffer: { ipc: false },
-    killSignal: 'SIGKILL',
-    reject: false,
-  });
-
 /** The neural voices: a download in the background, and a child process that says one text at a time. */
 export class Kokoro {
   private folder?: Promise<string>;
@@ -69,7 +57,7 @@ export class Kokoro {
     const folder = await this.install();
     signal.throwIfAborted();
     clearTimeout(this.timer);
-    if (!this.child?.connected) this.child = startChild(folder);
+    if (!this.child?.connected) this.child = startChild('kokoro', [folder], { ORT_DISABLE_TELEMETRY: '1' });
     const { child } = this;
     const stop = () => this.stop();
     signal.addEventListener('abort', stop);
