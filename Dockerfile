@@ -1,9 +1,9 @@
-FROM node:22-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 RUN npm ci --ignore-scripts && npm run build && npm pack --ignore-scripts
 
-FROM node:22-bookworm-slim
+FROM node:24-bookworm-slim
 # The Japanese voice is in Debian's contrib.
 RUN sed -i 's/^Components: main/& contrib/' /etc/apt/sources.list.d/debian.sources \
   && apt-get update \

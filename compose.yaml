@@ -1,7 +1,8 @@
-# One API process, a worker and PostgreSQL. Put SECRET_KEY and POSTGRES_PASSWORD in .env; docs/hosting.md has the rest.
+# One API process, a worker and PostgreSQL. Put SECRET_KEY, POSTGRES_PASSWORD and any setting of docs/hosting.md in .env.
 x-server: &server
   build: .
   init: true
+  env_file: .env
   restart: unless-stopped
   depends_on:
     database:
@@ -13,11 +14,6 @@ x-server: &server
 x-settings: &settings
   DATABASE_URL: postgresql://postgres:${POSTGRES_PASSWORD:?use letters and digits}@database/postgres
   SECRET_KEY: ${SECRET_KEY:?at least 32 characters}
-  PUBLIC_URL: ${PUBLIC_URL:-http://localhost:3000}
-  SMTP_URL: ${SMTP_URL:-}
-  MAIL_FROM: ${MAIL_FROM:-}
-  TRUST_PROXY: ${TRUST_PROXY:-}
-  ALLOWED_SIGN_UPS: ${ALLOWED_SIGN_UPS:-}
 
 services:
   api:
