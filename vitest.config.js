@@ -26,20 +26,20 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/**/*.test.ts'],
-          exclude: ['server/test/models/**'],
+          exclude: ['server/test/{models,package}/**'],
           ...serverTests,
         },
       },
-      {
+      ...['models', 'package'].map((name) => ({
         extends: true,
         test: {
-          name: 'models',
-          include: ['server/test/models/**/*.test.ts'],
+          name,
+          include: [`server/test/${name}/**/*.test.ts`],
           ...serverTests,
           testTimeout: 1_200_000,
           hookTimeout: 1_200_000,
         },
-      },
+      })),
     ],
   },
 });

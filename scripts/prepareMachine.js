@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { installPackages } from './installPackages.js';
+import { installDroppedPackages, installPackages } from './installPackages.js';
 import { installPrograms, offerJapaneseVoice } from './installPrograms.js';
 import { root } from './root.js';
 import { fail, runOrFail } from './run.js';
@@ -12,7 +12,8 @@ export async function prepareMachine(wantedPrograms) {
     fail(`Node 20.19 or newer is needed; this is ${process.version}.`);
   await installPrograms(wantedPrograms);
   await offerJapaneseVoice();
-  if (!existsSync(join(root, 'server/src/main.ts'))) return;
-  installPackages();
-  runOrFail([process.execPath, 'scripts/build.js']);
+  if (existsSync(join(root, 'server/src/main.ts'))) {
+    installPackages();
+    runOrFail([process.execPath, 'scripts/build.js']);
+  } else if (process.env.SPEECH_MODEL !== 'off') installDroppedPackages();
 }

@@ -12,6 +12,7 @@ const suites = {
   app: [[tool('jest'), '--maxWorkers=2'], { cwd: join(root, 'app') }],
   browser: [[tool('playwright'), 'test']],
   models: [[tool('vitest'), 'run', '--project', 'models', '--no-file-parallelism']],
+  package: [[tool('vitest'), 'run', '--project', 'package']],
 };
 
 const named = process.argv.slice(2);

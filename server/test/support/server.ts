@@ -41,6 +41,7 @@ export class TestServer {
   output = '';
   /** Keeps the failures that a test causes on purpose out of its output. */
   expectsFaults = false;
+  startLimitMs;
   process;
   url;
   anonymous;
@@ -70,13 +71,15 @@ export class TestServer {
     return this.process?.exitCode === null && this.process.signalCode === null;
   }
 
+  launch(env) {
+    const main = packagePath('dist/server/main.js');
+    return spawn(process.execPath, ['--enable-source-maps', main, ...this.args], { env });
+  }
+
   /** After a `halt`, it starts again on the same port and data. */
   async start() {
     const from = this.output.length;
-    const main = packagePath('dist/server/main.js');
-    this.process = spawn(process.execPath, ['--enable-source-maps', main, ...this.args], {
-      env: { ...inherited, ...this.env },
-    });
+    this.process = this.launch({ ...inherited, ...this.env });
     for (const stream of [this.process.stdout, this.process.stderr])
       stream.on('data', (chunk) => {
         this.output += chunk;
@@ -89,10 +92,14 @@ export class TestServer {
     this.process.once('exit', (code) => {
       if (code && this.url) process.stderr.write(`The server crashed:\n${this.output.slice(-3000)}`);
     });
-    const [, address] = await until(() => {
-      if (!this.isRunning) throw new Error(`The server ended:\n${this.output.slice(from)}`);
-      return /is ready(?: at (\S+)\/app)?/.exec(this.output.slice(from));
-    }, 'the server');
+    const [, address] = await until(
+      () => {
+        if (!this.isRunning) throw new Error(`The server ended:\n${this.output.slice(from)}`);
+        return /is ready(?: at (\S+)\/app)?/.exec(this.output.slice(from));
+      },
+      'the server',
+      { limitMs: this.startLimitMs },
+    );
     if (address && this.env.PORT === '0') this.env.PORT = new URL(address).port;
     this.url = `http://localhost:${this.env.PORT}`;
     this.anonymous = new Client(this.url);
