@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { inReview, stage } from '../server/test/approvals/support';
 import { createProject } from '../server/test/support/projects';
 import { until } from '../server/test/support/until';
-import { button, commentField, expectAccessible, thread } from './review/reviewPage';
+import { button, commentField, expectAccessible, frameIsShown, thread } from './review/reviewPage';
 import { desktop, expect, phone, test } from './support/test';
 
 const field = (within, name) => within.getByRole('textbox', { name });
@@ -17,6 +17,8 @@ async function enter(page, url) {
 
 async function approve(page, number) {
   await button(page, 'Approve').click();
+  // An optional note must not raise a phone's keyboard.
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveAttribute('tabindex', '-1');
   await button(page, `Approve version ${number}`).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -74,6 +76,7 @@ test('an editor, a supervisor and two clients go through a rejected round and an
     await button(sam, 'Mail me a code').click();
     await field(sam, 'Code from your email').waitFor();
     await field(sam, 'Code from your email').fill(await server.newestCode('sam@example.com'));
+    await field(sam, 'Note').fill('Fine, but they are fussy');
     await button(sam, `Approve version ${number}`).click();
     await expect(words(sam, `You approved version ${number}.`)).toBeVisible();
   }
@@ -158,7 +161,18 @@ test('an editor, a supervisor and two clients go through a rejected round and an
     ]);
     await expect(signOff.getByRole('row', { name: /^Sam/ })).toContainText('Verified email');
     await expect(signOff.getByText(sha256)).toBeVisible();
+    await expect(signOff.getByText('fussy')).toHaveCount(0);
     await expectAccessible(signOff);
+
+    await Promise.all([
+      page.waitForResponse(/copy=team/),
+      page.getByRole('switch', { name: 'Include notes' }).click(),
+    ]);
+    const [teamCopy] = await Promise.all([
+      context.waitForEvent('page'),
+      button(page, 'Printable page').click(),
+    ]);
+    await expect(teamCopy.getByRole('row', { name: /^Sam/ })).toContainText('fussy');
   });
 });
 
@@ -219,4 +233,20 @@ test('a comment that is typed but not sent goes with the decision', async ({ pag
   expect((await editor.get(`/versions/${version.id}/comments`)).items).toMatchObject([
     { text: 'Bigger logo' },
   ]);
+});
+
+test('a team approver who plays the video on the Project screen has watched it', async ({
+  page,
+  server,
+  editor,
+}) => {
+  const me = { name: editor.user.displayName, userId: editor.user.id };
+  const { project } = await createProject(editor, { seconds: 1 });
+  await editor.put(`/projects/${project.id}/approval-plan`, { stages: [stage('Supervisor', [me])] });
+  await editor.post(`/versions/${project.currentVersionId}/approval`);
+  await page.goto(`${server.url}/app/projects/${project.id}`);
+  await expect(words(page, 'Opened')).toBeVisible();
+  await frameIsShown(page);
+  await button(page, 'Play').last().click();
+  await expect(words(page, 'Watched 100%')).toBeVisible();
 });

@@ -58,7 +58,8 @@ export function Dialog({
           onStartShouldSetResponder={() => !keepOpen}
           onResponderRelease={onClose}
         />
-        <View style={styles.dialog}>
+        {/* It takes the focus itself, or a browser would raise the keyboard for the first field, wanted or not. */}
+        <View tabIndex={-1} style={styles.dialog}>
           <Text
             role="heading"
             aria-level={2}
@@ -98,6 +99,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
     boxShadow: raisedShadow,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   inset: { paddingHorizontal: space.xl },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.sm },

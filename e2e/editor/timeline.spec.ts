@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { aText, createProject, makeVideo, saveVersion } from '../../server/test/support/projects';
+import { meanColor, screenPicture } from '../support/pictures';
 import { desktop, expect, phone, test } from '../support/test';
 import { openEditor, pickFile } from './editorPage';
 import { threeColors, twoNotes } from './exported';
@@ -120,6 +121,40 @@ test.describe('on a phone', () => {
     await ui.hand.pinch(await pointOn(ui.timeline), 60, 240);
     await expect.poll(ui.scale).toBeGreaterThan(scale * 1.5);
     expect(await ui.playheadMs()).toBe(3000);
+  });
+
+  test("in a browser's short window the timeline stays beside a tool, and a long bar keeps its words", async ({
+    page,
+    editor,
+  }) => {
+    const { project, version } = await createProject(editor, { file: await threeColors() });
+    await saveVersion(editor, version, { texts: [aText({ endMs: 6000 })] });
+    await page.setViewportSize({ width: 390, height: 664 });
+    const ui = await openEditor(page, editor, project);
+    await ui.open('Cut');
+    await expect(ui.clips.first()).toBeInViewport();
+    await ui.closePanel();
+
+    await ui.hand.pinch(await pointOn(ui.timeline), 60, 240);
+    await page.keyboard.press('End');
+    await expect.poll(async () => (await ui.bar(/^Text:/).boundingBox()).x).toBeLessThan(-100);
+    await expect(ui.timeline.getByText('Order ahead')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a video that the browser cannot play shows its poster until there is a proxy', async ({
+    page,
+    editor,
+  }) => {
+    const { project } = await createProject(editor, { color: 'red' });
+    // The proxy of so short a video is made too soon to look at the wait.
+    await page.route('**/projects/*/media', async (route) => {
+      const json = await editor.get(`/projects/${project.id}/media`);
+      const items = json.items.map((asset) => ({ ...asset, playUrl: null, proxyStatus: 'pending' }));
+      await route.fulfill({ json: { ...json, items } });
+    });
+    await openEditor(page, editor, project);
+    await expect(page.getByText(/Converting this video/)).toBeVisible();
+    await expect.poll(async () => meanColor(await screenPicture(page))[0]).toBeGreaterThan(160);
   });
 
   test('an older version opens read-only, and Restore copies it', async ({ page, editor }) => {

@@ -106,6 +106,7 @@ export function DecisionDialog({
       {action !== 'withdraw' && (
         <TextField
           multiline
+          autoFocus={wantsChanges && !hasCommented}
           label={t(wantsChanges && !hasCommented ? 'whatToChange' : 'note')}
           hint={wantsChanges && request.hasCommented ? t('commentsGoAlong') : undefined}
           error={error?.field === 'note' && !notes[action].trim() ? error.message : undefined}

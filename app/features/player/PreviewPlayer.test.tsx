@@ -43,6 +43,7 @@ const neutral = { brightness: 0, contrast: 0, saturation: 0 };
 const media = {
   a: { url: 'a.mp4' },
   b: { url: 'b.mp4' },
+  hopeless: { unplayable: true },
   broken: { url: 'broken.mp4' },
   song: { url: 'song.m4a', durationMs: 3000 },
 };
@@ -142,7 +143,8 @@ test('playing renders nothing between one cut or title and the next', async () =
 });
 
 test.each([
-  ['unready', true, /Preparing the picture/],
+  ['unready', true, /Converting this video/],
+  ['hopeless', true, /No preview could be made/],
   ['broken', true, /could not be loaded/],
   ['broken', false, /No picture while offline/],
 ])('%s footage (online: %s) is explained, and the clock runs on past it', async (assetId, online, words) => {

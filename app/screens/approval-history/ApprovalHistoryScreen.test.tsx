@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { approvalWith, noApproval } from '../../test/approvalSamples';
+import { approvalWith, noApproval, project } from '../../test/approvalSamples';
 import { listOf, renderScreen } from '../../test/renderScreen';
 import ApprovalHistoryScreen from './ApprovalHistoryScreen';
 
@@ -9,6 +9,7 @@ const show = (entries, approval) =>
     params: { projectId: 'p1' },
     answers: {
       'GET /projects/:id/approval-history': listOf(entries),
+      'GET /projects/:id': project,
       'GET /projects/:id/approval': approval,
       'GET /versions/:id/sign-off': {
         pageUrl: 'https://server.test/page',

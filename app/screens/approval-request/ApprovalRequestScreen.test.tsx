@@ -1,4 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { approver, noApproval, project, stage } from '../../test/approvalSamples';
 import { renderScreen } from '../../test/renderScreen';
 import ApprovalRequestScreen from './ApprovalRequestScreen';
@@ -34,6 +36,22 @@ test('a name and a tap save the plan and start the round', async () => {
   ]);
 });
 
+test("the system's picker sets any day and time", async () => {
+  const { requests } = show();
+  const moment = new Date('2099-03-06T09:30:00Z');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Rin');
+  await press('Due date, message, code');
+  await press('Other…', 'radio');
+  if (Platform.OS === 'ios') fireEvent(screen.getByLabelText('Due date and time'), 'valueChange', {}, moment);
+  else {
+    DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, moment));
+    await press(/^Due date and time/);
+    expect(DateTimePickerAndroid.open.mock.calls.map(([{ mode }]) => mode)).toEqual(['date', 'time']);
+  }
+  await press('Request approval of version 2');
+  await waitFor(() => expect(writes(requests)[0].body.stages[0].dueAt).toBe(moment.toISOString()));
+});
+
 test('mistakes are shown at their fields, and nothing is sent', async () => {
   const { requests } = show();
   fireEvent.changeText(await screen.findByLabelText('Email (optional)'), 'rin@');
@@ -57,7 +75,6 @@ test('a plan from an earlier project fills the form', async () => {
   await press('From an earlier project');
   await press(/Spring menu/);
   // iOS runs a dialog's action once the dialog has gone.
-  for (const dialog of screen.UNSAFE_getAllByType(require('react-native').Modal))
-    fireEvent(dialog, 'dismiss');
+  for (const dialog of screen.UNSAFE_getAllByType(Modal)) fireEvent(dialog, 'dismiss');
   expect(await screen.findByDisplayValue('Lee')).toBeTruthy();
 });
