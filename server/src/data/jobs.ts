@@ -2,25 +2,29 @@ import { sql } from 'drizzle-orm';
 import {
   fromDrizzle,
   PgBoss,
+  type JobResult,
   type JobWithMetadata,
   type Queue,
   type SendOptions,
   type WorkOptions,
 } from 'pg-boss';
+import { isInterruption } from '../core/faults';
 import type { Logger } from '../core/logger';
 import type { Database } from './database';
 
 export interface JobQueue<Data extends object> {
   name: string;
   options: Omit<Queue, 'name'>;
+  /** How often a job is tried again after an error of its own. */
+  ownRetryLimit: number;
   data?: Data;
 }
 
 export interface JobRun {
   id: string;
   signal: AbortSignal;
-  /** No retry follows if this attempt throws. */
-  isLastAttempt: boolean;
+  /** Whether no retry follows if this attempt throws that error. */
+  givesUpOn: (error: unknown) => boolean;
 }
 
 const definedQueues: JobQueue<object>[] = [];
@@ -32,15 +36,17 @@ export function defineQueue<Data extends object>(
 ): JobQueue<Data> {
   const defaults = {
     notify: true,
-    retryLimit: 5,
+    // A kill or an outage says nothing about the job, so those are sat out for about an hour.
+    retryLimit: 60,
     retryDelay: 1,
     retryBackoff: true,
+    retryDelayMax: 60,
     expireInSeconds: 4 * 3600,
     // A job whose process was killed is handed out again once its heartbeat has been missing this long.
     heartbeatSeconds: 10,
     deleteAfterSeconds: 3600,
   };
-  const queue = { name, options: { ...defaults, ...options } };
+  const queue = { name, options: { ...defaults, ...options }, ownRetryLimit: options.retryLimit ?? 5 };
   definedQueues.push(queue);
   return queue;
 }
@@ -65,8 +71,11 @@ export class Jobs {
   async start(): Promise<void> {
     await this.boss.start();
     const existing = new Set((await this.boss.getQueues()).map(({ name }) => name));
-    for (const { name, options } of definedQueues)
-      if (!existing.has(name)) await this.boss.createQueue(name, options);
+    for (const { name, options } of definedQueues) {
+      const { retryLimit, retryDelayMax, retryBackoff } = options;
+      if (existing.has(name)) await this.boss.updateQueue(name, { retryLimit, retryDelayMax, retryBackoff });
+      else await this.boss.createQueue(name, options);
+    }
   }
 
   /** Pass the transaction that causes the job, so that both happen or neither. */
@@ -81,14 +90,26 @@ export class Jobs {
   ): Promise<void> {
     // Notifications announce only new jobs; retries and delayed ones are found by polling.
     const polling = { pollingIntervalSeconds: 2, notifyPollingIntervalSeconds: 2 };
-    const workOptions = { ...polling, ...options, includeMetadata: true } as const;
+    const workOptions = { ...polling, ...options, includeMetadata: true, perJobResults: true } as const;
 
-    const run = ({ id, data, signal, retryCount, retryLimit }: JobWithMetadata<Data>) =>
-      handler(data, { id, signal, isLastAttempt: retryCount >= retryLimit }).catch((error: unknown) => {
+    const run = async ({
+      id,
+      data,
+      signal,
+      retryCount,
+      retryLimit,
+    }: JobWithMetadata<Data>): Promise<JobResult> => {
+      const givesUpOn = (error: unknown) =>
+        retryCount >= (signal.aborted || isInterruption(error) ? retryLimit : queue.ownRetryLimit);
+      try {
+        await handler(data, { id, signal, givesUpOn });
+        return { id, status: 'completed' };
+      } catch (error) {
+        // Only to the log: the queue would store the whole error, credentials included.
         this.log.warn({ err: error, queue: queue.name, job: id }, 'a job failed');
-        // The queue would store the whole error, credentials included.
-        throw new Error('failed; see the log');
-      });
+        return { id, status: givesUpOn(error) ? 'deadletter' : 'failed' };
+      }
+    };
 
     // Started one by one, because waking a worker takes its own id.
     for (let count = 0; count < localConcurrency; count++) {
@@ -98,7 +119,7 @@ export class Jobs {
         async (jobs) => {
           // Otherwise the next waiting job would sit out a polling interval.
           setImmediate(() => this.boss.notifyWorker(workerId));
-          for (const job of jobs) await run(job);
+          return Promise.all(jobs.map(run));
         },
       );
     }

@@ -1,6 +1,7 @@
 import { languageOf } from '@core/languages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from '../core/errors';
+import { isDiskFull, isLostRace, isUnreachable } from '../core/faults';
 import { translator } from '../core/i18n';
 
 type SchemaIssue = NonNullable<FastifyError['validation']>[number];
@@ -19,34 +20,15 @@ function invalidField({ keyword, instancePath, params }: SchemaIssue, part = 'bo
   return new HttpError(400, `validation:invalid_${reason}`, values, { field });
 }
 
-const causesOf = (error: unknown): NodeJS.ErrnoException[] =>
-  error instanceof Error ? [error, ...causesOf(error.cause)] : [];
-
-// The numbers are PostgreSQL's error codes.
-const diskFullCodes = new Set(['ENOSPC', 'EDQUOT', '53100']);
-const unreachableCodes = new Set([
-  'ECONNREFUSED',
-  'ECONNRESET',
-  'ETIMEDOUT',
-  'ENOTFOUND',
-  'EPIPE',
-  '57P01',
-  '57P02',
-  '57P03',
-]);
-const lostRaceCodes = new Set(['23503', '40P01']);
-
 function refusalFor(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) return error;
   if (error.validation?.[0]) return invalidField(error.validation[0], error.validationContext);
   if (error.statusCode === 413) return new HttpError(413, 'common:request_too_large');
   if (error.statusCode && error.statusCode < 500)
     return new HttpError(error.statusCode, 'common:unreadable_request');
-  const causes = causesOf(error);
-  const hasCode = (codes: Set<string>) => causes.some(({ code = '' }) => codes.has(code));
-  if (hasCode(diskFullCodes)) return new HttpError(507, 'common:disk_full');
-  if (hasCode(lostRaceCodes)) return new HttpError(409, 'common:changed_meanwhile');
-  if (hasCode(unreachableCodes) || causes.some(({ syscall }) => syscall === 'connect'))
+  if (isDiskFull(error)) return new HttpError(507, 'common:disk_full');
+  if (isLostRace(error)) return new HttpError(409, 'common:changed_meanwhile');
+  if (isUnreachable(error))
     return new HttpError(503, 'common:store_unreachable', {}, { retryAfterSeconds: 5 });
   return new HttpError(500, 'common:internal');
 }

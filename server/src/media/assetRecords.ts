@@ -1,4 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+import { isDiskFull } from '../core/faults';
 import type { Database } from '../data/database';
 import { assets, type AssetFailure, type AssetRow } from '../data/schema/media';
 import { defineTopic } from '../data/signals';
@@ -39,7 +40,7 @@ export const settleAsset = (services: Services, tx: Database, assetId: string, o
 
 /** The words for a fault of the server's own. */
 export const serverFailure = (error: unknown, otherwise: AssetFailure['key']): AssetFailure => ({
-  key: /ENOSPC|EDQUOT|No space left/.test(String(error)) ? 'common:disk_full' : otherwise,
+  key: isDiskFull(error) ? 'common:disk_full' : otherwise,
   values: {},
 });
 

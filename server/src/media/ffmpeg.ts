@@ -33,11 +33,16 @@ export interface RunOptions {
 }
 
 export class FfmpegFailure extends Error {
+  readonly wasKilled: boolean;
+  readonly code: string | undefined;
+
   constructor(
     readonly reason: 'failed' | 'killed' | 'timed_out',
     readonly log: string,
   ) {
     super(`ffmpeg ${reason}: ${log.slice(-1000)}`);
+    this.wasKilled = reason === 'killed';
+    this.code = log.includes('No space left on device') ? 'ENOSPC' : undefined;
   }
 }
 

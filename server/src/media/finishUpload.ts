@@ -2,6 +2,7 @@ import { link, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { MediaFacts } from '@core/render/mediaFacts';
+import { isDiskFull } from '../core/faults';
 import type { JobRun } from '../data/jobs';
 import type { AssetRow } from '../data/schema/media';
 import { assetFolder } from '../data/storage/storage';
@@ -56,7 +57,8 @@ export async function finishUpload(services: Services, assetId: string, run: Job
       });
     } catch (error) {
       const refused = error instanceof MediaRefusal;
-      if (!refused && !run.isLastAttempt) throw error;
+      // On a full disk the uploader is told at once, and the chunks make room.
+      if (!refused && !isDiskFull(error) && !run.givesUpOn(error)) throw error;
       const failure = refused
         ? { key: error.code, values: error.values }
         : serverFailure(error, 'media:not_stored');

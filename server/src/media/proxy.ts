@@ -82,7 +82,7 @@ function encodeProxy(
 export async function makeProxy(
   services: Services,
   assetId: string,
-  { signal, isLastAttempt }: JobRun,
+  { signal, givesUpOn }: JobRun,
 ): Promise<void> {
   const { db, storage, log } = services;
   const asset = await findAsset(db, assetId);
@@ -107,7 +107,7 @@ export async function makeProxy(
       await changeAsset(services, db, assetId, { proxyStatus: 'ready', filmstrip: drawn?.filmstrip });
     });
   } catch (error) {
-    if (isLastAttempt) await changeAsset(services, db, assetId, { proxyStatus: 'failed' });
+    if (givesUpOn(error)) await changeAsset(services, db, assetId, { proxyStatus: 'failed' });
     throw error;
   }
 }

@@ -63,7 +63,8 @@ export async function synthesize(
     const failure = refused
       ? { key: error.key, values: error.values }
       : serverFailure(error, 'speech:not_made');
-    if (refused || run.isLastAttempt) await settleAsset(services, db, assetId, { status: 'failed', failure });
+    if (refused || run.givesUpOn(error))
+      await settleAsset(services, db, assetId, { status: 'failed', failure });
     if (!refused) throw error;
   }
 }

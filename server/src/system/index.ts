@@ -7,7 +7,7 @@ import { idempotentRequests, mailedCodes, rateLimitHits } from '../data/schema/s
 
 const sweepQueue = defineQueue('sweep-expired');
 
-export const system: Capability = ({ db, jobs }) => ({
+export const system: Capability = ({ db, jobs, storage }) => ({
   routes(router) {
     router.handle('GET /health', async () => {
       const { language, speech } = await readModelStates(db);
@@ -27,5 +27,6 @@ export const system: Capability = ({ db, jobs }) => ({
       await db
         .delete(idempotentRequests)
         .where(lt(idempotentRequests.createdAt, sql`now() - interval '14 days'`));
+      await storage.removeUnfinished?.(new Date(Date.now() - 24 * 3600_000));
     }),
 });

@@ -57,6 +57,7 @@ export async function startS3() {
       S3_ACCESS_KEY_ID: 'test-key',
       S3_SECRET_ACCESS_KEY: 'test-secret',
     },
+    client: s3,
     port: ports['s3.port'],
     keys: async () =>
       (await s3.listObjectsV2({ Bucket: 'media' })).Contents.map(({ Key }) => Key).filter(

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
@@ -28,6 +28,8 @@ class PatientClient extends Client {
 
 let server, worker, editor, project, largeFile;
 let versionCount = 1;
+const acknowledged = { uploads: 0, decisions: 0, exports: 0 };
+const tokens = [];
 
 beforeAll(async () => {
   server = await startServer({ ROLE: 'api' });
@@ -61,20 +63,26 @@ async function saveAnother(changes) {
   return saved;
 }
 
-/** Each prepares, and returns the step to interrupt, which ends with its own checks. `aboutMs` is how long that takes. */
+/** The picture of a version's stream, as a player that repeats failed requests would get it. */
+async function play({ streamUrl }) {
+  const list = new URL('540p/list.m3u8', streamUrl);
+  const names = String(await editor.get(list)).match(/[\w.]+\.(mp4|m4s)[^"\n]*/g);
+  return Buffer.concat(await Promise.all(names.map((name) => editor.get(new URL(name, list)))));
+}
+
+/** Each prepares, and returns the step to interrupt, which ends with its own checks. */
 const operations = {
   upload: async () => ({
-    aboutMs: 400,
     async run() {
       const asset = await upload(editor, largeFile, { projectId: project.id });
       expect(asset.status).toBe('ready');
+      acknowledged.uploads++;
       expect(sha256(readFileSync(join(server.dataDir, 'media', asset.storageKey)))).toBe(
         sha256(readFileSync(largeFile)),
       );
     },
   }),
   save: async () => ({
-    aboutMs: 100,
     async run() {
       for (let count = 0; count < 3; count++)
         await saveAnother({ texts: [aText({ content: `Take ${versionCount}` })] });
@@ -88,31 +96,33 @@ const operations = {
     for (const { id } of (await finishedSuggestionRun(editor, project.id)).suggestions)
       await editor.post(`/suggestions/${id}/approve`);
     return {
-      aboutMs: 40,
       async run() {
         const applied = await editor.post(`/projects/${project.id}/suggestions/apply`);
         expect(applied).toMatchObject({ number: ++versionCount, source: 'ai_apply' });
-        expect(await server.sql('select from comments where not resolved').catch(() => [])).toEqual([]);
+        const { items } = await editor.get(`/versions/${version.id}/comments`);
+        expect(items).toMatchObject([{ resolvedInNumber: applied.number }]);
       },
     };
   },
   async decision() {
     const version = await saveAnother({});
     const approver = await askForApproval(editor, version);
+    tokens.push(approver.token, approver.path.split('/').at(-1));
     return {
-      aboutMs: 30,
       async run() {
         await approver.post(`${approver.path}/decisions`, { versionId: version.id, decision: 'approve' });
         expect((await editor.get(`/versions/${version.id}/approval`)).status).toBe('approved');
+        acknowledged.decisions++;
       },
     };
   },
   async export() {
     const version = await saveAnother({ color: { contrast: versionCount / 1000 } });
     return {
-      aboutMs: 1500,
       async run() {
-        const { job, bytes } = await exportVersion(editor, version);
+        const [{ job, bytes }, streamed] = await Promise.all([exportVersion(editor, version), play(version)]);
+        acknowledged.exports++;
+        expect(await countFrames(streamed)).toBe(96);
         expect([await countFrames(bytes), sha256(bytes)]).toEqual([96, job.sha256]);
       },
     };
@@ -155,12 +165,28 @@ const plan = fc.sample(fc.nat(1000), { seed, numRuns: kills, unbiased: true }).m
   share: share / 1000,
 }));
 
-test.each(plan)(
+// Kills are spread over the time that a step takes on this machine.
+const usualMs = {};
+async function timeUndisturbed(operation) {
+  const { run } = await operations[operation]();
+  const start = performance.now();
+  await run();
+  return performance.now() - start;
+}
+
+test.for(plan)(
   '$operation survives a kill of $victim at $share of the way',
   { timeout: 400_000 },
-  async ({ operation, victim, share }) => {
-    const { aboutMs, run } = await operations[operation]();
-    await Promise.all([run(), sleep(aboutMs * share).then(victims[victim])]);
+  async ({ operation, victim, share }, { annotate }) => {
+    usualMs[operation] ??= await timeUndisturbed(operation);
+    const { run } = await operations[operation]();
+    let isRunning = true;
+    await Promise.all([
+      run().finally(() => (isRunning = false)),
+      sleep(usualMs[operation] * share).then(() =>
+        Promise.all([annotate(`${victim}: ${isRunning ? 'during' : 'after'} the step`), victims[victim]()]),
+      ),
+    ]);
   },
 );
 
@@ -179,3 +205,25 @@ test(
     expect(await countFrames((await newest()).streamUrl)).toBe(96);
   },
 );
+
+test('every acknowledged upload, decision and export is there once, and all footage has its proxy', async () => {
+  const [counts] = await server.sql(
+    `select (select count(*) from assets where project_id = $1 and kind = 'video')::int - 1 as uploads,
+            (select count(*) from approval_history where kind = 'approved')::int as decisions,
+            (select count(*) from assets where kind = 'render')::int as exports`,
+    [project.id],
+  );
+  expect(counts).toEqual(acknowledged);
+  expect(await server.sql(`select id from assets where kind = 'video' and proxy_status <> 'ready'`)).toEqual(
+    [],
+  );
+});
+
+test('no temporary file is left, and the logs of all those failures hold no token', async () => {
+  const entries = () => readdirSync(join(server.dataDir, 'scratch'), { recursive: true });
+  // The host's folder, and an empty one for each of the two processes.
+  await until(() => entries().length === 3, 'empty scratch folders').catch(() =>
+    expect(entries()).toHaveLength(3),
+  );
+  for (const token of [editor.token, ...tokens]) expect(server.output + worker.output).not.toContain(token);
+});

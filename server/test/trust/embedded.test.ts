@@ -1,4 +1,5 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, utimesSync } from 'node:fs';
+import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { freePort, startServer, temporaryFolder } from '../support/server';
@@ -41,6 +42,19 @@ test('a killed server leaves a database that the next one adopts, and Ctrl-C sto
   expect(await isSignedIn()).toBe(true);
   await server.halt('SIGINT');
   expect([server.process.exitCode, existsSync(pidFile)]).toEqual([0, false]);
+});
+
+test('a start removes what a killed process or a replaced container left, and not what another host is using', async () => {
+  await server.halt();
+  const scratch = join(dataDir, 'scratch');
+  const folders = [join(hostname(), String(server.process.pid)), 'replaced/1', 'alive/1'].map((name) =>
+    join(scratch, name),
+  );
+  for (const folder of folders) mkdirSync(folder, { recursive: true });
+  const lastWeek = new Date(Date.now() - 7 * 86_400_000);
+  utimesSync(join(scratch, 'replaced'), lastWeek, lastWeek);
+  await server.start();
+  expect(folders.map((folder) => existsSync(folder))).toEqual([false, false, true]);
 });
 
 test('a wrong set-up is named', async () => {

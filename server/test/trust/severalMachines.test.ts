@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { S3Storage } from '../../src/data/storage/s3Storage';
 import { Client } from '../support/client';
 import { countFrames, goRound } from '../support/loop';
 import { startPostgres, startS3, weed } from '../support/peers';
@@ -14,7 +15,9 @@ describe.skipIf(!weed)('two API processes and two workers that share only Postgr
 
   class AlternatingClient extends Client {
     call(method, path, ...rest) {
-      return super.call(method, new URL(path, apis[turn++ % 2].url).href, ...rest);
+      // Media addresses name the process that made them.
+      const { pathname, search } = new URL(path, this.url);
+      return super.call(method, `${apis[turn++ % 2].url}${pathname}${search}`, ...rest);
     }
   }
 
@@ -85,5 +88,46 @@ describe.skipIf(!weed)('two API processes and two workers that share only Postgr
     await expect(upload(editor, file)).rejects.toThrow(/503.*store_unreachable/);
     await relay.mend();
     expect((await upload(editor, file)).status).toBe('ready');
+  });
+
+  test('an upload and an export that were accepted before the storage went away finish once it is back', async () => {
+    const { version } = await createProject(editor);
+    await apis[0].idle();
+    await Promise.all(workers.map((worker) => worker.halt()));
+    const uploading = upload(editor, await makeVideo());
+    const finishing = `name = 'finish-upload' and state < 'completed'`;
+    const hasJob = async (which) => (await apis[0].sql(`select from pgboss.job where ${which}`)).length > 0;
+    await until(() => hasJob(finishing));
+    // As after a long outage: past the tries that an error of the job's own would get.
+    await apis[0].sql(`update pgboss.job set retry_count = 9, start_after = 'infinity' where ${finishing}`);
+    await workers[1].start();
+
+    relay.cut();
+    const hurry = () =>
+      apis[0].sql(
+        `update pgboss.job set start_after = now(), keep_until = now() + '1 day' where ${finishing}`,
+      );
+    await hurry();
+    await until(() => hasJob(`${finishing} and state = 'retry'`));
+    const exporting = exportVersion(editor, version);
+    await until(async () => (await apis[0].sql('select from export_jobs where failures > 0')).length > 0);
+    await relay.mend();
+    await hurry();
+    expect((await uploading).status).toBe('ready');
+    expect(await countFrames((await exporting).bytes)).toBe(48);
+  });
+
+  test('the parts of a file that a killed process never finished are removed from the bucket', async () => {
+    const storage = new S3Storage('media', { ...s3.env, S3_REGION: 'us-east-1' }, '');
+    for (const Key of ['assets/ours', 'other/theirs']) {
+      const { UploadId } = await s3.client.createMultipartUpload({ Bucket: 'media', Key });
+      await s3.client.uploadPart({ Bucket: 'media', Key, UploadId, PartNumber: 1, Body: 'x' });
+    }
+    const unfinished = async () =>
+      (await s3.client.listMultipartUploads({ Bucket: 'media' })).Uploads.map(({ Key }) => Key).sort();
+    await storage.removeUnfinished(new Date(Date.now() - 3600_000));
+    expect(await unfinished()).toEqual(['assets/ours', 'other/theirs']);
+    await storage.removeUnfinished(new Date(Date.now() + 3600_000));
+    expect(await unfinished()).toEqual(['other/theirs']);
   });
 });

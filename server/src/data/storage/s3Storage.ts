@@ -7,7 +7,7 @@ import { NotFound, paginateListObjectsV2, S3, S3ServiceException } from '@aws-sd
 import { Upload } from '@aws-sdk/lib-storage';
 import { HttpError } from '../../core/errors';
 import type { Settings } from '../../core/settings';
-import type { ByteRange, Storage } from './storage';
+import { topFolders, type ByteRange, type Storage } from './storage';
 
 const localCopyLifeMs = 30 * 60_000;
 
@@ -32,6 +32,9 @@ export class S3Storage implements Storage {
       // Each paused player holds a connection open.
       requestHandler: {
         connectionTimeout: 5000,
+        // Until an answer begins, so that a store that accepts connections and then hangs is an outage too.
+        requestTimeout: 60_000,
+        throwOnRequestTimeout: true,
         httpAgent: { maxSockets: 2000 },
         httpsAgent: { maxSockets: 2000 },
       },
@@ -113,6 +116,18 @@ export class S3Storage implements Storage {
 
   async removeFolder(folder: string): Promise<void> {
     for await (const key of this.list(folder)) await this.remove(key);
+  }
+
+  /** One page of them each time is ample. */
+  async removeUnfinished(before: Date): Promise<void> {
+    const { Uploads = [] } = await this.s3.listMultipartUploads({ Bucket: this.bucket });
+    for (const { Key = '', UploadId } of Uploads) {
+      if (!topFolders.some((folder) => Key.startsWith(`${folder}/`))) continue;
+      const upload = { ...this.object(Key), UploadId };
+      // Not every store tells when the upload itself began.
+      const begunAt = (await this.s3.listParts(upload)).Parts?.[0]?.LastModified;
+      if (begunAt && begunAt < before) await this.s3.abortMultipartUpload(upload);
+    }
   }
 
   private object(key: string) {

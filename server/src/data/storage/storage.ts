@@ -22,6 +22,8 @@ export interface Storage {
   list(folder: string): AsyncIterable<string>;
   remove(key: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
+  /** Drops what killed processes had written of files that they began before then. */
+  removeUnfinished?(before: Date): Promise<void>;
 }
 
 export interface WriteOptions {

@@ -1,11 +1,12 @@
 import { HttpError } from '../../core/errors';
+import { isDiskFull } from '../../core/faults';
 import { FfmpegFailure } from '../../media/ffmpeg';
 
 export type FailureCause = 'encoder' | 'disk_full' | 'storage';
 
 export function causeOf(error: unknown): FailureCause {
-  if (error instanceof FfmpegFailure) return 'encoder';
-  return /^(ENOSPC|EDQUOT)$/.test((error as NodeJS.ErrnoException).code ?? '') ? 'disk_full' : 'storage';
+  if (isDiskFull(error)) return 'disk_full';
+  return error instanceof FfmpegFailure ? 'encoder' : 'storage';
 }
 
 export function refusalFor(cause: FailureCause): HttpError {
