@@ -1,12 +1,11 @@
 /** Edits to single texts, speech items and clips that leave the footage where it is. */
+import { clamp } from '../clamp';
 import { limits } from '../limits';
 import { frameAt, msOfFrame } from '../timeline/frames';
 import { frameCountOf } from '../timeline/placement';
 import type { Clip, SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
 import { captionsOf } from './captions';
 import type { Edge } from './cuts';
-
-const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
 
 const changeById = <Item extends { id: string }>(items: Item[], id: string, change: (item: Item) => Item) =>
   items.map((item) => (item.id === id ? change(item) : item));

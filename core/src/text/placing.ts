@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { limits } from '../limits';
 import { canvasRatio, type Size } from '../timeline/canvas';
 import { textDefaults } from '../timeline/options';
@@ -8,7 +9,6 @@ import type { Canvas, TextItem } from '../timeline/timeline.schema';
 type Place = Pick<TextItem, 'x' | 'y'>;
 export type Guide = 'centre' | 'edge';
 
-const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
 const tidy = (share: number) => Math.round(share * 10_000) / 10_000;
 const tidyWrapWidth = (share: number) => tidy(clamp(share, 0.1, 1));
 
