@@ -42,7 +42,7 @@ export function MomentDialog({ composer: { playback, setMoment }, moment, onClos
     >
       {(['from', 'until'] as const).map((field) => (
         <TextField
-          autoFocus
+          autoFocus={field === 'from'}
           key={field}
           label={t(`time.${field}Field`)}
           placeholder="00:00"
