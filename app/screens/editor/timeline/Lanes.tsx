@@ -1,12 +1,12 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '@core/clamp';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { useEditor, useEditorSession } from '../editorContext';
 import { Bars } from './Bars';
 import { EmptyLanes } from './EmptyLanes';
 import { isSelected, rulerHeight, type TimelineLayout } from './layout';
 import { LaneScrollBar, Scrolled, SelectionFrame } from './markers';
-import { clamp } from './viewport';
 
 interface Props {
   layoutOf: (timeline: Timeline) => TimelineLayout;

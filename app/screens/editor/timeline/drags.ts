@@ -1,4 +1,5 @@
 /** What dragging does to each thing on the timeline. */
+import { clamp } from '@core/clamp';
 import { moveClip } from '@core/editing/arrange';
 import { trimClip, type Edge } from '@core/editing/cuts';
 import { moveItem, trimText } from '@core/editing/items';
@@ -9,7 +10,7 @@ import { durationOf, placeClips } from '@core/timeline/placement';
 import type { EditorSession } from '../editorContext';
 import type { PinProps } from './CommentPins';
 import { clipHeight, type Bar, type Hit, type TimelineLayout } from './layout';
-import { clamp, limitScroll, timeAt } from './viewport';
+import { limitScroll, timeAt } from './viewport';
 
 /** The functions give what is current, which changes between renders. */
 export interface TimelineContext extends Pick<

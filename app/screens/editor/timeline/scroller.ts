@@ -1,7 +1,8 @@
+import { clamp } from '@core/clamp';
 import { durationOf } from '@core/timeline/placement';
 import type { TimelineContext } from './drags';
 import { rulerHeight } from './layout';
-import { clamp, limitScroll, scrollToShow, timeAt } from './viewport';
+import { limitScroll, scrollToShow, timeAt } from './viewport';
 
 const slowestFling = 300;
 const flingDecayMs = 325;

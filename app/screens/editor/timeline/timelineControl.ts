@@ -1,10 +1,11 @@
 import { Keyboard } from 'react-native';
+import { clamp } from '@core/clamp';
 import { toolFor } from '../stores/editorStore';
 import { dragOf, scrub, type Drag, type TimelineContext } from './drags';
 import { isSelected, rulerHeight, type Hit } from './layout';
 import { createScroller } from './scroller';
 import { barAt, emptyLaneAt, pinAt, type Point } from './targets';
-import { clamp, timeAt, zoomTo } from './viewport';
+import { timeAt, zoomTo } from './viewport';
 
 const edgeZone = 36;
 // Longer than a frame at any rate.

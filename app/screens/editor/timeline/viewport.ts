@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { clamp } from '@core/clamp';
 
 /** Which part of the timeline is in view. Only the few views that move with it subscribe. */
 interface ViewportState {
@@ -35,8 +36,6 @@ export const createViewport = (): Viewport =>
     snapMs: undefined,
     carried: undefined,
   }));
-
-export const clamp = (value: number, min: number, max: number): number => Math.max(min, Math.min(value, max));
 
 const margin = 28;
 const closestScale = 0.9;
