@@ -1,13 +1,31 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, is, sql } from 'drizzle-orm';
+import { PgTransaction } from 'drizzle-orm/pg-core';
 import { HttpError } from '../core/errors';
 import { sha256 } from '../core/secrets';
 import type { Database } from './database';
+import { prepared } from './prepared';
 import { rateLimitHits } from './schema/system';
 
 export interface RateLimit {
   max: number;
   windowMs: number;
 }
+
+const blockingHit = prepared((db) =>
+  db
+    .select({ expiresAt: rateLimitHits.expiresAt })
+    .from(rateLimitHits)
+    .where(
+      and(eq(rateLimitHits.key, sql.placeholder('key')), gt(rateLimitHits.expiresAt, sql.placeholder('now'))),
+    )
+    .orderBy(desc(rateLimitHits.expiresAt))
+    .offset(sql.placeholder('allowed'))
+    .limit(1),
+);
+
+const addHit = prepared((db) =>
+  db.insert(rateLimitHits).values({ key: sql.placeholder('key'), expiresAt: sql.placeholder('expiresAt') }),
+);
 
 /**
  * Counts one use of `subject` in a sliding window, or throws a 429 whose words get `count`, the minutes to wait.
@@ -20,21 +38,21 @@ export async function consumeRateLimit(
   errorKey: HttpError['key'] = 'common:rate_limited',
 ): Promise<void> {
   const key = sha256(subject);
-  await db.transaction(async (tx) => {
+  const count = async (tx: Database) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-    const [blocking] = await tx
-      .select({ expiresAt: rateLimitHits.expiresAt })
-      .from(rateLimitHits)
-      .where(and(eq(rateLimitHits.key, key), gt(rateLimitHits.expiresAt, new Date())))
-      .orderBy(desc(rateLimitHits.expiresAt))
-      .offset(max - 1)
-      .limit(1);
+    const [blocking] = await blockingHit(tx).execute({
+      key,
+      now: new Date().toISOString(),
+      allowed: max - 1,
+    });
     if (blocking) {
       const retryAfterSeconds = Math.max(1, Math.ceil((blocking.expiresAt.getTime() - Date.now()) / 1000));
       throw new HttpError(429, errorKey, { count: Math.ceil(retryAfterSeconds / 60) }, { retryAfterSeconds });
     }
-    await tx.insert(rateLimitHits).values({ key, expiresAt: new Date(Date.now() + windowMs) });
-  });
+    await addHit(tx).execute({ key, expiresAt: new Date(Date.now() + windowMs) });
+  };
+  // A refusal has written nothing, so it needs no savepoint.
+  await (is(db, PgTransaction) ? count(db) : db.transaction(count));
 }
 
 /** Forgets earlier uses, as after a right guess. */

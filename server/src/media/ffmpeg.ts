@@ -48,8 +48,8 @@ export class FfmpegFailure extends Error {
 
 const defaultTimeLimitMs = 10 * 60_000;
 const keptLogLength = 16_000;
-/** Long work runs below the server's own priority, yet not so low that any other load on the machine starves it. */
-const nicenessOf = ({ urgent, background }: RunOptions) => (urgent ? 0 : background ? 10 : 4);
+/** An encoder has many threads and the server one, so long work runs well below it, yet is not starved by other load. */
+const nicenessOf = ({ urgent, background }: RunOptions) => (urgent ? 0 : background ? 10 : 8);
 
 async function* run(program: string, args: string[], options: RunOptions): AsyncGenerator<Buffer> {
   const { timeLimitMs = defaultTimeLimitMs, signal, input, files = {}, scratchDir = tmpdir() } = options;

@@ -12,6 +12,7 @@ export const linkChangedTopic = defineTopic<{ linkId: string; threadId?: string 
 export const accountChangedTopic = defineTopic<{ userId: string }>('account-changed');
 
 const excerptLength = 200;
+const gatherMs = 1000;
 
 const titleById = prepared((db) =>
   db
@@ -23,6 +24,7 @@ const titleById = prepared((db) =>
 /** Tells other capabilities and open sockets what happened. Pass the transaction: sockets hear once it commits. */
 export class Events {
   private readonly subscribers: EventSubscriber[] = [];
+  private readonly waiting = new Set<string>();
 
   constructor(private readonly signals: Signals) {}
 
@@ -38,6 +40,18 @@ export class Events {
     const event = { ...details, text, projectTitle: project.title };
     for (const subscriber of this.subscribers) await subscriber(tx, event);
     await this.signals.send(tx, projectEventTopic, event);
+  }
+
+  /** For a committed change that a crowd makes all the time: those within a second share one event, which may be lost. */
+  publishSoon(db: Database, event: Pick<ProjectEvent, 'type' | 'projectId'>): void {
+    const key = `${event.type} ${event.projectId}`;
+    if (this.waiting.has(key)) return;
+    this.waiting.add(key);
+    setTimeout(() => {
+      this.waiting.delete(key);
+      // Sockets refetch anyway once the database is back.
+      this.publish(db, event).catch(() => undefined);
+    }, gatherMs).unref();
   }
 
   /**

@@ -63,8 +63,14 @@ const onThatLink = eq(linkVersions.linkId, sql.placeholder('linkId'));
 const newestFirst = (db: Database) => selectSent(db).where(onThatLink).orderBy(desc(versions.number));
 const allSent = prepared(newestFirst);
 const newestSent = prepared((db) => newestFirst(db).limit(1));
-const oneSent = prepared((db) =>
-  selectSent(db).where(and(onThatLink, eq(versions.id, sql.placeholder('versionId')))),
+const thatVersion = and(onThatLink, eq(versions.id, sql.placeholder('versionId')));
+const oneSent = prepared((db) => selectSent(db).where(thatVersion));
+const lengthOfSent = prepared((db) =>
+  db
+    .select({ id: versions.id, projectId: versions.projectId, durationMs: versions.durationMs })
+    .from(linkVersions)
+    .innerJoin(versions, eq(versions.id, linkVersions.versionId))
+    .where(thatVersion),
 );
 
 /** All that a link shows, newest first. */
@@ -81,3 +87,7 @@ export async function requireSentVersion(
 ): Promise<VersionRow> {
   return found(await oneSent(db).execute({ linkId, versionId }));
 }
+
+/** The same check, without reading a timeline that may be large. */
+export const requireSentLength = async (db: Database, linkId: string, versionId: string) =>
+  found(await lengthOfSent(db).execute({ linkId, versionId }));

@@ -3,7 +3,7 @@ import { diffTimelines } from '@core/changes/diffTimelines';
 import { sharedSpans } from '@core/review/sharedFootage';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
-import { requireSentVersion } from './links';
+import { requireSentLength, requireSentVersion } from './links';
 import { finishViewing, recordViewing } from './viewings';
 
 /** What a reviewer does with a version that their link was sent. */
@@ -22,14 +22,10 @@ export function sentVersionRoutes(router: Router, services: Services): void {
     };
   });
 
-  router.transact('PUT /review/:token/progress', async ({ tx, link, reviewer, body }) => {
-    await recordViewing(
-      services,
-      tx,
-      reviewer,
-      await requireSentVersion(tx, link.id, body.versionId),
-      body.watchedMs,
-    );
+  // Every playing page calls this every few seconds, and it writes one row, so it needs no transaction.
+  router.handle('PUT /review/:token/progress', async ({ link, reviewer, body }) => {
+    const version = await requireSentLength(db, link.id, body.versionId);
+    await recordViewing(services, db, reviewer, version, body.watchedMs);
   });
 
   router.transact('POST /review/:token/finish', async ({ tx, link, reviewer, body }) => {

@@ -33,18 +33,19 @@ const saveViewing = prepared((db) =>
 );
 
 export async function recordViewing(
-  { events }: Services,
+  { db, events }: Services,
   tx: Database,
   reviewer: ReviewerRow,
-  version: VersionRow,
+  version: Pick<VersionRow, 'id' | 'projectId' | 'durationMs'>,
   playedMs = 0,
 ) {
   const watchedMs = Math.min(playedMs, version.durationMs);
   const values = { reviewerId: reviewer.id, versionId: version.id, watchedMs };
   const { beforeMs } = found(await saveViewing(tx).execute(values));
   const step = (ms: number) => Math.floor((ms / version.durationMs) * progressSteps);
-  if (beforeMs === null || step(watchedMs) > step(beforeMs))
-    await events.publish(tx, { type: 'link.updated', projectId: version.projectId, itemId: reviewer.linkId });
+  const event = { type: 'link.updated', projectId: version.projectId } as const;
+  if (beforeMs === null) await events.publish(tx, { ...event, itemId: reviewer.linkId });
+  else if (step(watchedMs) > step(beforeMs)) events.publishSoon(db, event);
 }
 
 /** Tells the team, the first time only. Returns how many comments the reviewer left on the version. */

@@ -73,6 +73,14 @@ it('sends each reviewer a changed thread exactly as the list gives it to them', 
   expect(lists[1].slice(1).map(({ text }) => text)).toEqual(['Another thread', '', 'Will do']);
 });
 
+it("tells the team's screens how far a reviewer has watched", async () => {
+  const { editor, version, link, rin } = await inReview(server);
+  const socket = await other.socket({ token: editor.token });
+  await rin.put(`${link.path}/progress`, { versionId: version.id, watchedMs: 1000 });
+  // The events of making the link and joining it name the link.
+  await until(() => socket.messages.some(({ type, itemId }) => type === 'link.updated' && !itemId));
+});
+
 it('takes back a reply that is posted again as team-only, and names no thread that is gone', async () => {
   const { editor, version, link, rin } = await inReview(server);
   const { id } = await rin.say('brighter here');
