@@ -30,7 +30,7 @@ test('lists comments by timecode, marks older ones, and reads the new', async ()
   expect(screen.getAllByTestId('thread')[0]).toHaveTextContent(/^Mika · 00:03Team only/);
   expect(screen.getAllByTestId('thread')[1]).toHaveTextContent(/^Rin · 00:12Newv1/);
   await waitFor(() =>
-    expect(requests.find(({ route }) => route.endsWith('/read')).body).toEqual({ commentIds: ['comment'] }),
+    expect(requests.find(({ call }) => call.endsWith('/read')).body).toEqual({ commentIds: ['comment'] }),
   );
 
   fireEvent.press(screen.getByText('Team notes 1'));
