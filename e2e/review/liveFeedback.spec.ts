@@ -1,8 +1,8 @@
 import { join, share } from '../../server/test/review/reviewing';
 import { createProject, saveVersion } from '../../server/test/support/projects';
 import { until } from '../../server/test/support/until';
-import { expect, test } from '../support/test';
-import { button, thread } from './reviewPage';
+import { desktop, expect, test } from '../support/test';
+import { button, enter, thread } from './reviewPage';
 
 async function reviewed(server, editor) {
   const { project, version } = await createProject(editor, { color: 'gray' });
@@ -113,4 +113,27 @@ test('a reply that was never begun does not turn the next note into one that rev
   await page.getByRole('textbox', { name: 'Reply' }).fill('Will');
   await page.getByText('louder', { exact: true }).click();
   await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('Will');
+});
+
+test("another reviewer's comment reaches the Review page over its socket alone", async ({
+  server,
+  editor,
+  openPage,
+}) => {
+  const { link, rin } = await reviewed(server, editor);
+  await rin.say('from before');
+  const aoi = await openPage(desktop);
+  let isFollowing = false;
+  aoi.on('websocket', (socket) =>
+    socket.once('framesent', ({ payload }) => {
+      if (JSON.parse(payload).reviewerToken) socket.once('framereceived', () => (isFollowing = true));
+    }),
+  );
+  await enter(aoi, link.url, 'Aoi');
+  await expect(thread(aoi, 'from before')).toBeVisible();
+  await until(() => isFollowing);
+
+  await aoi.route(/\/comments\?/, () => undefined);
+  await rin.say('brighter here');
+  await expect(thread(aoi, 'brighter here')).toBeVisible();
 });

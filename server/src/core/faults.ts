@@ -22,8 +22,13 @@ export const isUnreachable = (error: unknown): boolean =>
   hasCode(error, [...networkCodes, '57P01', '57P02', '57P03']) ||
   causesOf(error).some(({ syscall, message }) => syscall === 'connect' || brokenConnection.test(message));
 
+/** As when the server stops. */
+export const isAborted = (error: unknown): boolean =>
+  causesOf(error).some(({ name }) => name === 'AbortError');
+
 /** The work itself was sound, and may well succeed later. */
 export const isInterruption = (error: unknown): boolean =>
+  isAborted(error) ||
   isUnreachable(error) ||
   isDiskFull(error) ||
   (error instanceof HttpError && error.status === 503) ||

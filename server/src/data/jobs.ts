@@ -8,7 +8,7 @@ import {
   type SendOptions,
   type WorkOptions,
 } from 'pg-boss';
-import { isInterruption } from '../core/faults';
+import { isAborted, isInterruption } from '../core/faults';
 import type { Logger } from '../core/logger';
 import type { Database } from './database';
 
@@ -106,7 +106,10 @@ export class Jobs {
         return { id, status: 'completed' };
       } catch (error) {
         // Only to the log: the queue would store the whole error, credentials included.
-        this.log.warn({ err: error, queue: queue.name, job: id }, 'a job failed');
+        this.log[isAborted(error) ? 'debug' : 'warn'](
+          { err: error, queue: queue.name, job: id },
+          'a job failed',
+        );
         return { id, status: givesUpOn(error) ? 'deadletter' : 'failed' };
       }
     };
