@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { backUp, restore } from './backup/backup';
+import { withoutSecrets } from './core/logger';
 import { readSettings, SetupError, standInSettings } from './core/settings';
 import type { OnStop } from './data/openStore';
 import { startServer } from './startServer';
@@ -44,7 +45,7 @@ async function run([command, folder, ...rest]: string[]): Promise<void> {
 
 // One failed background task must not take every request down with it.
 process.on('unhandledRejection', (error) =>
-  console.error('Unhandled:', error instanceof Error ? error.stack : error),
+  console.error('Unhandled:', error instanceof Error ? withoutSecrets(error).stack : error),
 );
 
 try {

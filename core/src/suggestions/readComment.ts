@@ -1,16 +1,30 @@
-import { questionFor } from './model/prompt';
-import { readAnswer, type AnswerToken } from './model/readAnswer';
-import { readPhrases, type PhraseReading } from './reading/readPhrases';
+import type { Intent } from './intent';
+import { chooseLabels } from './model/chooseLabels';
+import { intentFor } from './model/intentFor';
+import type { Models } from './model/models.types';
+import { readableScene, readPhrases } from './reading/readPhrases';
 import type { Scene } from './scene';
 
-/** The phrase reader first, and the model for what that leaves. So a weak model never spoils a plain request. */
-export async function readComment(
-  scene: Scene,
-  askModel: (question: string) => Promise<AnswerToken[]>,
-): Promise<PhraseReading & { droppedCount?: number }> {
-  const reading = readPhrases(scene);
-  if (!reading.unread) return reading;
-  const left = { ...scene, text: reading.unread };
-  const { intents, droppedCount } = readAnswer(await askModel(questionFor(left)), left);
-  return { intents, droppedCount, beyondTools: reading.beyondTools && intents.length === 0 };
+export interface CommentReading {
+  intents: Intent[];
+  /** The comment asks for something that no card can do, perhaps beside things that one can. */
+  beyondTools: boolean;
+  /** Answers that broke their schema, and requests whose words could not be had. */
+  droppedCount?: number;
+}
+
+/** The models decide what is asked for. The phrase reader is their first witness, and knows the details of what it found. */
+export async function readComment(given: Scene, models: Models): Promise<CommentReading> {
+  const phrases = readPhrases(given);
+  if (phrases.refused) return phrases;
+  const scene = readableScene(given);
+  const { requests, beyondTools, isInvalid } = await chooseLabels(scene, phrases, models);
+  const intents: Intent[] = [];
+  let droppedCount = isInvalid ? 1 : 0;
+  for (const request of requests) {
+    const filled = await intentFor(request, scene, phrases, models);
+    intents.push(...filled);
+    if (filled.length === 0) droppedCount++;
+  }
+  return { intents, beyondTools, droppedCount };
 }

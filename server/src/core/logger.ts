@@ -5,7 +5,7 @@ import type { Settings } from './settings';
 export type { Logger };
 
 /** A failed query's message lists its parameters, and an HTTP client's error holds its credentials. */
-function withoutSecrets(error: Error) {
+export function withoutSecrets(error: Error) {
   const shown = error instanceof DrizzleQueryError && error.cause ? error.cause : error;
   const { type, message, stack, code } = stdSerializers.err(shown);
   return { type, message, stack, code };

@@ -36,6 +36,7 @@ const environmentSchema = z
     RENDER_CACHE_GB: z.coerce.number().positive().default(20),
     MODEL_DIR: folder.default(join(userFolders.cache, 'models')),
     LANGUAGE_MODEL: z.string().optional(),
+    SENTENCE_MODEL: z.string().optional(),
     LANGUAGE_SERVER_URL: z.url().optional(),
     LANGUAGE_SERVER_KEY: z.string().optional(),
     LANGUAGE_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(120),

@@ -28,7 +28,7 @@ export const suggestions: Capability = (services) => {
       await jobs.work(runQueue, ({ runId }) => continueRun(services, model, runId), { localConcurrency: 3 });
       await jobs.work(readAheadQueue, async ({ commentId }) => {
         const scene = await openScene(db, commentId);
-        if (scene && model.isReady) await readComment(scene, (question) => model.answer(commentId, question));
+        if (scene && model.status === 'ready') await readComment(scene, model.forComment(commentId));
       });
     },
 

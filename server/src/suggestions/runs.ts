@@ -17,7 +17,8 @@ import {
 import { lockNewestVersion } from '../projects/versionLog';
 import type { Services } from '../services';
 import { timelinesOf } from './cards';
-import { SlowModelError, type LanguageModel } from './model/languageModel';
+import { SlowModelError } from './model/keptModel';
+import type { LanguageModel } from './model/languageModel';
 import { openCommentsWithReadings, openScene } from './openScenes';
 import { recordReadings, type Reading } from './recordReading';
 import { spelling } from './spelling';
@@ -30,7 +31,7 @@ export const announceSuggestions = ({ events }: Services, tx: Database, projectI
 export const loadRun = async (db: Database, runId: string): Promise<RunRow | undefined> =>
   (await db.select().from(suggestionRuns).where(eq(suggestionRuns.id, runId)))[0];
 
-/** The phrase reader's cards are made at once; what it leaves goes to the model, if one is ready. */
+/** Hands the comments to the models. Until they are ready, the phrase reader makes its cards at once. */
 export async function startRun(services: Services, tx: Database, projectId: string): Promise<string> {
   const newest = await lockNewestVersion(tx, projectId);
   const [running] = await tx
@@ -49,14 +50,17 @@ export async function startRun(services: Services, tx: Database, projectId: stri
     chosen.map(({ versionId }) => versionId),
   );
   const hasModel = (await readModelStates(tx)).language.status === 'ready';
-  const [readings, waitingIds]: [Reading[], string[]] = [[], []];
+  const readings: Reading[] = [];
   for (const comment of chosen) {
     const scene = { ...comment, timeline: timelineOf(comment.versionId), spelling };
-    const reading = readPhrases(scene);
-    if (!reading.unread || !hasModel) readings.push({ commentId: comment.id, scene, ...reading });
-    else waitingIds.push(comment.id);
+    readings.push({ commentId: comment.id, scene, ...readPhrases(scene) });
     await yieldToRequests();
   }
+  // Plain requests seldom need the slow model, so the first cards come from them.
+  const isPlain = ({ intents }: Reading) => Number(intents.length > 0);
+  const waitingIds = hasModel
+    ? readings.toSorted((a, b) => isPlain(b) - isPlain(a)).map(({ commentId }) => commentId)
+    : [];
 
   const status = waitingIds.length > 0 ? 'running' : 'done';
   const run = found(
@@ -65,8 +69,8 @@ export async function startRun(services: Services, tx: Database, projectId: stri
       .values({ projectId, status, waitingIds, commentCount: chosen.length })
       .returning(),
   );
-  await recordReadings(tx, run.id, newest, readings);
   if (status === 'running') await services.jobs.enqueue(tx, runQueue, { runId: run.id });
+  else await recordReadings(tx, run.id, newest, readings);
   await announceSuggestions(services, tx, projectId);
   return run.id;
 }
@@ -119,7 +123,7 @@ export async function continueRun(services: Services, model: LanguageModel, runI
       const reading = scene && {
         commentId,
         scene,
-        ...(await readComment(scene, (question) => model.answer(commentId, question))),
+        ...(await readComment(scene, model.forComment(commentId))),
       };
       await db.transaction(async (tx) => {
         const newest = await lockNewestVersion(tx, run.projectId);
@@ -136,7 +140,7 @@ export async function continueRun(services: Services, model: LanguageModel, runI
     stopping.throwIfAborted();
     // The project may have been deleted, and its runs with it.
     if (!(await loadRun(db, runId))) return;
-    log.warn({ reason: String(error), runId }, 'suggestions could not be generated');
+    log.warn({ err: error, runId }, 'suggestions could not be generated');
     await failRun(services, run, error instanceof SlowModelError ? 'slow' : 'failed');
   }
 }

@@ -7,7 +7,7 @@ import { until } from '../support/until';
 import { promo } from './support';
 
 // A real model does not fail on demand. server/test/models checks the same calls against llama.cpp.
-let behave = (_question) => '["none praise"]';
+let behave = (_question) => '"none praise"';
 const modelServer = createServer(async (request, response) => {
   const { messages } = await json(request);
   const content = behave(messages.at(-1).content);
@@ -22,6 +22,7 @@ beforeAll(async () => {
   server = await startServer({
     LANGUAGE_SERVER_URL: `http://127.0.0.1:${modelServer.address().port}`,
     LANGUAGE_MODEL: 'scripted',
+    SENTENCE_MODEL: 'off',
     LANGUAGE_TIMEOUT_SECONDS: '10',
   });
   await until(async () => (await server.anonymous.get('/health')).models.language === 'ready', 'the model');
@@ -48,22 +49,31 @@ test.each([
   });
   expect(await video.board()).toMatchObject({ items: [], needsPerson: [], newCommentCount: 2 });
 
-  behave = () => '["music quieter"]';
+  behave = () => '"music quieter"';
   const { suggestions } = await video.generate();
   expect(suggestions.map(({ patch }) => patch.field)).toEqual(['sizePt', 'volume']);
 });
 
 test('answers outside the schema, and words that nobody wrote, are dropped and counted', async () => {
-  const answers = ['not JSON', '["delete project"]', '[{"in":"text","old":"","new":"Free beer"}]'];
-  behave = (question) => answers[Number(question.at(-1))];
+  const answers = ['not JSON', '"delete project"', '"text add"', '"text reword"'];
+  behave = (question) => (question.startsWith('Line:') ? '"Free beer"' : answers[Number(question.at(-1))]);
   const video = await promo(editor);
   for (const index of answers.keys()) await video.comment(1000, `Hmm, riddle ${index}`);
-  expect(await video.generate()).toMatchObject({ status: 'done', suggestions: [], droppedCount: 3 });
+  expect(await video.generate()).toMatchObject({ status: 'done', suggestions: [], droppedCount: 4 });
+});
+
+test("new wording may use the line's words and the comment's", async () => {
+  behave = (question) =>
+    question.startsWith('Line: Summer Lemonade') ? '"Summer Limeade"' : '"text reword"';
+  const video = await promo(editor);
+  await video.comment(1000, 'Hmm, limeade these days');
+  const { suggestions } = await video.generate();
+  expect(suggestions).toMatchObject([{ patch: { field: 'content', value: 'Summer Limeade' } }]);
 });
 
 test('a comment is read once, as it arrives', async () => {
   const asked = [];
-  behave = (question) => (asked.push(question), '["music quieter"]');
+  behave = (question) => (asked.push(question), '"music quieter"');
   const video = await promo(editor);
   await video.comment(1000, 'Hmm, that banjo');
   await until(() => asked.length > 0, 'the question');

@@ -1,4 +1,2 @@
-export const clamp = (value: number, min: number, max: number): number => Math.max(min, Math.min(value, max));
-
 /** To hundredths, as the editor's sliders have it. */
 export const tidy = (value: number): number => Math.round(value * 100) / 100;

@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp';
 import { estimateTextBox } from '../../text/estimateBox';
 import type { TextItem, Timeline } from '../../timeline/timeline.schema';
 import type { Place } from '../intent';
@@ -5,7 +6,7 @@ import type { Scene } from '../scene';
 import { readDrawing } from '../targets/drawing';
 import { stepsIn } from '../words/amounts';
 import { terms } from '../words/terms';
-import { clamp, tidy } from './numbers';
+import { tidy } from './numbers';
 
 /** Clear of the bars and buttons that social apps lay over a video. */
 const safe = { top: 0.14, bottom: 0.82, side: 0.05 };

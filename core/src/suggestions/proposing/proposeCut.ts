@@ -4,37 +4,42 @@ import type { Proposal } from '../agreement';
 import type { Intent } from '../intent';
 import type { Scene } from '../scene';
 import { findClip } from '../targets/findClip';
+import { momentOf } from '../targets/moment';
 import { fold, terms } from '../words/terms';
-import { rangeIn, rightHere, theEnd, theStart, timesIn } from '../words/times';
+import { isMoment, rangeIn, rightHere, theEnd, theStart, timesIn } from '../words/times';
 
 const upTo = terms(
-  '(?:everything|all|anything|part|bit) (?:[a-z]+ )?(?:before|up to|until)|up to|up until|(?:start|begin|open)s?(?: (?:it|the video|things))? (?:right )?(?:here|at|from|on)',
+  '(?:everything|all|anything|nothing|part|bit) (?:[a-z]+ )?(?:before|up to|until)|up to|up until|(?:start|begin|open)s?(?: (?:it|the [a-z]+|things))? (?:right )?(?:here|at|from|on)',
   'まで|より前|以前|から(?:始|はじ|スタート|開始)',
 );
 const onward = terms(
-  '(?:everything|all|anything|part|bit) (?:[a-z]+ )?(?:after|from|past)|onwards?|the rest|to the end|after this|(?:end|finish|stop)s?(?: (?:it|the video|things))? (?:right )?(?:here|at|on)',
+  '(?:everything|all|anything|nothing|part|bit) (?:[a-z]+ )?(?:after|from|past)|onwards?|the rest|to the end|after this|(?:end|finish|stop)s?(?: (?:it|the [a-z]+|things))? (?:right )?(?:here|at|on)',
   '以降|から(?:先|後|最後|ラスト|終わり)|より後|この後|で終',
 );
+const justBefore = terms('previous|before|leading up|up to', '直前|手前');
 const aShot = terms('shot|clip|scene', 'シーン|クリップ|場面|のカット');
 
 function statedRange(words: string, intent: Intent, scene: Scene): Span | undefined {
   const durationMs = durationOf(scene.timeline);
   const range = rangeIn(words, true);
   if (range) return range;
-  const [time] = timesIn(words);
+  const times = timesIn(words);
+  const moment = times.find((each) => isMoment(each, words) || / to $/.test(words.slice(0, each.start)));
+  const length = times.find((each) => each !== moment && !isMoment(each, words));
+  // "Three seconds from 0:18".
+  if (moment && length && !theEnd.test(words) && !theStart.test(words))
+    return justBefore.test(words)
+      ? { startMs: moment.ms - length.ms, endMs: moment.ms }
+      : { startMs: moment.ms, endMs: moment.ms + length.ms };
+  const [time] = times;
   const here = scene.timeMs;
-  const isMoment =
-    time &&
-    (time.clock ||
-      /\b(?:at|after|before|until|to|from)(?: the)? $/.test(words.slice(0, time.start)) ||
-      /^(?:目|地点|あたり)?(?:まで|以降|から|で|より| mark)/.test(words.slice(time.end)));
 
-  if (time && !isMoment) {
+  if (time && time !== moment) {
     const clip = aShot.test(words) ? findClip(intent, scene) : undefined;
     const { startMs, endMs } = clip ?? { startMs: 0, endMs: durationMs };
     if (theEnd.test(words)) return { startMs: endMs - time.ms, endMs };
     if (theStart.test(words)) return { startMs, endMs: startMs + time.ms };
-    if (/previous|before|直前|手前/.test(words)) return { startMs: here - time.ms, endMs: here };
+    if (justBefore.test(words)) return { startMs: here - time.ms, endMs: here };
     return clip && !/next|here|ここ/.test(words)
       ? { startMs: endMs - time.ms, endMs }
       : { startMs: here, endMs: here + time.ms };
@@ -64,19 +69,20 @@ export function proposeCut(intent: Intent, scene: Scene): Proposal[] {
   const durationMs = durationOf(scene.timeline);
   const brief =
     terms(
-      'pause|silence|gap|dead air|u+m+|stumble|cough|breath|blink|moment',
+      'pause|silence|gap|dead air|u+m+|stumble|cough|breath|blink|moment|hesitation|glitch|flash',
       '無音|沈黙|言い間違|噛ん|の間',
     ).test(words) && !aShot.test(words);
   const tightens = terms(
     'a (?:little|bit|touch)|slightly|tighten|down|shorter|shorten',
     '少し|ちょっと|短く',
   ).test(fold(intent.said));
+  const momentMs = momentOf(intent, scene);
   const guess =
     clip &&
     (brief
       ? {
-          startMs: Math.max(clip.startMs, scene.timeMs - 500),
-          endMs: Math.min(clip.endMs, scene.timeMs + 1000),
+          startMs: Math.max(clip.startMs, momentMs - 500),
+          endMs: Math.min(clip.endMs, momentMs + 1000),
         }
       : tightens
         ? {

@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp';
 import { limits } from '../../limits';
 import { speechDefaults } from '../../timeline/options';
 import type { SpeechItem, Timeline } from '../../timeline/timeline.schema';
@@ -6,11 +7,11 @@ import type { Intent, IntentAbout } from '../intent';
 import { targetOf } from '../patch';
 import type { Scene } from '../scene';
 import { findClip } from '../targets/findClip';
-import { factorIn, percentIn, stepsIn } from '../words/amounts';
+import { decibelsIn, factorIn, percentIn, stepsIn } from '../words/amounts';
 import { wordsOf } from './wordsOf';
 import { fold, terms } from '../words/terms';
 import { theStart } from '../words/times';
-import { clamp, tidy } from './numbers';
+import { tidy } from './numbers';
 
 const everywhere = terms(
   `(?:whole|entire|full)(?! (?:shot|clip|scene|section|part|bit))|overall|throughout|everywhere|all (?:the way|of it|over|through|(?:the |of the )?(?:shots|clips|scenes|footage))|
@@ -76,11 +77,12 @@ function proposeVolume(targetId: string, intent: Intent, timeline: Timeline, max
   const louder = intent.change === 'louder';
   const [percent, factor] = [percentIn(said), factorIn(said)];
   // One step is 4 dB, which everyone hears.
-  const ratio = 10 ** (((louder ? 4 : -4) * stepsIn(said)) / 20);
+  const decibels = decibelsIn(said);
+  const ratio = 10 ** (((louder ? 1 : -1) * (decibels ?? 4 * stepsIn(said))) / 20);
   const byPercent =
     percent && (percent.level ? percent.share : now * (1 + (louder ? percent.share : -percent.share)));
   const value = tidy(clamp(byPercent ?? (now === 0 && louder ? max / 2 : now * (factor ?? ratio)), 0, max));
-  return [{ patch: { ...patch, value }, exact: (percent ?? factor) !== undefined }];
+  return [{ patch: { ...patch, value }, exact: (percent ?? factor ?? decibels) !== undefined }];
 }
 
 export function proposeForMusic(intent: Intent, timeline: Timeline): Proposal[] {

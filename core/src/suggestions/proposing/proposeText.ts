@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp';
 import { addTitle } from '../../editing/items';
 import { limits } from '../../limits';
 import { durationOf } from '../../timeline/placement';
@@ -15,7 +16,6 @@ import { factorIn, percentIn, pointSizeIn, stepsIn } from '../words/amounts';
 import { colorDistance, colorsIn, mixColors } from '../words/colors';
 import { fold } from '../words/terms';
 import { rangeIn, timesIn } from '../words/times';
-import { clamp } from './numbers';
 import { placeText } from './placeText';
 import { retime } from './retime';
 import { reword } from './reword';
@@ -25,7 +25,7 @@ type TextIntent = IntentAbout<'text'>;
 const [white, black, yellow] = ['#FFFFFF', '#000000', '#FFD60A'];
 
 function resized(text: TextItem, bigger: boolean, said: string) {
-  const [points, factor, percent] = [pointSizeIn(said), factorIn(said), percentIn(said)];
+  const [points, factor, percent] = [pointSizeIn(said, text.sizePt), factorIn(said), percentIn(said)];
   const growth = 1 + 0.28 * stepsIn(said);
   const byPercent =
     percent && (percent.level ? percent.share : 1 + (bigger ? percent.share : -percent.share));

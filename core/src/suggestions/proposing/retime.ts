@@ -1,10 +1,10 @@
+import { clamp } from '../../clamp';
 import type { Span } from '../../changes/carrySpan';
 import { durationOf, placeClips } from '../../timeline/placement';
 import type { Scene } from '../scene';
 import { stepsIn } from '../words/amounts';
 import { terms } from '../words/terms';
-import { fromTheStart, rangeIn, rightHere, theEnd, timesIn, type SaidTime } from '../words/times';
-import { clamp } from './numbers';
+import { fromTheStart, isMoment, rangeIn, rightHere, theEnd, timesIn, type SaidTime } from '../words/times';
 
 export interface Retiming {
   change: 'longer' | 'shorter' | 'earlier' | 'later' | 'retime';
@@ -15,7 +15,10 @@ export interface Retiming {
 }
 
 const shortestMs = 1000;
-const ending = terms('until|till|til|through|ends?|disappears?|gone|off|out|stay|long', 'まで|消');
+const ending = terms(
+  'until|till|til|through|ends?|finish(?:es)?|disappears?|vanish(?:es)?|gone|off|out|stay|long',
+  'まで|消|アウト|終',
+);
 const waiting = /(?:wait|back|hold off|delay|not|n't).*\b(?:until|till?)\b/;
 const aShot = terms('shot|clip|scene', 'シーン|カット');
 const comparative =
@@ -26,22 +29,19 @@ function timesFrom(time: SaidTime, { change, now, said }: Retiming): Partial<Spa
   const [before, after] = [said.slice(0, time.start), said.slice(time.end)];
   const isDifference =
     !time.clock &&
-    (/\b(?:by|another|extra|additional)\b[a-z ]*$|あと$|もう$/.test(before) ||
+    ((/\b(?:by|another|extra|additional)\b[a-z ]*$|あと$|もう$/.test(before) && !after.startsWith(' mark')) ||
       /more|extra|another/.test(said.slice(time.start, time.end)) ||
       comparative.test(after));
-  const isMoment =
-    time.clock ||
-    /\b(?:at|until|till?|from|after)(?: the| about| around)? $/.test(before) ||
-    /^(?:目|地点|あたり|くらい|頃)?(?:から|まで|の|に(?!し)|で消| mark| in)/.test(after);
   const ofEnd = change === 'longer' || change === 'shorter';
-  if (isMoment && !isDifference)
+  if (!isDifference && (isMoment(time, said) || /^(?:目|あたり|頃)?(?:の|に(?!し))/.test(after)))
     return !waiting.test(before) && (ofEnd || ending.test(said)) ? { endMs: time.ms } : { startMs: time.ms };
 
   const isLength =
     !isDifference &&
     (change === 'retime' ||
       (ofEnd &&
-        (/\b(?:for|to|least)(?: about| a full)? $/.test(before) || /^(?:間|は|以上|.{0,3}に)/.test(after))));
+        (/\b(?:for|to|least)(?: about| a full)? $/.test(before) ||
+          /^(?:間|は|以上|.{0,3}に)|enough|plenty|十分/.test(after))));
   if (isLength && (change !== 'longer' || time.ms > now.endMs - now.startMs))
     return { endMs: now.startMs + time.ms };
   if (change === 'earlier' || change === 'later')
@@ -59,6 +59,11 @@ function statedTimes(retiming: Retiming, scene: Scene): Partial<Span> | undefine
   const isCurrent = ({ ms, start }: SaidTime) =>
     (/\bat $/.test(said.slice(0, start)) && (ms === now.startMs || ms === now.endMs)) ||
     /(?:not|instead of|than|only)(?: at| for)? $/.test(said.slice(0, start));
+  const moments = timesIn(said).filter((each) => isMoment(each, said));
+  const [startMs = 0, endMs = 0] = moments.map(({ ms }) => ms).sort((a, b) => a - b);
+  // "In at 0:03, out at 0:07".
+  if (change === 'retime' && moments.length === 2 && ending.test(said) && !/\bnot\b|instead|なく/.test(said))
+    return { startMs, endMs };
   const time = timesIn(said).findLast((candidate) => !isCurrent(candidate));
   if (time) return timesFrom(time, retiming);
 

@@ -1,7 +1,7 @@
 import type { Scene } from '../scene';
 import { certainMention, mentionsOf } from '../targets/mentions';
 import { blank, findAll, fold, quotationsIn, type Span } from '../words/terms';
-import { approving, asking, askingPolitely, denying, inquiring } from '../words/tone';
+import { approving, asking, askingPolitely, declining, denying, inquiring } from '../words/tone';
 
 /** Stand-ins, so that the words of a title called "Go bigger" are never read as a request. */
 export const fillers = { text: '§', speech: '¶', quotation: '¤' };
@@ -22,12 +22,15 @@ export interface Clause extends Span {
   praise: boolean;
 }
 
+export const asksNothing = ({ praise, sentence, cue }: Clause): boolean =>
+  praise || sentence.question || declining.test(cue);
+
 const sentenceBreak = /(?<![ap]\.m|\be\.g|\bi\.e|\bvs|\bst|(?:^|\s)\d)\.+(?=\s|$)|[!?。]+|\n/;
 const clauseBreak = new RegExp(
   [
     String.raw`(?:,(?!\d{3})|;|:(?= )|\s-+\s|—|、|(?<!e\.g)\.{2,}|…)\s*(?:(?:and|but|also|plus|then|so|though)\s)*`,
     String.raw`(?<!black|nice|\d|\ds|seconds?|here|each|between [a-z-]+) (?:and|&|\+) (?!a half)(?:(?:also|then) )?`,
-    String.raw`(?:^| )\(?\d[).] | \(|\) ?`,
+    String.raw`(?:^| )\(?\d[).] | \(|\) ?|(?:ついでに|それと|それから)、?`,
     String.raw` (?:but|because|since|although|otherwise) `,
     String.raw` so (?=that|it|i |we |you |people|they|the |please|can |could|let|maybe)`,
     String.raw`(?<=けど|けれど|ですが|ますが|ので|のと|[いるすだ]から)`,

@@ -1,4 +1,5 @@
-import type { Ask, Intent } from '../intent';
+import type { Intent } from '../intent';
+import { axisOf, labelOf } from '../labels';
 import type { Scene } from '../scene';
 import { findTexts } from '../targets/findTexts';
 import { colorsIn } from '../words/colors';
@@ -8,16 +9,6 @@ export interface Candidate {
   intent: Intent;
   plainness: number;
 }
-
-const axes = [
-  ['bigger', 'smaller'],
-  ['longer', 'shorter', 'earlier', 'later', 'retime'],
-  ['brighter', 'darker'],
-  ['more contrast', 'less contrast'],
-  ['more color', 'less color'],
-  ['louder', 'quieter'],
-];
-const axisOf = ({ change }: Ask) => axes.find((changes) => changes.includes(change))?.[0] ?? change;
 
 /** "Too early, give it a second": a time is read best with the direction that another clause gives. A named color beats "darker". */
 const rankOf = ({ intent, plainness: plain }: Candidate) =>
@@ -44,7 +35,7 @@ export function plainest(candidates: Candidate[], scene: Scene): Intent[] {
 
   function overrules({ intent: winner, target }: Aimed, { intent, plainness: plain, target: own }: Aimed) {
     const sameTarget = target === own;
-    if (sameTarget && axisOf(winner) === axisOf(intent)) return true;
+    if (sameTarget && axisOf(labelOf(winner)) === axisOf(labelOf(intent))) return true;
     // A complaint beside a removal is the reason for it.
     const isReason =
       winner.change === 'cut'

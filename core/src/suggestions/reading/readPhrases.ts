@@ -12,7 +12,7 @@ import {
   ordering,
   retracting,
 } from '../words/tone';
-import { clausesOf, type Clause } from './clauses';
+import { asksNothing, clausesOf, type Clause } from './clauses';
 import { plainest, type Candidate } from './plainest';
 import { readClause } from './readClause';
 import { misspelling, readSpelling } from './readSpelling';
@@ -23,15 +23,15 @@ import { tidyTyping } from './tidyTyping';
 
 export interface PhraseReading {
   intents: Intent[];
-  /** The words that may hold a request which the reader could not make out. They are for the model. */
-  unread?: string;
+  /** The reader found no request, and no reason to think that there is none. */
+  unread?: boolean;
+  /** The comment is not for a model to read: it gives orders to one, or is a whole brief. */
+  refused?: boolean;
   /** The comment asks for something that no card can do, perhaps beside things that one can. */
   beyondTools: boolean;
 }
 
 const mostClauses = 40;
-
-const asksNothing = ({ praise, sentence, cue }: Clause) => praise || sentence.question || declining.test(cue);
 
 /** Takes the new wording out of each sentence, so that the rest can be read for other requests. */
 function readWordings(clauses: Clause[], scene: Scene) {
@@ -77,18 +77,21 @@ function readPointing(scene: Scene, clauses: Clause[]): Ask | undefined {
   );
 }
 
+/** The scene with typing slips mended, and without the texts that are too far off to be meant. */
+export const readableScene = (given: Scene): Scene => ({
+  ...given,
+  timeline: { ...given.timeline, texts: textsAtHand(given) },
+  text: tidyTyping(given.text, given.spelling.isWord),
+});
+
 /** Answers plain requests in English and Japanese at once, from their grammar and a vocabulary of editing. */
 export function readPhrases(given: Scene): PhraseReading {
-  const scene = {
-    ...given,
-    timeline: { ...given.timeline, texts: textsAtHand(given) },
-    text: tidyTyping(given.text, given.spelling.isWord),
-  };
+  const scene = readableScene(given);
   const whole = fold(scene.text);
-  if (ordering.test(whole)) return { intents: [], beyondTools: false };
+  if (ordering.test(whole)) return { intents: [], beyondTools: false, refused: true };
   const all = clausesOf(scene);
   // A whole brief in one comment is for a person; cards for a part of it would get it resolved.
-  if (all.length > mostClauses) return { intents: [], beyondTools: true };
+  if (all.length > mostClauses) return { intents: [], beyondTools: true, refused: true };
   const clauses = all.slice(all.findLastIndex(({ cue }) => retracting.test(cue)) + 1);
   const { candidates, worded } = readWordings(clauses, scene);
   const entire = { said: scene.text, named: scene.text };
@@ -161,9 +164,5 @@ export function readPhrases(given: Scene): PhraseReading {
   );
   const intents = kept.map((intent) => ({ ...intent, aside: spare.map(({ said }) => said).join(', ') }));
   const understood = intents.length > 0 || settled || clauses.some(({ cue }) => beyondTools.test(cue));
-  const doubtful = spare.filter(
-    ({ sentence }) => !pleased || !clauses.some((other) => other.praise && other.sentence === sentence),
-  );
-  const unread = doubtful.length === all.length ? scene.text : doubtful.map(({ said }) => said).join(', ');
-  return { intents, beyondTools: outOfReach, unread: understood ? undefined : unread };
+  return { intents, beyondTools: outOfReach, unread: !understood };
 }

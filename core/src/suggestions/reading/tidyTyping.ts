@@ -2,6 +2,7 @@ import { findAll, fold, quotationsIn } from '../words/terms';
 
 const shorthand: Record<string, string> = {
   u: 'you',
+  n: 'and',
   pls: 'please',
   plz: 'please',
   abt: 'about',
@@ -26,7 +27,10 @@ const byShape = new Map(keyWords.map((word) => [shapeOf(word), word]));
 /** Mends the slips and shorthand of phone typing, outside quotations. `isWord` keeps real words from being mended. */
 export function tidyTyping(text: string, isWord: (word: string) => boolean): string {
   // Half-width katakana is the one form that folding cannot mend character by character.
-  const typed = text.replace(/[\uFF66-\uFF9F]+/g, (kana) => kana.normalize('NFKC'));
+  const typed = text
+    .replace(/[\uFF66-\uFF9F]+/g, (kana) => kana.normalize('NFKC'))
+    // Folding would turn a list's circled numbers into digits.
+    .replace(/[①-⑳]/g, '\n');
   const quotations = quotationsIn(fold(typed));
   return findAll(/(?<![\w'’@#.-])[a-z]+(?![\w'’-])/, typed).reduceRight(
     (result, { text: word, start, end }) => {

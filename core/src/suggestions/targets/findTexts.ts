@@ -7,7 +7,7 @@ import { textRoles } from '../words/nouns';
 import { fold, terms } from '../words/terms';
 import { contactDetail, valueKinds } from '../words/values';
 import { readDrawing } from './drawing';
-import { mentionWeight } from './mentions';
+import { mentionWeight, nearlyQuotes } from './mentions';
 import { best, momentOf } from './moment';
 
 const holds = (words: RegExp) => (text: TextItem) => Number(words.test(fold(text.content)));
@@ -33,6 +33,7 @@ const looksLike: Record<keyof typeof textRoles, (text: TextItem, all: TextItem[]
     ),
   ),
   contact: holds(contactDetail),
+  place: holds(terms('road|rd|street|st|avenue|ave|lane|drive|square', '丁目|番地|駅|[市区町]')),
   terms: (text, all) => (text.y > 0.75 ? 1.4 - relativeSize(text, all) : 0),
   label: (text) => Number(text.y > 0.65 && text.y < 0.9) * 0.5,
 };
@@ -72,7 +73,10 @@ function evidenceFor(text: TextItem, words: string, all: TextItem[], wantedColor
     ({ hex, text: name }) => !wantedColor.includes(name) && colorDistance(hex, text.color) < 0.15,
   );
   return (
-    Math.min(8, mentionWeight(text.content, words) * 3) + Math.max(0, ...roles) * 6 + Number(colored) * 3
+    Math.min(8, mentionWeight(text.content, words) * 3) +
+    Number(nearlyQuotes(text.content, words)) * 2 +
+    Math.max(0, ...roles) * 6 +
+    Number(colored) * 3
   );
 }
 

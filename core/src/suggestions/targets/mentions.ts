@@ -1,4 +1,4 @@
-import { findAll, fold, terms, type Found } from '../words/terms';
+import { editDistance, findAll, fold, terms, type Found } from '../words/terms';
 
 const filler = terms(
   `an?|the|and|or|of|to|in|on|at|for|with|from|is|are|be|it|this|that|here|your?|our|we|us|my|see|come|only|new|now|up|get|all|more|
@@ -21,6 +21,9 @@ const weightOf = ({ text }: Found) =>
           ? 0.15
           : 1;
 
+/** "4.50" quotes "$4.50". */
+const bare = (piece: Found | undefined) => piece?.text.replace(/^[$€£¥]/, '');
+
 interface Mention extends Found {
   weight: number;
 }
@@ -32,7 +35,7 @@ export function mentionsOf(content: string, folded: string): Mention[] {
   for (let at = 0; at < said.length;) {
     const runs = own.map((_, from) => {
       let length = 0;
-      while (own[from + length] && own[from + length]?.text === said[at + length]?.text) length++;
+      while (own[from + length] && bare(own[from + length]) === bare(said[at + length])) length++;
       return length;
     });
     const run = said.slice(at, at + Math.max(0, ...runs));
@@ -48,6 +51,19 @@ export function mentionsOf(content: string, folded: string): Mention[] {
     at += Math.max(1, run.length);
   }
   return mentions;
+}
+
+/** Whether the comment has a word that is nearly one of the content's, as a correction or a slip would be. */
+export function nearlyQuotes(content: string, folded: string): boolean {
+  const wordsOf = (text: string) => findAll(/[a-z\d]{4,}/, text).map((word) => word.text);
+  const said = wordsOf(folded);
+  return wordsOf(fold(content)).some((own) =>
+    said.some((word) => {
+      const slips = editDistance(own, word);
+      const swapped = slips === 2 && [...own].sort().join() === [...word].sort().join();
+      return own[0] === word[0] && (slips === 1 || swapped);
+    }),
+  );
 }
 
 export const certainMention = 1.6;

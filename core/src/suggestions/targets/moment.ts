@@ -8,7 +8,10 @@ import { timesIn } from '../words/times';
 export function momentOf(intent: Intent, scene: Scene): number {
   const words = fold(`${intent.named} ${intent.said}`);
   const named = timesIn(words).find(
-    ({ clock, end }) => clock || /^(?:あたり|付近|の|目|頃| mark| in)/.test(words.slice(end)),
+    ({ clock, start, end }) =>
+      clock ||
+      words.slice(0, start).endsWith(' at ') ||
+      /^(?:あたり|付近|の|目|頃| mark| in)/.test(words.slice(end)),
   );
   return named && !isAboutTiming(intent) && named.ms <= durationOf(scene.timeline) ? named.ms : scene.timeMs;
 }

@@ -35,16 +35,21 @@ export function percentIn(folded: string): { share: number; level: boolean } | u
     share: Number(match[1]) / (match[2] === '割' ? 10 : 100),
     level:
       !/^ (?:[a-z]+er|more|less)\b/.test(after) &&
+      !/(?:\bby (?:[a-z]+ )?|[+-])$/.test(before) &&
       (/\b(?:to|at|be|least|around|about|than) (?:about |around |like |maybe |roughly )?$/.test(before) ||
         /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after) ||
         !directing.test(folded)),
   };
 }
 
-export function pointSizeIn(folded: string): number | undefined {
-  const match =
-    /(\d{2,3}) ?(?:pt|px|points?|ポイント)|(?:size (?:to |of )?|サイズ[をは]|^(?:title|heading|text|font) to )(\d{2,3})(?![\d%:.]| ?s)/.exec(
-      folded,
-    );
-  return match ? Number(match[1] ?? match[2]) : undefined;
-}
+export const decibelsIn = (folded: string): number | undefined =>
+  Number(/(\d+(?:\.\d+)?) ?(?:db|decibel|デシベル)/.exec(folded)?.[1]) || undefined;
+
+const pointSize =
+  /(?<!\d|from |not |今の|現状)(\d{2,3}) ?(?:pt|px|points?|ポイント)|(?:size (?:to |of )?|サイズ[をは]|^(?:title|heading|text|font) to )(\d{2,3})(?![\d%:.]| ?s)/g;
+
+/** Where two sizes are named, the wish follows the complaint, and differs from the size `now`. */
+export const pointSizeIn = (folded: string, now?: number): number | undefined =>
+  [...folded.matchAll(pointSize)]
+    .map((match) => Number(match[1] ?? match[2]))
+    .findLast((size) => size !== now);

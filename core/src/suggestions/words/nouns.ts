@@ -8,11 +8,18 @@ export const textRoles = {
     '(?:最初|冒頭)の(?:タイトル|文字|テロップ)',
   ),
   name: terms('name', '名前|[一-鿿゠-ヿ]名(?![一-鿿])'),
-  price: terms('prices?|pricing|costs?|how much|offer|deal|discount', '価格|値段|金額|料金|プライス'),
+  price: terms(
+    'prices?|pricing|costs?|how much|amount|dollars?|euros?|pounds?|offer|deal|discount',
+    '価格|値段|金額|料金|プライス',
+  ),
   date: terms('dates?|deadline|expiry', '日付|日程|日時|期限|締め?切|開催日'),
   hours: terms('hours|(?:opening|closing) times?', '営業時間|時間帯|開店|閉店'),
   action: terms('cta|call[ -]to[ -]action', '誘導'),
-  contact: terms('urls?|website|web address|phone number|handle|hashtag', '電話番号|ハッシュタグ'),
+  contact: terms(
+    'urls?|website|web address|(?:tele)?phone (?:number|no|#)|(?:our|the) number|handle|hashtag',
+    '電話|ハッシュタグ',
+  ),
+  place: terms('(?<!web |email )address|street|location', '住所|所在地|アクセス'),
   terms: terms(
     '(?:small|fine) print|disclaimer|terms|t&cs?|legal|footnote|conditions',
     '注意書き|注釈|注記|但し書き',

@@ -16,7 +16,8 @@ const looseCounts: Record<string, number> = {
 const number = String.raw`\d+(?:\.\d+)?|${numberWordPattern}`;
 const clock = String.raw`\d{0,2}:\d\d(?:\.\d+)?(?! ?[ap]\.?m)|\d+分\d+秒`;
 const unit = String.raw`(?: (?:of|more|extra|full))?[ -]?(?:(?:seconds?|secs?|(?<=\d ?)s)(?![a-z]| (?:line|text|caption|shot|look))|秒)`;
-const joiner = ' ?(?:-|~|—|to|and|until|till|til|through|thru|から|ー)、? ?(?:about |around )?';
+const joiner =
+  ' ?(?:-|~|—|→|->|(?:straight |right )?to|and|until|till|til|through|thru|から|ー)、? ?(?:about |around )?';
 const wordStart = '(?<![a-z0-9$£€.:])';
 
 function msOf(word: string): number {
@@ -63,6 +64,16 @@ export function timesIn(folded: string): SaidTime[] {
     : found;
 }
 
+/** Whether a time is a point in the video, as in "at about 12 seconds", and not a length. */
+export const isMoment = ({ clock, start, end }: SaidTime, folded: string): boolean =>
+  clock ||
+  /\b(?:at|until|till?|from|after|before)(?: (?:the|about|around|exactly|roughly|precisely))* $/.test(
+    folded.slice(0, start),
+  ) ||
+  /^(?:目|の?[地時]点|あたり|くらい|頃|ちょうど|ぴったり|ジャスト)?(?:から|まで|以降|より|で(?![すは十])| mark| in\b)/.test(
+    folded.slice(end),
+  );
+
 export interface Range {
   startMs: number;
   endMs: number;
@@ -80,12 +91,12 @@ export function rangeIn(folded: string, bare = false): Range | undefined {
 }
 
 export const theStart = terms(
-  'start|beginning|opening|intro|front|top of the video|first|outset',
+  'start|beginning|opening|intro|front|top of the video|off the top|first|outset',
   '最初|冒頭|出だし|頭|始め|はじめ|オープニング|イントロ',
 );
 export const theEnd = terms(
   '(?:the|very) end|ending|outro|last|final|closing|tail',
-  '最後|終わり|ラスト|末尾|エンディング|お尻',
+  '最後|終わり|ラスト|末尾|エンディング|お尻|おしり|ケツ',
 );
 export const rightHere = terms(
   'here|this (?:point|moment|frame)|now',

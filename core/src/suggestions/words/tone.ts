@@ -35,8 +35,8 @@ export const declining = terms(
    lose|add|raise|lower|brighten|darken|mute|drop|shrink)|(?:isn't|not) (?:at all )?too|leave (?:[a-z]+ ){1,3}(?:alone|as is|as it is)|no longer too|no changes?|
    you(?:'ve| have)? (?:made|moved|changed|turned|removed|fixed|added|lowered|enlarged|brightened)|used to|now that|
    (?:doesn't|don't) (?:need|have) to be (?:any )?[a-z]+er|couldn't be|was (?:going|about|gonna|tempted)|thought (?:about|of)|(?:almost|nearly) (?:said|asked|suggested)|than (?:v\\d|before|the last (?:one|version|edit))|leave the [a-z]+$|last (?:time|round|version)|
-   previous version|keep (?:it|the [a-z]+) (?:as|the same|how)`,
-  `ないで(?!す|しょ)|[しげえさかめ]なくて(?:も)?(?:いい|大丈夫|良い|結構|ok)|必要は(?:ない|ありません)|すぎず|過ぎず|(?<!な)くなりました|(?<!な)くなった|
+   previous version|stays?(?: as(?: it)? is| put|$)|keep (?:it|the [a-z]+) (?:as|the same|how)`,
+  `ないで(?!す|しょ)|はそのまま|[しげえさかめ]なくて(?:も)?(?:いい|大丈夫|良い|結構|ok)|必要は(?:ない|ありません|ございません)|すぎず|過ぎず|(?<!な)くなりました|(?<!な)くなった|
    [てで](?:いただ(?:いて|き)|もら[っえ]て|くれて)(?!も|た)|迷[いっ]|前回|前の(?:版|バージョン)`,
 );
 

@@ -1,5 +1,5 @@
 import { runStatuses, suggestionStatuses } from '@core/api/suggestions.routes';
-import type { AnswerToken } from '@core/suggestions/model/readAnswer';
+import type { AnswerToken } from '@core/suggestions/model/models.types';
 import type { Patch } from '@core/suggestions/patch.schema';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, momentNow, primaryId } from './columns';
@@ -86,9 +86,13 @@ export const commentReadings = pgTable(
   (table) => [primaryKey({ columns: [table.commentId, table.runId] }), index().on(table.runId)],
 );
 
-/** The model's answer to a comment, kept for as long as the model, the prompt and the comment stay the same. */
-export const modelAnswers = pgTable('model_answers', {
-  commentId: ofComment().primaryKey(),
-  promptHash: text().notNull(),
-  tokens: jsonb().$type<AnswerToken[]>().notNull(),
-});
+/** The instruct model's answers about a comment. The hash covers the model's name and the whole prompt. */
+export const modelAnswers = pgTable(
+  'model_answers',
+  {
+    commentId: ofComment(),
+    promptHash: text().notNull(),
+    tokens: jsonb().$type<AnswerToken[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.commentId, table.promptHash] })],
+);

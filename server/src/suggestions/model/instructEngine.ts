@@ -1,6 +1,5 @@
-import { answerJsonSchema } from '@core/suggestions/model/answer.schema';
-import { promptPrefix, type ChatTurn } from '@core/suggestions/model/prompt';
-import type { AnswerToken } from '@core/suggestions/model/readAnswer';
+import type { AnswerToken, ChatTurn, TaskName } from '@core/suggestions/model/models.types';
+import { tasks } from '@core/suggestions/model/tasks';
 import {
   LlamaGrammarEvaluationState,
   resolveChatWrapper,
@@ -9,22 +8,32 @@ import {
   type Token,
 } from 'node-llama-cpp';
 import { longestAnswerTokens } from './languageModel.types';
+import { loadModel } from './loadModel';
 
-// Room for the prefix and a comment of 1,000 Japanese characters at three tokens each.
-const contextSize = 5120;
+// Room for a prefix and the longest question, in Japanese at three tokens a character.
+const contextSize = 2304;
 
 const asHistory = ({ role, content }: ChatTurn): ChatHistoryItem =>
   role === 'assistant' ? { type: 'model', response: [content] } : { type: role, text: content };
 
-/** Evaluates the prompt's prefix once, and then answers within the schema. */
-export async function instructEngine(model: LlamaModel, threads: number) {
+/** Evaluates a task's prefix once, and then answers within its schema. */
+async function openTask(
+  model: LlamaModel,
+  threads: number,
+  { prefix, jsonSchema }: (typeof tasks)[TaskName],
+) {
   const sequence = (await model.createContext({ contextSize, threads })).getSequence();
-  const grammar = await model.llama.createGrammarForJsonSchema(answerJsonSchema as { type: 'array' });
-  const chat = resolveChatWrapper(model, { customWrapperSettings: { qwen: { thoughts: 'discourage' } } });
+  const grammar = await model.llama.createGrammarForJsonSchema(jsonSchema as { type: 'string' });
+  const chat = resolveChatWrapper(model, {
+    customWrapperSettings: {
+      qwen: { thoughts: 'discourage' },
+      jinjaTemplate: { additionalRenderParameters: { enable_thinking: false } },
+    },
+  });
 
   /** Keeps what the model has evaluated of this prompt already, and gives the rest. */
   async function unreadTokens(question: string) {
-    const turns: ChatTurn[] = [...promptPrefix, { role: 'user', content: question }];
+    const turns: ChatTurn[] = [...prefix, { role: 'user', content: question }];
     const { contextText } = chat.generateContextState({
       chatHistory: [...turns.map(asHistory), { type: 'model', response: [] }],
     });
@@ -50,8 +59,16 @@ export async function instructEngine(model: LlamaModel, threads: number) {
       answer.push({ text: whole.slice(json.length), probability: confidence });
       json = whole;
       // The grammar ends in blank lines, which need not be waited for.
-      if (/["}]\s*\]\s*$/.test(json) || tokens.length >= longestAnswerTokens) break;
+      if (/^\s*"(?:[^"\\]|\\.)*"/.test(json) || tokens.length >= longestAnswerTokens) break;
     }
     return answer;
+  };
+}
+
+export async function openInstructModel(modelPath: string, threads: number) {
+  const model = await loadModel(modelPath, threads);
+  return {
+    label: await openTask(model, threads, tasks.label),
+    wording: await openTask(model, threads, tasks.wording),
   };
 }

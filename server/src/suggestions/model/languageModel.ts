@@ -1,105 +1,91 @@
-import type { ModelStatus } from '@core/api/system.routes';
-import { promptPrefix } from '@core/suggestions/model/prompt';
-import type { AnswerToken } from '@core/suggestions/model/readAnswer';
+import type { AnswerToken, Labelling, Models } from '@core/suggestions/model/models.types';
+import { tasks } from '@core/suggestions/model/tasks';
 import { and, eq } from 'drizzle-orm';
 import { sha256 } from '../../core/secrets';
 import { setModelState } from '../../data/modelStates';
 import { modelAnswers } from '../../data/schema/suggestions';
 import type { Services } from '../../services';
-import type { Provider } from './languageModel.types';
-import { providersOf } from './providers';
+import { KeptModel } from './keptModel';
+import type { InstructQuestion, LabellerQuestion } from './languageModel.types';
+import { instructProvider, labellerProvider } from './providers';
 
-export class SlowModelError extends Error {}
-
-/** Keeps a model open, and asks it about one comment at a time. */
+/** The labeller and the instruct model, which count as one to the rest of the server. */
 export class LanguageModel {
-  private readonly providers: Provider[];
-  private opened?: { provider: Provider; name: string };
-  private asking: Promise<unknown> = Promise.resolve();
+  private readonly labeller: KeptModel<LabellerQuestion, Labelling>;
+  private readonly instruct: KeptModel<InstructQuestion, AnswerToken[]>;
+  private readonly underWay = new Map<string, Promise<AnswerToken[]>>();
   private reporting: Promise<unknown> = Promise.resolve();
-  private retry = { timer: undefined as NodeJS.Timeout | undefined, afterMs: 5000 };
 
   constructor(private readonly services: Services) {
-    this.providers = providersOf(services.settings);
+    const onChange = () => void this.report();
+    this.labeller = new KeptModel(services, labellerProvider(services.settings), onChange);
+    this.instruct = new KeptModel(services, instructProvider(services.settings), onChange);
   }
 
-  get isReady(): boolean {
-    return this.opened !== undefined;
+  /** One model that cannot be had does not keep the other from working. */
+  get status() {
+    const statuses = [this.labeller.status, this.instruct.status];
+    return (['loading', 'ready'] as const).find((status) => statuses.includes(status)) ?? 'unavailable';
   }
 
-  /** Returns before the model is ready. */
+  /** Returns before the models are ready. */
   async start(): Promise<void> {
-    await this.report(this.providers.length > 0 ? 'loading' : 'unavailable');
-    if (this.providers.length > 0) void this.open();
+    await this.report();
+    void this.labeller.open();
+    void this.instruct.open();
   }
 
   stop(): void {
-    clearTimeout(this.retry.timer);
-    for (const provider of this.providers) provider.close();
+    this.labeller.close();
+    this.instruct.close();
   }
 
-  /** An answer is kept, so a comment that was read as it arrived costs nothing later. */
-  answer(commentId: string, question: string): Promise<AnswerToken[]> {
-    const answer = this.asking.then(() => this.ask(commentId, question));
-    this.asking = answer.catch(() => undefined);
+  forComment(commentId: string): Models {
+    const { labeller, instruct } = this;
+    return {
+      label:
+        labeller.status === 'ready' ? (text, features) => labeller.answer({ text, features }) : undefined,
+      ask:
+        instruct.status === 'ready' ? (task, question) => this.ask(commentId, { task, question }) : undefined,
+    };
+  }
+
+  /** A run may ask what the reading ahead is still waiting for. */
+  private ask(commentId: string, asked: InstructQuestion): Promise<AnswerToken[]> {
+    const promptHash = sha256(JSON.stringify([this.instruct.name, tasks[asked.task].prefix, asked.question]));
+    const key = commentId + promptHash;
+    const answer =
+      this.underWay.get(key) ??
+      this.keptAnswer(commentId, promptHash, asked).finally(() => this.underWay.delete(key));
+    this.underWay.set(key, answer);
     return answer;
   }
 
-  private async ask(commentId: string, question: string): Promise<AnswerToken[]> {
-    const { db, settings } = this.services;
-    if (!this.opened) throw new Error('The language model is not ready');
-    const { provider, name } = this.opened;
-    const promptHash = sha256(JSON.stringify([name, promptPrefix, question]));
+  /** An answer is kept, so a comment that was read as it arrived costs little later. */
+  private async keptAnswer(commentId: string, promptHash: string, asked: InstructQuestion) {
+    const { db } = this.services;
     const [kept] = await db
       .select()
       .from(modelAnswers)
       .where(and(eq(modelAnswers.commentId, commentId), eq(modelAnswers.promptHash, promptHash)));
     if (kept) return kept.tokens;
 
-    const deadline = AbortSignal.timeout(settings.LANGUAGE_TIMEOUT_SECONDS * 1000);
-    const tokens = await provider.answer(question, deadline).catch((error: unknown) => {
-      throw deadline.aborted ? new SlowModelError() : error;
-    });
+    const tokens = await this.instruct.answer(asked);
     // The comment may have been deleted meanwhile, and then there is nothing to keep.
     await db
       .insert(modelAnswers)
       .values({ commentId, promptHash, tokens })
-      .onConflictDoUpdate({ target: modelAnswers.commentId, set: { promptHash, tokens } })
       .catch(() => undefined);
     return tokens;
   }
 
-  private async open(): Promise<void> {
-    const { log, stopping } = this.services;
-    for (const provider of this.providers) {
-      try {
-        const name = await provider.open({
-          onProgress: (share) => void this.report('loading', share),
-          onLost: () => this.openLater('loading', 1000),
-        });
-        this.opened = { provider, name };
-        log.info({ model: name }, 'the language model has loaded');
-        return void this.report('ready');
-      } catch (error) {
-        if (stopping.aborted) return;
-        log.warn({ reason: String(error) }, 'a language model could not be opened');
-      }
-    }
-    this.openLater('unavailable', (this.retry.afterMs = Math.min(15 * 60_000, this.retry.afterMs * 2)));
-  }
-
-  private openLater(status: ModelStatus, afterMs: number): void {
-    this.opened = undefined;
-    if (this.services.stopping.aborted) return;
-    void this.report(status);
-    this.retry.timer = setTimeout(() => void this.open(), afterMs);
-  }
-
   /** In order, so that late progress never overwrites "ready". */
-  private report(status: ModelStatus, progress: number | null = null): Promise<unknown> {
+  private report(): Promise<unknown> {
     const { db, log } = this.services;
     return (this.reporting = this.reporting
-      .then(() => setModelState(db, 'language', status, progress))
+      .then(() =>
+        setModelState(db, 'language', this.status, this.instruct.progress ?? this.labeller.progress),
+      )
       .catch((error: unknown) => log.warn({ err: error }, "the language model's state was not saved")));
   }
 }

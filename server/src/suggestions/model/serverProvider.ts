@@ -1,8 +1,7 @@
-import { answerJsonSchema } from '@core/suggestions/model/answer.schema';
-import { promptPrefix } from '@core/suggestions/model/prompt';
+import { tasks } from '@core/suggestions/model/tasks';
 import axios from 'axios';
 import { z } from 'zod';
-import { longestAnswerTokens, type Provider } from './languageModel.types';
+import { longestAnswerTokens, type InstructProvider } from './languageModel.types';
 
 const modelList = z.object({ data: z.array(z.object({ id: z.string() })).min(1) });
 const choice = z.object({
@@ -16,7 +15,11 @@ const completion = z.object({ choices: z.tuple([choice], choice) });
 const warmUpMs = 10 * 60_000;
 
 /** The operator's own OpenAI-compatible server. Without a `name`, it is asked for the first model that it lists. */
-export function serverProvider(address: string, key: string | undefined, name: string | undefined): Provider {
+export function serverProvider(
+  address: string,
+  key: string | undefined,
+  name: string | undefined,
+): InstructProvider {
   const url = new URL(address);
   const http = axios.create({
     baseURL: url.pathname === '/' ? new URL('/v1', url).href : address,
@@ -27,11 +30,11 @@ export function serverProvider(address: string, key: string | undefined, name: s
   const closing = new AbortController();
   let model = name;
 
-  const answer: Provider['answer'] = async (question, signal) => {
+  const answer: InstructProvider['answer'] = async ({ task, question }, signal) => {
     const request = {
       model,
-      messages: [...promptPrefix, { role: 'user', content: question }],
-      response_format: { type: 'json_schema', json_schema: { name: 'edits', schema: answerJsonSchema } },
+      messages: [...tasks[task].prefix, { role: 'user', content: question }],
+      response_format: { type: 'json_schema', json_schema: { name: task, schema: tasks[task].jsonSchema } },
       temperature: 0,
       max_tokens: longestAnswerTokens,
       logprobs: true,
@@ -55,7 +58,7 @@ export function serverProvider(address: string, key: string | undefined, name: s
     async open() {
       const signal = AbortSignal.any([closing.signal, AbortSignal.timeout(warmUpMs)]);
       model ??= modelList.parse((await http.get('models', { signal })).data).data[0]?.id;
-      await answer('Looks good', signal);
+      await answer({ task: 'label', question: 'Looks good' }, signal);
       return `${url.host} ${model}`;
     },
     answer,
