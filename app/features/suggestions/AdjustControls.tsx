@@ -8,7 +8,7 @@ import { limits } from '@core/limits';
 import type { Patch } from '@core/suggestions/patch.schema';
 import { errorMessage } from '@features/api/ApiError';
 import { Banner } from '@components/Banner';
-import { useApiMutation } from '@features/api/hooks';
+import type { useAdjustment } from './useAdjustment';
 
 type Values = Partial<Record<string, unknown>>;
 
@@ -33,18 +33,22 @@ function slidersFor({ patch, durationMs, maxVolume }: Suggestion) {
 const valuesOf = ({ field, value }: Patch): Values =>
   typeof value === 'object' ? { ...value } : { [field]: value };
 
+interface Props {
+  card: Suggestion;
+  adjustment: ReturnType<typeof useAdjustment>;
+}
+
 /** A control for each value of a card. Each change is saved as it ends, and the "after" frame follows. */
-export function AdjustControls({ card }: { card: Suggestion }) {
+export function AdjustControls({ card, adjustment }: Props) {
   const { t } = useTranslation('suggestions');
   const { patch } = card;
   const [values, setValues] = useState(valuesOf(patch));
-  const { mutate, error } = useApiMutation('PATCH /suggestions/:id', { silent: true });
+  const { error } = adjustment;
 
   const change = (field: string) => (value: unknown) => setValues({ ...values, [field]: value });
   const save = (field: string) => (value: unknown) => {
     change(field)(value);
-    const whole = typeof patch.value === 'object' ? { ...values, [field]: value } : value;
-    mutate({ params: { id: card.id }, body: { value: whole } });
+    adjustment.save(typeof patch.value === 'object' ? { ...values, [field]: value } : value);
   };
   const wordsField = 'content' in values ? 'content' : 'text';
   const words = values[wordsField];
@@ -58,7 +62,7 @@ export function AdjustControls({ card }: { card: Suggestion }) {
           value={words}
           multiline
           onChangeText={change(wordsField)}
-          onBlur={() => words !== valuesOf(patch)[wordsField] && save(wordsField)(words)}
+          onBlur={() => (error || words !== valuesOf(patch)[wordsField]) && save(wordsField)(words)}
         />
       )}
       {(Object.keys(sliders) as (keyof typeof sliders)[]).map((field) => {

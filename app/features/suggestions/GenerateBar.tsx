@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@components/Banner';
@@ -9,6 +10,7 @@ import { useOnline } from '@data/connectivity';
 import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
 import { useApi, useApiMutation } from '@features/api/hooks';
+import { refreshQueries } from '@features/api/queryClient';
 
 function ModelNotice() {
   const { t } = useTranslation('suggestions');
@@ -16,6 +18,12 @@ function ModelNotice() {
     refetchInterval: ({ state }) => (state.data?.language.status === 'loading' ? 3000 : false),
   });
   const { status = 'ready', progress = null } = models.data?.language ?? {};
+  const lastStatus = useRef(status);
+  useEffect(() => {
+    // Comments that got no card without the model count as unread once it is ready.
+    if (status === 'ready' && lastStatus.current !== 'ready') void refreshQueries();
+    lastStatus.current = status;
+  }, [status]);
   if (status === 'ready') return null;
   return (
     <>
@@ -56,7 +64,7 @@ export function GenerateBar({ projectId, board }: { projectId: string; board: Su
       {openCommentCount > 0 && (
         <Text variant="caption" color="muted" aria-live="polite">
           {reading || waiting}
-          {run?.status === 'done' && run.droppedCount > 0 && ` ${t('dropped', { count: run.droppedCount })}`}
+          {run?.status === 'done' && run.droppedCount > 0 && `\n${t('dropped', { count: run.droppedCount })}`}
         </Text>
       )}
       {!!run?.error && openCommentCount > 0 && (

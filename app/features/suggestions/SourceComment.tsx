@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { Button } from '@components/Button';
 import { Text } from '@components/Text';
 import type { TeamComment } from '@core/review/comment.schema';
 import { themedStyles } from '@design/theme';
@@ -15,30 +17,44 @@ interface Props {
   onPress: (comment: TeamComment) => void;
 }
 
+const folded = { fromLength: 280, lines: 4 };
+
 export function SourceComment({ comment, newestNumber, reason, onPress }: Props) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation(['common', 'suggestions']);
   const styles = useStyles();
   const { authorName, versionNumber: number } = comment;
   const byline = [authorName, momentLabel(comment), number !== newestNumber && t('versionShort', { number })];
+  const [unfolded, setUnfolded] = useState(false);
+  const isLong = comment.text.length > folded.fromLength;
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress(comment)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      <View style={styles.words}>
-        <Text variant="caption" color="muted">
-          {byline.filter(Boolean).join(' · ')}
-        </Text>
-        <Text>{comment.text}</Text>
-        {!!reason && (
-          <Text variant="caption" color="warning">
-            {reason}
+    <View>
+      <Pressable
+        role="button"
+        onPress={() => onPress(comment)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <View style={styles.words}>
+          <Text variant="caption" color="muted">
+            {byline.filter(Boolean).join(' · ')}
           </Text>
-        )}
-      </View>
-      {comment.annotation && <CommentFrame comment={comment} size={56} />}
-    </Pressable>
+          <Text numberOfLines={isLong && !unfolded ? folded.lines : undefined}>{comment.text}</Text>
+          {!!reason && (
+            <Text variant="caption" color="warning">
+              {reason}
+            </Text>
+          )}
+        </View>
+        {comment.annotation && <CommentFrame comment={comment} size={56} />}
+      </Pressable>
+      {isLong && (
+        <Button
+          variant="plain"
+          label={t(unfolded ? 'suggestions:showLess' : 'suggestions:showAll')}
+          style={styles.fold}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -53,5 +69,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderLeftColor: colors.divider,
   },
   words: { flex: 1 },
+  fold: { alignSelf: 'flex-start' },
   pressed: { opacity: opacity.pressed },
 }));

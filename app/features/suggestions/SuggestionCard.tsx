@@ -12,6 +12,7 @@ import { space } from '@design/tokens';
 import { useApiMutation } from '@features/api/hooks';
 import { AdjustControls } from './AdjustControls';
 import { BeforeAfter } from './BeforeAfter';
+import { useAdjustment } from './useAdjustment';
 
 interface Props {
   card: Suggestion;
@@ -29,12 +30,28 @@ export function SuggestionCard({ card, ratio, overruledBy, selected, onPlay, chi
   const styles = useStyles();
   const online = useOnline();
   const [adjusting, setAdjusting] = useState(false);
+  const adjustment = useAdjustment(card.id);
   const decisions = {
     approve: useApiMutation('POST /suggestions/:id/approve'),
     reject: useApiMutation('POST /suggestions/:id/reject'),
     undo: useApiMutation('POST /suggestions/:id/reopen'),
   };
   const { id, summary, detail, status, target, preview, patch } = card;
+  function stopAdjusting() {
+    adjustment.discard();
+    setAdjusting(false);
+  }
+  async function decide(name: keyof typeof decisions) {
+    // What is approved must be what the controls show.
+    if (name === 'approve' && !(await adjustment.isSaved())) return;
+    stopAdjusting();
+    decisions[name].mutate({ params: { id } });
+  }
+  async function toggleAdjusting() {
+    if (!adjusting) setAdjusting(true);
+    else if (adjustment.error || (await adjustment.isSaved())) stopAdjusting();
+  }
+  const adjustLabel = adjusting ? t(adjustment.error ? 'common:cancel' : 'common:done') : t('adjust');
   const decision = (name: keyof typeof decisions, variant: 'primary' | 'secondary' | 'plain') => (
     <Button
       label={t(name)}
@@ -43,7 +60,7 @@ export function SuggestionCard({ card, ratio, overruledBy, selected, onPlay, chi
       busy={decisions[name].isPending}
       disabled={!online}
       style={variant !== 'plain' && styles.equal}
-      onPress={() => decisions[name].mutate({ params: { id } })}
+      onPress={() => void decide(name)}
     />
   );
   const decided = status === 'rejected' || (status === 'approved' && target === 'same');
@@ -84,7 +101,7 @@ export function SuggestionCard({ card, ratio, overruledBy, selected, onPlay, chi
             onPress={onPlay}
           />
         ))}
-      {adjusting && adjustable && <AdjustControls card={card} />}
+      {adjusting && adjustable && <AdjustControls card={card} adjustment={adjustment} />}
       {children}
       {decided ? (
         <View style={[styles.buttons, styles.apart]}>
@@ -102,12 +119,12 @@ export function SuggestionCard({ card, ratio, overruledBy, selected, onPlay, chi
           {decision('reject', 'secondary')}
           {adjustable && (
             <Button
-              label={adjusting ? t('common:done') : t('adjust')}
-              accessibilityLabel={`${adjusting ? t('common:done') : t('adjust')}: ${summary}`}
+              label={adjustLabel}
+              accessibilityLabel={`${adjustLabel}: ${summary}`}
               variant="secondary"
               disabled={!online}
               style={styles.equal}
-              onPress={() => setAdjusting(!adjusting)}
+              onPress={() => void toggleAdjusting()}
             />
           )}
           {target !== 'gone' && decision('approve', 'primary')}

@@ -41,6 +41,9 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
       )
     );
   };
+  // Applying resolves the comment, so the card is where the editor must learn of the rest.
+  const restOf = (id: string) =>
+    needsPerson.some(({ commentId }) => commentId === id) ? t('reason.partly') : undefined;
   const cardRow = (card: Suggestion) => (
     <SuggestionCard
       key={card.id}
@@ -50,7 +53,7 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
       selected={card.id === selectedId}
       onPlay={() => onPlay(card)}
     >
-      {card.commentIds.map((id) => commentRow(id))}
+      {card.commentIds.map((id) => commentRow(id, restOf(id)))}
     </SuggestionCard>
   );
   const emptiness = openCommentCount === 0 ? 'noComments' : newCommentCount > 0 ? 'notGenerated' : undefined;
@@ -59,7 +62,8 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
     <FlatList
       data={items.filter(({ status }) => status !== 'rejected')}
       renderItem={({ item }) => cardRow(item)}
-      keyboardShouldPersistTaps="handled"
+      // A tap on Approve would leave the field focused, and what was typed in it unsaved.
+      keyboardShouldPersistTaps="never"
       // Each card has the server render two frames.
       initialNumToRender={4}
       windowSize={5}

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listOf, renderScreen } from '../../test/renderScreen';
+import { listOf, refusal, renderScreen } from '../../test/renderScreen';
 import SuggestionsScreen from './SuggestionsScreen';
 
 const card = (id, summary, fields = {}) => ({
@@ -66,4 +66,38 @@ test('conflicting cards are applied only after a warning', async () => {
   expect(requests.filter(({ call }) => call.startsWith('POST'))).toEqual([]);
   fireEvent.press(goOn);
   expect(await screen.findByText('Saved as version 3')).toBeOnTheScreen();
+});
+
+test('Approve waits for an adjustment, and approves nothing if that is refused', async () => {
+  const patch = { op: 'set', targetId: 'title', field: 'content', value: 'Lunch' };
+  const { requests } = open(
+    { items: [card('a', 'Reword', { patch })] },
+    { 'PATCH /suggestions/:id': ({ body }) => (body.value ? {} : refusal(400, 'That does not fit')) },
+  );
+  function approveWith(words) {
+    fireEvent.changeText(screen.getByLabelText('Words'), words);
+    fireEvent(screen.getByLabelText('Words'), 'blur');
+    fireEvent.press(screen.getByRole('button', { name: 'Approve: Reword' }));
+  }
+  const writes = () => requests.map(({ call }) => call).filter((call) => !call.startsWith('GET'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Adjust: Reword' }));
+  approveWith('');
+  expect(await screen.findByText('That does not fit')).toBeOnTheScreen();
+  approveWith('Brunch');
+  await waitFor(() =>
+    expect(writes()).toEqual(['PATCH /suggestions/a', 'PATCH /suggestions/a', 'POST /suggestions/a/approve']),
+  );
+});
+
+test('a card says when its comment asks for more, and a long comment is folded', async () => {
+  const text = 'Bigger, and add our logo. '.repeat(20);
+  open({
+    items: [card('a', 'Make “Menu” larger')],
+    comments: [{ id: 'comment', authorName: 'Rin', timeMs: 0, versionNumber: 2, text }],
+    needsPerson: [{ commentId: 'comment', reason: 'beyond_tools' }],
+  });
+  expect(await screen.findByText(/^Also asks for something/)).toBeOnTheScreen();
+  expect(screen.getAllByText(text)[0]).toHaveProp('numberOfLines', 4);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Show all' })[0]);
+  expect(screen.getAllByText(text)[0]).not.toHaveProp('numberOfLines');
 });

@@ -1,8 +1,9 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../data/database';
+import { readModelStates } from '../data/modelStates';
 import { versions } from '../data/schema/projects';
 import { comments } from '../data/schema/review';
-import { commentReadings, suggestions, suggestionSources } from '../data/schema/suggestions';
+import { commentReadings, suggestionRuns, suggestions, suggestionSources } from '../data/schema/suggestions';
 import { isOpen, openComments } from '../review/resolution';
 import { spelling } from './spelling';
 
@@ -20,9 +21,13 @@ export async function openScene(db: Database, commentId: string) {
 export async function openCommentsWithReadings(db: Database, projectId: string) {
   const inProject = and(eq(comments.projectId, projectId), isOpen);
   const readings = await db
-    .selectDistinctOn([commentReadings.commentId])
+    .selectDistinctOn([commentReadings.commentId], {
+      ...getTableColumns(commentReadings),
+      withoutModel: suggestionRuns.withoutModel,
+    })
     .from(commentReadings)
     .innerJoin(comments, eq(comments.id, commentReadings.commentId))
+    .innerJoin(suggestionRuns, eq(suggestionRuns.id, commentReadings.runId))
     .where(inProject)
     .orderBy(commentReadings.commentId, desc(commentReadings.readAt));
   const cards = await db
@@ -31,7 +36,8 @@ export async function openCommentsWithReadings(db: Database, projectId: string) 
     .innerJoin(comments, eq(comments.id, suggestionSources.commentId))
     .innerJoin(suggestions, eq(suggestions.id, suggestionSources.suggestionId))
     .where(inProject);
-  const readingOf = new Map(readings.map((row) => [row.comments.id, row.comment_readings]));
+  const readingOf = new Map(readings.map((row) => [row.commentId, row]));
+  const hasModel = (await readModelStates(db)).language.status === 'ready';
 
   return (await openComments(db, projectId)).map((comment) => {
     const last = readingOf.get(comment.id);
@@ -41,7 +47,9 @@ export async function openCommentsWithReadings(db: Database, projectId: string) 
     const current =
       last &&
       last.readAt >= (comment.editedAt ?? 0) &&
-      (answered || own.length === 0 || last.shortfall !== null);
+      (answered || own.length === 0 || last.shortfall !== null) &&
+      // What the phrase reader could not answer alone is unread again once a model is ready.
+      (answered || !(last.withoutModel && hasModel));
     return { ...comment, reading: current ? last : undefined, answered: Boolean(current) && answered };
   });
 }

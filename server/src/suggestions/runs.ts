@@ -66,7 +66,7 @@ export async function startRun(services: Services, tx: Database, projectId: stri
   const run = found(
     await tx
       .insert(suggestionRuns)
-      .values({ projectId, status, waitingIds, commentCount: chosen.length })
+      .values({ projectId, status, waitingIds, commentCount: chosen.length, withoutModel: !hasModel })
       .returning(),
   );
   if (status === 'running') await services.jobs.enqueue(tx, runQueue, { runId: run.id });
@@ -119,6 +119,8 @@ export async function continueRun(services: Services, model: LanguageModel, runI
   if (run?.status !== 'running') return;
   try {
     for (const [index, commentId] of run.waitingIds.entries()) {
+      // A model that was lost between two questions would be passed over, and the rest read worse.
+      if (model.status !== 'ready') throw new Error('The language model was lost');
       const scene = await openScene(db, commentId);
       const reading = scene && {
         commentId,

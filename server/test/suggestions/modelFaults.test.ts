@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../support/server';
 import { until } from '../support/until';
 import { promo } from './support';
@@ -79,4 +79,31 @@ test('a comment is read once, as it arrives', async () => {
   await until(() => asked.length > 0, 'the question');
   expect((await video.generate()).suggestions).toHaveLength(1);
   expect(asked).toEqual(['Hmm, that banjo']);
+});
+
+test('a comment that got no card while the model was starting is unread once it is ready', async () => {
+  const setModel = (status) =>
+    server.sql("update model_states set status = $1 where name = 'language'", [status]);
+  behave = () => '"music quieter"';
+  const video = await promo(editor);
+  await setModel('loading');
+  await video.comment(1000, 'make the title bigger');
+  const { id: commentId } = await video.comment(1000, 'Hmm, that banjo');
+  await video.generate();
+  expect(await video.board()).toMatchObject({ newCommentCount: 0, needsPerson: [{ commentId }] });
+
+  await setModel('ready');
+  expect(await video.board()).toMatchObject({ newCommentCount: 1, needsPerson: [] });
+  await video.generate();
+  const { items, newCommentCount } = await video.board();
+  expect([items.map(({ patch }) => patch.field), newCommentCount]).toEqual([['sizePt', 'volume'], 0]);
+});
+
+test('a run whose model is gone before it asks fails, and is not read without it', async () => {
+  const alone = await startServer();
+  onTestFinished(() => alone.stop());
+  const video = await promo(await alone.signIn());
+  await video.comment(1000, 'make the title bigger');
+  await alone.sql("update model_states set status = 'ready' where name = 'language'");
+  expect(await video.generate()).toMatchObject({ status: 'failed', suggestions: [] });
 });

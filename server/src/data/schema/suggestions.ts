@@ -17,6 +17,8 @@ export const suggestionRuns = pgTable(
     waitingIds: uuid().array().notNull(),
     droppedCount: integer().notNull().default(0),
     failure: text({ enum: ['slow', 'failed'] }),
+    /** No model was ready, so the phrase reader worked alone. */
+    withoutModel: boolean().notNull().default(false),
     position: integer().generatedAlwaysAsIdentity(),
     createdAt: momentNow(),
   },
