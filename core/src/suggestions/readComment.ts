@@ -2,6 +2,7 @@ import type { Intent } from './intent';
 import { chooseLabels } from './model/chooseLabels';
 import { intentFor } from './model/intentFor';
 import type { Models } from './model/models.types';
+import { propose } from './proposing/propose';
 import { readableScene, readPhrases } from './reading/readPhrases';
 import type { Scene } from './scene';
 
@@ -18,13 +19,19 @@ export async function readComment(given: Scene, models: Models): Promise<Comment
   const phrases = readPhrases(given);
   if (phrases.refused) return phrases;
   const scene = readableScene(given);
-  const { requests, beyondTools, isInvalid } = await chooseLabels(scene, phrases, models);
+  const { requests, runnerUp, beyondTools, isInvalid } = await chooseLabels(scene, phrases, models);
   const intents: Intent[] = [];
   let droppedCount = isInvalid ? 1 : 0;
   for (const request of requests) {
     const filled = await intentFor(request, scene, phrases, models);
     intents.push(...filled);
     if (filled.length === 0) droppedCount++;
+  }
+  const givesCards = (tried: Intent[]) =>
+    propose(tried, scene, scene.timeline, () => 'new').proposals.length > 0;
+  if (runnerUp && !givesCards(intents)) {
+    const second = await intentFor(runnerUp, scene, phrases, models);
+    if (givesCards(second)) return { intents: second, beyondTools };
   }
   return { intents, beyondTools, droppedCount };
 }

@@ -17,7 +17,10 @@ export interface Request {
 /** From this share on, the instruct model is not asked. */
 const beyondDoubt = 0.7;
 /** A wrong card costs more than a missing one. */
-const needed = { share: 0.3, leadOverNoEdit: 2, further: 0.55, furtherIfRead: 0.2 };
+const needed = { share: 0.3, leadOverNoEdit: 2, further: 0.55, furtherIfRead: 0.2, runnerUp: 0.14 };
+
+/** A stated time has no direction, so it is the opposite of nothing. */
+const isOpposite = (a: string, b: string) => axisOf(a) === axisOf(b) && !/retime|move/.test(a + b);
 
 /** An edit gains if some clause asks for it by itself, and no edit gains if none does. */
 function withClauses({ shares, several }: Labelling, clauses: LabelledClause[]): Shares {
@@ -64,8 +67,17 @@ function withFurther(
   return chosen;
 }
 
-/** Which edits a comment asks for. `isInvalid` means that the instruct model's answer broke its schema. */
-export async function chooseLabels(scene: Scene, phrases: PhraseReading, models: Models) {
+interface Choice {
+  requests: Request[];
+  /** The next likeliest reading, for when none of the requests can be carried out. */
+  runnerUp?: Request;
+  beyondTools: boolean;
+  /** The instruct model's answer broke its schema. */
+  isInvalid?: boolean;
+}
+
+/** Which edits a comment asks for. */
+export async function chooseLabels(scene: Scene, phrases: PhraseReading, models: Models): Promise<Choice> {
   const whole = await likelihoods(scene, models);
   if ((whole.shares['none order'] ?? 0) > needed.share) return { requests: [], beyondTools: false };
   const clauses = await labelClauses(scene, whole.shares, models);
@@ -83,12 +95,26 @@ export async function chooseLabels(scene: Scene, phrases: PhraseReading, models:
     return { requests: [], beyondTools: (shares['none other'] ?? 0) > 0.5 };
 
   const read = phrases.intents.map(labelOf);
-  const chosen = withFurther(withDirection(main.label, read, clauses), { ...whole, shares }, read, clauses);
+  const credible = read.filter((label) => (shares[label] ?? 0) > 0.02);
+  const chosen = withFurther(
+    withDirection(main.label, credible, clauses),
+    { ...whole, shares },
+    read,
+    clauses,
+  );
   const asking = chosen.map((label) => clauseFor(label, clauses));
   const aside = clauses.flatMap((clause) => (asking.includes(clause) ? [] : clause.said)).join(', ');
-  const requests = chosen.map((label): Request => {
+  const requestFor = (label: string): Request => {
     const { said, named } = clauseFor(label, clauses);
     return { label, said, named, aside };
-  });
-  return { requests, beyondTools: phrases.beyondTools };
+  };
+  const runnerUp = rankedEdits(shares).find(
+    ({ label, share }) =>
+      share > needed.runnerUp && !chosen.includes(label) && !isOpposite(label, main.label),
+  );
+  return {
+    requests: chosen.map(requestFor),
+    runnerUp: runnerUp && requestFor(runnerUp.label),
+    beyondTools: phrases.beyondTools,
+  };
 }

@@ -1,5 +1,5 @@
 import type { Span } from '../../changes/carrySpan';
-import { durationOf } from '../../timeline/placement';
+import { durationOf, placeClips } from '../../timeline/placement';
 import type { Proposal } from '../agreement';
 import type { Intent } from '../intent';
 import type { Scene } from '../scene';
@@ -37,6 +37,10 @@ function statedRange(words: string, intent: Intent, scene: Scene): Span | undefi
   if (time && time !== moment) {
     const clip = aShot.test(words) ? findClip(intent, scene) : undefined;
     const { startMs, endMs } = clip ?? { startMs: 0, endMs: durationMs };
+    if (terms('max(?:imum)?|at most|down to|no longer than|limit', '以内|に収め').test(fold(scene.text)))
+      return { startMs: time.ms, endMs: durationMs };
+    if (terms('(?:either|each) side', '前後').test(words))
+      return { startMs: here - time.ms, endMs: here + time.ms };
     if (theEnd.test(words)) return { startMs: endMs - time.ms, endMs };
     if (theStart.test(words)) return { startMs, endMs: startMs + time.ms };
     if (justBefore.test(words)) return { startMs: here - time.ms, endMs: here };
@@ -51,6 +55,10 @@ function statedRange(words: string, intent: Intent, scene: Scene): Span | undefi
     /\b(?:to|until|till|through)\b|まで/.test(words)
   )
     return { startMs: here, endMs: time.ms };
+  if (terms('(?:to|until|till) the next (?:shot|clip|scene|cut)', '次の(?:カット|シーン)まで').test(words))
+    return placeClips(scene.timeline).flatMap(({ endMs }) =>
+      endMs > here ? { startMs: here, endMs } : [],
+    )[0];
   if (aShot.test(words) && !/everything|全部/.test(words)) {
     const clip = findClip(intent, scene);
     if (clip && onward.test(words)) return { startMs: time?.ms ?? here, endMs: clip.endMs };

@@ -29,7 +29,10 @@ function resized(text: TextItem, bigger: boolean, said: string) {
   const growth = 1 + 0.28 * stepsIn(said);
   const byPercent =
     percent && (percent.level ? percent.share : 1 + (bigger ? percent.share : -percent.share));
-  const sizePt = points ?? text.sizePt * (byPercent ?? factor ?? (bigger ? growth : 1 / growth));
+  // In "10pt bigger" and "knock 10pt off", the points are a difference.
+  const isStep = /(?:\bby |[+-])\d+ ?p|\d ?(?:pt|px|points?) (?:off|[a-z]+er|more|less)\b/.test(said);
+  const stated = points && isStep ? text.sizePt + (bigger ? points : -points) : points;
+  const sizePt = stated ?? text.sizePt * (byPercent ?? factor ?? (bigger ? growth : 1 / growth));
   const { min, max } = limits.textSizePt;
   return { value: clamp(Math.round(sizePt), min, max), exact: (points ?? factor ?? percent) !== undefined };
 }

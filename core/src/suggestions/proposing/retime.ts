@@ -19,6 +19,7 @@ const ending = terms(
   'until|till|til|through|ends?|finish(?:es)?|disappears?|vanish(?:es)?|gone|off|out|stay|long',
   'まで|消|アウト|終',
 );
+const keepsLength = terms('same (?:duration|length)|slide|shift the whole', '(?:長さ|尺)は(?:そのまま|同じ)');
 const waiting = /(?:wait|back|hold off|delay|not|n't).*\b(?:until|till?)\b/;
 const aShot = terms('shot|clip|scene', 'シーン|カット');
 const comparative =
@@ -27,13 +28,18 @@ const comparative =
 /** A time can be a moment ("until 0:15"), a length ("for 5 seconds") or a difference ("2 seconds longer"). */
 function timesFrom(time: SaidTime, { change, now, said }: Retiming): Partial<Span> {
   const [before, after] = [said.slice(0, time.start), said.slice(time.end)];
+  // "Up by 0.5s" and "gone by the 5 second mark".
+  const isDeadline = /\b(?:be|is) (?:[a-z]+ ){1,2}by (?:the )?$/.test(before);
   const isDifference =
     !time.clock &&
-    ((/\b(?:by|another|extra|additional)\b[a-z ]*$|あと$|もう$/.test(before) && !after.startsWith(' mark')) ||
+    ((/\b(?:by|another|extra|additional)\b[a-z ]*$|あと$|もう$/.test(before) && !isDeadline) ||
       /more|extra|another/.test(said.slice(time.start, time.end)) ||
       comparative.test(after));
   const ofEnd = change === 'longer' || change === 'shorter';
-  if (!isDifference && (isMoment(time, said) || /^(?:目|あたり|頃)?(?:の|に(?!し))/.test(after)))
+  if (
+    !isDifference &&
+    (isDeadline || isMoment(time, said) || /^(?:目|あたり|頃)?(?:の|に(?!し))/.test(after))
+  )
     return !waiting.test(before) && (ofEnd || ending.test(said)) ? { endMs: time.ms } : { startMs: time.ms };
 
   const isLength =
@@ -74,7 +80,12 @@ function statedTimes(retiming: Retiming, scene: Scene): Partial<Span> | undefine
       : { startMs: /after/.test(said) ? landmark.endMs : landmark.startMs };
   const shotAt = (timeMs: number) =>
     aShot.test(said) ? placeClips(scene.timeline).find(({ endMs }) => endMs > timeMs) : undefined;
-  if (ofEnd && change !== 'shorter' && (theEnd.test(said) || /rest|whole|entire|ずっと/.test(said)))
+  if (
+    ofEnd &&
+    change !== 'shorter' &&
+    (theEnd.test(said) ||
+      /rest|whole|entire|ずっと|(?:shot|scene) (?:changes|ends)|next (?:shot|scene)/.test(said))
+  )
     return { endMs: shotAt(now.endMs)?.endMs ?? durationOf(scene.timeline) };
   if (!ofEnd && change !== 'later' && fromTheStart.test(said))
     return { startMs: shotAt(now.startMs)?.startMs ?? 0 };
@@ -111,7 +122,9 @@ export function retime(retiming: Retiming, scene: Scene): Partial<Span> & { exac
   // A start that moves far takes the end with it.
   const movesWhole =
     startMs !== undefined &&
-    (now.endMs - startMs < shortestMs || (now.startMs - startMs > length + 3000 && !fromTheStart.test(said)));
+    (keepsLength.test(said) ||
+      now.endMs - startMs < shortestMs ||
+      (now.startMs - startMs > length + 3000 && !fromTheStart.test(said)));
   const endMs = statedEndMs ?? (movesWhole ? startMs + length : undefined);
   return {
     startMs: startMs === undefined ? undefined : Math.round(clamp(startMs, 0, durationMs - 200)),

@@ -129,7 +129,7 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
 ];
 const respelledInJapanese = /(?:^|[ 、]|は)(?<words>[一-鿿゠-ヿ]+)(?:のみ|だけ)?(?:です|かと|では|だと|なん)/;
 const afterthought =
-  /,? (?:instead|not |rather than|please|thanks|(?<!book |order |shop |call |apply |buy |join )now\b|here\b|though|at the (?:end|start|top|bottom))|,(?!\d)| -+ | and (?:make|move|turn|also|then|the|it|can|put)\b| (?:because|so |since (?!\d))|(?:です)?\s?\p{Extended_Pictographic}/u;
+  /,? (?:instead|not |rather than|please|thanks|(?<!book |order |shop |call |apply |buy |join )now\b|here\b|though|at the (?:end|start|top|bottom))|,(?!\d)| \d\) | -+ | and (?:make|move|turn|also|then|the|it|can|put)\b| (?:because|so |since (?!\d))|(?:です)?\s?\p{Extended_Pictographic}/u;
 const placeholder =
   /^(?:something|some|anything|what|more|less|an? |the (?:same|other)|match|it\b|this\b|that\b|him|her\b|them|else|fine|ok)|何か|もの$|感じ|同じ/;
 

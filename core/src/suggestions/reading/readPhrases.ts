@@ -25,6 +25,8 @@ export interface PhraseReading {
   intents: Intent[];
   /** The reader found no request, and no reason to think that there is none. */
   unread?: boolean;
+  /** It found no request, but praise or a wish to leave things be. */
+  isContent?: boolean;
   /** The comment is not for a model to read: it gives orders to one, or is a whole brief. */
   refused?: boolean;
   /** The comment asks for something that no card can do, perhaps beside things that one can. */
@@ -164,5 +166,6 @@ export function readPhrases(given: Scene): PhraseReading {
   );
   const intents = kept.map((intent) => ({ ...intent, aside: spare.map(({ said }) => said).join(', ') }));
   const understood = intents.length > 0 || settled || clauses.some(({ cue }) => beyondTools.test(cue));
-  return { intents, beyondTools: outOfReach, unread: !understood };
+  const isContent = intents.length === 0 && (pleased || clauses.some(({ cue }) => declining.test(cue)));
+  return { intents, beyondTools: outOfReach, unread: !understood, isContent };
 }

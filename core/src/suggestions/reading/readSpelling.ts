@@ -1,6 +1,6 @@
 import type { Ask } from '../intent';
 import { textsInView, type Scene } from '../scene';
-import { editDistance, findAll, fold, terms } from '../words/terms';
+import { editDistance, findAll, fold, isSwapOf, terms } from '../words/terms';
 
 export const misspelling = terms(
   "typos?|(?:mis)?spel[a-z]+|sp|(?:missing|extra|has|needs) (?:an? |another )?(?:letter|[b-z]|'[a-z]')|(?:two|double|one) [a-z]'?s?",
@@ -9,6 +9,11 @@ export const misspelling = terms(
 
 const wordsOf = (text: string) => findAll(/[a-z]{4,}/, fold(text)).map((word) => word.text);
 const stemOf = (word: string) => word.replace(/(?:s|e?d)$/, '');
+
+/** Two letters swapped is the commonest slip. */
+const likeliestOf = (word: string, corrections: string[]) =>
+  corrections.find((other) => isSwapOf(other, word)) ??
+  corrections.find((other) => other[0] === word[0] && editDistance(other, word) <= 2);
 
 /** Kanji in the comment that differ by one from kanji on screen, which the comment quotes as well. */
 function kanjiSlip(content: string, said: string): [old: string, meant: string][] {
@@ -54,11 +59,7 @@ export function readSpelling(scene: Scene): Ask | undefined {
   for (const { word, inView } of shown) {
     const suspect = said.includes(word) ? pointedOut || said.length <= 3 : pointedOut && inView;
     const mended =
-      suspect &&
-      !scene.spelling.isWord(word) &&
-      scene.spelling
-        .corrections(word)
-        .find((other) => other[0] === word[0] && editDistance(other, word) <= 2);
+      suspect && !scene.spelling.isWord(word) && likeliestOf(word, scene.spelling.corrections(word));
     if (mended) return reword(word, mended);
   }
   return undefined;

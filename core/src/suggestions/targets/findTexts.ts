@@ -83,6 +83,7 @@ function evidenceFor(text: TextItem, words: string, all: TextItem[], wantedColor
 /** Where nothing else tells two texts apart, the one that needs the change most. */
 function need(intent: Intent, text: TextItem): number {
   if (intent.change === 'bigger' || intent.change === 'color') return 12 / text.sizePt;
+  if (intent.change === 'earlier' || intent.change === 'retime') return text.startMs / 100_000;
   if (intent.change === 'longer') return 300 / Math.max(1000, text.endMs - text.startMs);
   if (intent.change === 'move' && intent.to === 'inward')
     return Math.max(Math.abs(text.y - 0.5), Math.abs(text.x - 0.5));
@@ -139,7 +140,9 @@ export function findLandmark(said: string, target: TextItem, scene: Scene): Text
   const texts = textsAtHand(scene);
   const { landmark } = splitLandmark(said);
   const others = texts.filter(({ id }) => id !== target.id);
-  const vague = terms('others?|rest|text|line|one|everything', '他|ほか|文字|テロップ').test(landmark);
+  const vague =
+    terms('others?|rest|text|line|one|everything', '他|ほか|文字|テロップ').test(landmark) ||
+    terms('together|sync', '同時').test(said);
   return best(others, (text) => {
     const signs = evidenceFor(text, landmark, texts) + Number(vague);
     return signs && signs + 1 / (1 + gapTo(text, target.startMs) / 1000);

@@ -1,4 +1,4 @@
-import { editDistance, findAll, fold, terms, type Found } from '../words/terms';
+import { editDistance, findAll, fold, isSwapOf, terms, type Found } from '../words/terms';
 
 const filler = terms(
   `an?|the|and|or|of|to|in|on|at|for|with|from|is|are|be|it|this|that|here|your?|our|we|us|my|see|come|only|new|now|up|get|all|more|
@@ -58,11 +58,7 @@ export function nearlyQuotes(content: string, folded: string): boolean {
   const wordsOf = (text: string) => findAll(/[a-z\d]{4,}/, text).map((word) => word.text);
   const said = wordsOf(folded);
   return wordsOf(fold(content)).some((own) =>
-    said.some((word) => {
-      const slips = editDistance(own, word);
-      const swapped = slips === 2 && [...own].sort().join() === [...word].sort().join();
-      return own[0] === word[0] && (slips === 1 || swapped);
-    }),
+    said.some((word) => own[0] === word[0] && (editDistance(own, word) === 1 || isSwapOf(own, word))),
   );
 }
 

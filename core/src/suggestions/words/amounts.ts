@@ -17,6 +17,7 @@ export const stepsIn = (folded: string): number =>
 export function factorIn(folded: string): number | undefined {
   const times = /(\d+(?:\.\d+)?) ?(?:x(?![a-z])|times|倍)/.exec(folded);
   if (times) return Number(times[1]);
+  if (/(?:one and a|again by) half|half (?:as big )?again/.test(folded)) return 1.5;
   if (terms('twice|double', '倍').test(folded)) return 2;
   return terms('half(?! a sec)|halve', '半分').test(folded) ? 0.5 : undefined;
 }
@@ -29,7 +30,9 @@ const directing = terms(
 /** A percentage as a share, and whether it is the level to reach ("to 30%") or the size of the change. */
 export function percentIn(folded: string): { share: number; level: boolean } | undefined {
   const match = /(\d+(?:\.\d+)?) ?(%|percent|パーセント|割)/.exec(folded);
-  if (!match) return undefined;
+  // The editor's own scale, as in "take it to 0.55".
+  const fraction = /\bto (0?\.\d+)(?! ?[\ds])/.exec(folded);
+  if (!match) return fraction ? { share: Number(fraction[1]), level: true } : undefined;
   const [before, after] = [folded.slice(0, match.index), folded.slice(match.index + match[0].length)];
   return {
     share: Number(match[1]) / (match[2] === '割' ? 10 : 100),

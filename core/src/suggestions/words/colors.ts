@@ -21,12 +21,13 @@ const namedColors: Record<string, [hex: string, names: RegExp]> = {
 
 export const colorsIn = (folded: string): (Found & { hex: string })[] =>
   [
-    ...findAll(/(?:#(?:[\da-f]{6}|[\da-f]{3})|(?<=\bhex\b.* )[\da-f]{6})(?![\da-z])/, folded).map(
-      (found) => ({
-        ...found,
-        hex: found.text.replace(/^#?/, '#').toUpperCase(),
-      }),
-    ),
+    ...findAll(
+      /(?:#(?:[\da-f]{6}|[\da-f]{3})|(?<=\bhex\b.* )[\da-f]{6}|\b(?=[a-f]*\d)(?=\d*[a-f])[\da-f]{6})(?![\da-z])/,
+      folded,
+    ).map((found) => ({
+      ...found,
+      hex: found.text.replace(/^#?/, '#').toUpperCase(),
+    })),
     ...Object.values(namedColors).flatMap(([hex, names]) =>
       findAll(names, folded).map((found) => ({ ...found, hex })),
     ),

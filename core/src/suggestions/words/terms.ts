@@ -57,3 +57,6 @@ export function editDistance(a: string, b: string): number {
   }
   return row[b.length] ?? 0;
 }
+
+export const isSwapOf = (a: string, b: string): boolean =>
+  editDistance(a, b) === 2 && [...a].sort().join() === [...b].sort().join();

@@ -17,7 +17,7 @@ const number = String.raw`\d+(?:\.\d+)?|${numberWordPattern}`;
 const clock = String.raw`\d{0,2}:\d\d(?:\.\d+)?(?! ?[ap]\.?m)|\d+分\d+秒`;
 const unit = String.raw`(?: (?:of|more|extra|full))?[ -]?(?:(?:seconds?|secs?|(?<=\d ?)s)(?![a-z]| (?:line|text|caption|shot|look))|秒)`;
 const joiner =
-  ' ?(?:-|~|—|→|->|(?:straight |right )?to|and|until|till|til|through|thru|から|ー)、? ?(?:about |around )?';
+  ' ?(?:->|-|~|—|→|>|(?:straight |right )?to|and|until|till|til|through|thru|から|ー)、? ?(?:about |around )?';
 const wordStart = '(?<![a-z0-9$£€.:])';
 
 function msOf(word: string): number {
@@ -70,7 +70,7 @@ export const isMoment = ({ clock, start, end }: SaidTime, folded: string): boole
   /\b(?:at|until|till?|from|after|before)(?: (?:the|about|around|exactly|roughly|precisely))* $/.test(
     folded.slice(0, start),
   ) ||
-  /^(?:目|の?[地時]点|あたり|くらい|頃|ちょうど|ぴったり|ジャスト)?(?:から|まで|以降|より|で(?![すは十])| mark| in\b)/.test(
+  /^(?:目|の?[地時]点|あたり|くらい|頃|ちょうど|ぴったり|ジャスト)?(?:から|まで|以降|より|で(?![すは十])| mark| in\b(?! total| all))/.test(
     folded.slice(end),
   );
 

@@ -10,8 +10,10 @@ import {
 import { longestAnswerTokens } from './languageModel.types';
 import { loadModel } from './loadModel';
 
-// Room for a prefix and the longest question, in Japanese at three tokens a character.
-const contextSize = 2304;
+// Room for a prefix and a long question, in Japanese at three tokens a character.
+const contextSize = 2048;
+// Larger batches are no faster on a CPU, and their buffers would take the two models past 4 GB.
+const batchSize = 64;
 
 const asHistory = ({ role, content }: ChatTurn): ChatHistoryItem =>
   role === 'assistant' ? { type: 'model', response: [content] } : { type: role, text: content };
@@ -22,7 +24,7 @@ async function openTask(
   threads: number,
   { prefix, jsonSchema }: (typeof tasks)[TaskName],
 ) {
-  const sequence = (await model.createContext({ contextSize, threads })).getSequence();
+  const sequence = (await model.createContext({ contextSize, batchSize, threads })).getSequence();
   const grammar = await model.llama.createGrammarForJsonSchema(jsonSchema as { type: 'string' });
   const chat = resolveChatWrapper(model, {
     customWrapperSettings: {

@@ -5,7 +5,7 @@ const longestTokens = 126;
 export async function openEmbedder(modelPath: string) {
   // A sentence is too little work to share between threads.
   const model = await loadModel(modelPath, 1);
-  const context = await model.createEmbeddingContext({ contextSize: 512, threads: 1 });
+  const context = await model.createEmbeddingContext({ contextSize: 256, batchSize: 256, threads: 1 });
   // node-llama-cpp adds this vocabulary's closing token, but not its opening one.
   const opening = model.tokens.bos === null ? [] : [model.tokens.bos];
   return async (text: string): Promise<readonly number[]> => {
