@@ -21,6 +21,8 @@
         overscroll-behavior: none;
         background: #fff;
         -webkit-text-size-adjust: 100%;
+        /* No Japanese line begins with a small kana or ー. */
+        line-break: strict;
       }
       #root {
         display: flex;
@@ -29,6 +31,10 @@
         touch-action: none;
         user-select: none;
         -webkit-user-select: none;
+      }
+      /* It scrolls itself. The browser would scroll a hidden overflow to whatever has the focus. */
+      [data-clipped] {
+        overflow: clip !important;
       }
       [data-moving] {
         will-change: transform;

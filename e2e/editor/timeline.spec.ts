@@ -157,6 +157,20 @@ test.describe('on a phone', () => {
     await expect.poll(async () => meanColor(await screenPicture(page))[0]).toBeGreaterThan(160);
   });
 
+  test('the focus on a bar that is out of view does not shift the bars from under the finger', async ({
+    page,
+    editor,
+  }) => {
+    const { project, version } = await createProject(editor);
+    const texts = ['a', 'b', 'c', 'd', 'e', 'f'].map((id) => aText({ id, content: id }));
+    await saveVersion(editor, version, { texts });
+    const ui = await openEditor(page, editor, project);
+    const offset = async () => (await boxOf(ui.clips.first())).y - (await boxOf(ui.timeline)).y;
+    const before = await offset();
+    for (const bar of await ui.bar(/^Text:/).all()) await bar.focus();
+    expect(await offset()).toBe(before);
+  });
+
   test('an older version opens read-only, and Restore copies it', async ({ page, editor }) => {
     const { project, version: first } = await createProject(editor);
     const titled = await saveVersion(editor, first, { texts: [aText()] });

@@ -36,7 +36,11 @@ export const test = base.extend({
     await server.stop();
   },
 
-  editor: async ({ page, server }, use) => use(await signIn(page, server)),
+  editor: async ({ page, server }, use) => {
+    await use(await signIn(page, server));
+    // The server stops before the page closes, and a route's handler that still asked it would fail the test.
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
 
   pageErrors: [
     async ({ context }, use) => {

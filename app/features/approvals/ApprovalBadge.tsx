@@ -38,7 +38,8 @@ export function ApprovalNotice({
   projectId,
   versionId,
   onOpenVersion,
-}: Props & { onOpenVersion?: (versionId: string) => void }) {
+  onOpenRecord,
+}: Props & { onOpenVersion?: (versionId: string) => void; onOpenRecord?: () => void }) {
   const { t } = useTranslation('approvals');
   const versions = useProjectApproval(projectId).data?.versions;
   if (!versions) return null;
@@ -46,7 +47,12 @@ export function ApprovalNotice({
   const own = approved.find(({ id }) => id === versionId);
   if (own)
     return (
-      <Banner tone="success" icon="checkmark-circle" message={t('notice.approved', { number: own.number })} />
+      <Banner
+        tone="success"
+        icon="checkmark-circle"
+        message={t('notice.approved', { number: own.number })}
+        action={onOpenRecord && { label: t('history.signOff'), onPress: onOpenRecord }}
+      />
     );
   const [other] = approved;
   return (

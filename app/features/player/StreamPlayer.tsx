@@ -22,7 +22,7 @@ interface Props extends ScrubberMarks {
   source: Stream & { ratio: number; posterUrl?: string | null };
   /** False leaves only the picture: no bar, no keys, no tap. */
   controls?: boolean;
-  /** False keeps the large play sign off a picture that is being drawn on or looked at. */
+  /** False keeps the play sign off a picture that is being drawn on or looked at. */
   inviting?: boolean;
   /** Lies exactly over the picture. */
   children?: ReactNode;
@@ -105,5 +105,5 @@ export function StreamPlayer({
 const useStyles = themedStyles(({ colors }) => ({
   player: { backgroundColor: colors.stage },
   filling: { flex: 1 },
-  tapArea: { alignItems: 'center', justifyContent: 'center', outlineWidth: 0 },
+  tapArea: { outlineWidth: 0 },
 }));

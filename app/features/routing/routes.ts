@@ -17,7 +17,8 @@ export type StackRoutes = {
   Suggestions: InProject;
   Share: InProject;
   ApprovalRequest: InProject;
-  ApprovalHistory: InProject;
+  /** With `versionId`, the sign-off record starts on that version. */
+  ApprovalHistory: InProject<{ versionId?: string }>;
   Export: InProject<{ versionId?: string }>;
   Team: InProject;
   Integrations: InProject;

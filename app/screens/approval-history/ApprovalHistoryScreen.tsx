@@ -12,7 +12,7 @@ import { SignOffPanel } from './components/SignOffPanel';
 
 export default function ApprovalHistoryScreen({ route, navigation }: ScreenProps<'ApprovalHistory'>) {
   const { t } = useTranslation('approvals');
-  const { projectId } = route.params;
+  const { projectId, versionId } = route.params;
   const wide = useIsWide();
   const project = useApi('GET /projects/:id', { params: { id: projectId } });
   const history = useApiList(
@@ -20,7 +20,7 @@ export default function ApprovalHistoryScreen({ route, navigation }: ScreenProps
     { params: { id: projectId } },
     { onDemand: true },
   );
-  const signOff = <SignOffPanel projectId={projectId} />;
+  const signOff = <SignOffPanel key={versionId} projectId={projectId} versionId={versionId} />;
 
   return (
     <Screen

@@ -78,6 +78,7 @@ export default function ExportScreen({ route, navigation }: ScreenProps<'Export'
               projectId={projectId}
               versionId={shown.id}
               onOpenVersion={(id) => navigation.setParams({ versionId: id })}
+              onOpenRecord={() => navigation.navigate('ApprovalHistory', { projectId, versionId: shown.id })}
             />
             <View>
               <OptionChips

@@ -5,7 +5,8 @@ import { formatMoment } from './formatMoment';
 import type { SignOff } from './signOff';
 
 const style = `
-  body { max-width: 760px; margin: 0 auto; padding: 24px 15px; color: #333; background: #fff; font: 14px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
+  body { max-width: 760px; margin: 0 auto; padding: 24px 15px; color: #333; background: #fff; font: 14px/1.5 system-ui, sans-serif; overflow-wrap: anywhere; line-break: strict }
+  :lang(ja) { word-break: auto-phrase }
   h1 { margin: 0 0 15px; font-size: 24px; line-height: 1.3 }
   h2 { margin: 28px 0 4px; font-size: 16px; break-after: avoid }
   p { margin: 4px 0; white-space: pre-wrap }

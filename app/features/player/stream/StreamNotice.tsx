@@ -48,7 +48,7 @@ export function PlayInvitation({ playback }: { playback: Playback }) {
   if (used || failed) return null;
   return (
     <View style={styles.disc}>
-      <Icon name="play" size={32} color="onStage" />
+      <Icon name="play" size={22} color="onStage" />
     </View>
   );
 }
@@ -62,9 +62,13 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.base,
     backgroundColor: colors.stage,
   },
+  // In a corner, since the middle is where a title stands.
   disc: {
-    width: 64,
-    height: 64,
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     paddingLeft: space.xs,

@@ -11,10 +11,10 @@ import { useApi } from '@features/api/hooks';
 import { deviceTimeZone } from '@features/approvals/timeZone';
 import { useProjectApproval } from '@features/approvals/useProjectApproval';
 
-export function SignOffPanel({ projectId }: { projectId: string }) {
+export function SignOffPanel({ projectId, versionId }: { projectId: string; versionId?: string }) {
   const { t } = useTranslation(['approvals', 'common']);
   const versions = useProjectApproval(projectId).data?.versions ?? [];
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosenId, setChosenId] = useState(versionId);
   const [withNotes, setWithNotes] = useState(false);
   const id = chosenId ?? (versions.find(({ status }) => status === 'approved') ?? versions[0])?.id;
   // Fetched ahead, since browsers open an address only during a tap.

@@ -39,7 +39,7 @@ export const Lanes = memo(function Lanes({ layoutOf, height }: Props) {
   }, [viewport, height, top, bottom, layout.height]);
 
   return (
-    <View style={styles.lanes}>
+    <View {...{ dataSet: { clipped: true } }} style={styles.lanes}>
       {!readOnly && (
         <Scrolled y>
           <EmptyLanes layout={layout} />

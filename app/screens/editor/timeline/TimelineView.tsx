@@ -69,6 +69,7 @@ export const TimelineView = memo(function TimelineView({ centred, height, onAddV
       <GestureDetector gesture={gestures}>
         <View
           ref={surface}
+          {...{ dataSet: { clipped: true } }}
           role="group"
           aria-label={t('timeline.name')}
           onLayout={measure}

@@ -11,7 +11,8 @@ export const canBeNudged = ({ isAwaited, email, nudgedAt }: RoundApproverView): 
 /** The two ways to reach an approver. */
 export function useChasing() {
   const { t } = useTranslation('project');
-  const joinNames = (names: string[]) => names.join(t('next.separator'));
+  const joinNames = (names: string[]) =>
+    names.map((name) => t('next.name', { name })).join(t('next.separator'));
   const nudging = useApiMutation('POST /versions/:id/approval/nudge', {
     onSuccess: ({ names }) => showToast(t('approver.nudgeSent', { names: joinNames(names) })),
   });
