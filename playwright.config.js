@@ -7,6 +7,8 @@ export default defineConfig({
   timeout: 420_000,
   expect: { timeout: 60_000 },
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only at its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     launchOptions: chromiumLaunch,

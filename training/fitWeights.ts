@@ -19,20 +19,29 @@ interface Row {
   squaredLength: number;
 }
 
-const passes = 16;
+const passes = 12;
 const mistakeCost = 1;
 /** How much each kind of evidence may say, chosen on held-back comments. */
 const scales = { spelling: 0.22, grammar: 0.12, meaning: 0.65 };
 const smallestWeight = 0.05;
 
+/** The files hold runs of one label, which would pull the weights to and fro. Seeded, so that a fit repeats. */
+function shuffledPasses(count: number): number[] {
+  let state = 1;
+  const random = () => (state = (state * 48271) % 2147483647);
+  return Array.from({ length: passes }).flatMap(() =>
+    Array.from({ length: count }, (_, at) => ({ at, place: random() }))
+      .sort((a, b) => a.place - b.place)
+      .map(({ at }) => at),
+  );
+}
+
 /** A support vector machine with squared hinge loss, by dual coordinate descent (Hsieh et al., 2008). */
-function separate(rows: Row[], isMember: boolean[], width: number): Float64Array {
+function separate(rows: Row[], visits: number[], isMember: boolean[], width: number): Float64Array {
   const weights = new Float64Array(width);
   const duals = new Float64Array(rows.length);
   const ridge = 1 / (2 * mistakeCost);
-  for (let step = 0; step < passes * rows.length; step++) {
-    // A prime stride visits every row, and mixes the files' runs of one label.
-    const at = (step * 7919) % rows.length;
+  for (const at of visits) {
     const { columns, values, squaredLength } = rows[at] as Row;
     const [side, dual] = [isMember[at] ? 1 : -1, duals[at] ?? 0];
     let score = 0;
@@ -84,9 +93,11 @@ export function fitWeights(examples: Example[]): Weights {
     return { columns, values, squaredLength: Math.hypot(...values) ** 2 };
   });
 
+  const visits = shuffledPasses(rows.length);
   const fitted = scoreNames.map((name) =>
     separate(
       rows,
+      visits,
       examples.map(({ labels }) => (name === 'several' ? labels.length > 1 : labels.includes(name))),
       dimensions.length + vocabulary.size,
     ),

@@ -42,14 +42,16 @@ test('the labeller reads what the phrase reader cannot, and overrules it', async
   const faint = await video.comment(9000, '何を話しているのかさっぱりです');
   const loud = await video.comment(1000, "bed's too hot under the VO");
   const chat = await video.comment(1000, 'the client is travelling this week');
+  const partly = await video.comment(1000, 'make the title bigger and swap in the drone shot');
   const { suggestions } = await video.generate();
 
   expect(Object.fromEntries(suggestions.map(({ commentIds, summary }) => [commentIds, summary]))).toEqual({
     [dark.id]: 'Brighten the shot at 00:04–00:08',
     [faint.id]: 'Turn up the sound of the shot at 00:08–00:12',
     [loud.id]: expect.stringMatching(/down the music/),
+    [partly.id]: expect.stringContaining('Summer Lemonade'),
   });
-  expect((await video.board()).needsPerson).toMatchObject([{ commentId: chat.id }]);
+  expect((await video.board()).needsPerson).toMatchObject([{ commentId: chat.id }, { commentId: partly.id }]);
 });
 
 test('the labeller keeps the accuracy that it was tuned to', async () => {

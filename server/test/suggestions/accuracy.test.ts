@@ -90,3 +90,24 @@ test('the training comments and the weights know the same labels as the code', (
   expect(new Set(labelledComments().flatMap((comment) => comment.labels))).toEqual(new Set(labels));
   expect(JSON.parse(readFileSync(weightsPath, 'utf8')).meaning).toHaveLength(scoreNames.length);
 });
+
+test.each([
+  ['Maya Okafor, Desinger', 'typo!! Desinger', 'Maya Okafor, Designer'],
+  ['Maya Okafor, Desinger', 'there is a typo', 'Maya Okafor, Designer'],
+  ['Your frist visit', 'typo here', 'Your first visit'],
+  ['3月1日発売', '発売日は3月8日に変更になりました', '3月8日発売'],
+])('"%s" with the comment "%s" becomes "%s"', (content, text, value) => {
+  const scene = {
+    text,
+    timeMs: 2000,
+    timeline: { ...timeline, texts: [{ ...timeline.texts[0], content, startMs: 0, endMs: 4000 }] },
+    spelling,
+  };
+  const { proposals } = propose(readPhrases(scene).intents, scene, scene.timeline, () => 'new');
+  expect(proposals).toMatchObject([{ patch: { field: 'content', value } }]);
+});
+
+test.each(['Die Musik ist zu laut', '음악이 너무 시끄러워요'])('"%s" is left to a person', async (text) => {
+  const label = async () => ({ shares: { 'music louder': 1 }, several: 0 });
+  expect((await readComment({ text, timeMs: 0, timeline, spelling }, { label })).intents).toEqual([]);
+});

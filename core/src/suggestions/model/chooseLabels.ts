@@ -103,7 +103,13 @@ export async function chooseLabels(scene: Scene, phrases: PhraseReading, models:
     clauses,
   );
   const asking = chosen.map((label) => clauseFor(label, clauses));
-  const aside = clauses.flatMap((clause) => (asking.includes(clause) ? [] : clause.said)).join(', ');
+  const spare = clauses.filter((clause) => !asking.includes(clause));
+  const aside = spare.map(({ said }) => said).join(', ');
+  // A spare clause is mostly a reason, so it takes a second sign to call it a wish that no card meets.
+  const wishesMore = phrases.beyondTools || (asksSeveral && chosen.length === 1);
+  const beyondTools =
+    wishesMore &&
+    (clauses.length < 2 ? phrases.beyondTools : spare.some((clause) => noEditShare(clause.shares) > 0.3));
   const requestFor = (label: string): Request => {
     const { said, named } = clauseFor(label, clauses);
     return { label, said, named, aside };
@@ -115,6 +121,6 @@ export async function chooseLabels(scene: Scene, phrases: PhraseReading, models:
   return {
     requests: chosen.map(requestFor),
     runnerUp: runnerUp && requestFor(runnerUp.label),
-    beyondTools: phrases.beyondTools,
+    beyondTools,
   };
 }

@@ -43,7 +43,11 @@ export function reword(
       .replace(/ {2,}/g, ' ')
       .trim();
 
+  const value = correctedValue(content, words);
+  const valueSpan = value && words.length <= value.new.length + 3 && findOld(content, value.old);
   const named = findOld(content, old);
+  // A new date replaces the whole of the old one, though the comment repeats only its 日.
+  if (value && valueSpan && (!named || !/\d/.test(old))) return replace(valueSpan, value.new);
   if (named) {
     // "9時ではなく10時から" corrects the hour, and the rest is the sentence's own grammar.
     const fact = correctedValue(old, words);
@@ -61,9 +65,6 @@ export function reword(
       named.end + repeated(after.length, (length) => fold(words).endsWith(fold(after.slice(0, length))));
     return replace({ start, end }, words);
   }
-  const value = correctedValue(content, words);
-  const valueSpan = value && words.length <= value.new.length + 3 && findOld(content, value.old);
-  if (value && valueSpan) return replace(valueSpan, value.new);
   const lookalike = words.length < content.length * 0.8 ? lookalikeIn(content, words) : undefined;
   return lookalike ? replace(lookalike, words) : words;
 }

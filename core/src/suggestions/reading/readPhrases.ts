@@ -13,6 +13,7 @@ import {
   retracting,
 } from '../words/tone';
 import { asksNothing, clausesOf, type Clause } from './clauses';
+import { isForeign } from './isForeign';
 import { plainest, type Candidate } from './plainest';
 import { readClause } from './readClause';
 import { misspelling, readSpelling } from './readSpelling';
@@ -27,7 +28,7 @@ export interface PhraseReading {
   unread?: boolean;
   /** It found no request, but praise or a wish to leave things be. */
   isContent?: boolean;
-  /** The comment is not for a model to read: it gives orders to one, or is a whole brief. */
+  /** The comment is not for a model to read: it gives orders to one, is a whole brief, or is in another language. */
   refused?: boolean;
   /** The comment asks for something that no card can do, perhaps beside things that one can. */
   beyondTools: boolean;
@@ -94,6 +95,7 @@ export function readPhrases(given: Scene): PhraseReading {
   const all = clausesOf(scene);
   // A whole brief in one comment is for a person; cards for a part of it would get it resolved.
   if (all.length > mostClauses) return { intents: [], beyondTools: true, refused: true };
+  if (isForeign(all, scene)) return { intents: [], beyondTools: false, refused: true };
   const clauses = all.slice(all.findLastIndex(({ cue }) => retracting.test(cue)) + 1);
   const { candidates, worded } = readWordings(clauses, scene);
   const entire = { said: scene.text, named: scene.text };

@@ -11,9 +11,9 @@ const wordsOf = (text: string) => findAll(/[a-z]{4,}/, fold(text)).map((word) =>
 const stemOf = (word: string) => word.replace(/(?:s|e?d)$/, '');
 
 /** Two letters swapped is the commonest slip. */
-const likeliestOf = (word: string, corrections: string[]) =>
+const likeliestOf = (word: string, corrections: string[], mostSlips: number) =>
   corrections.find((other) => isSwapOf(other, word)) ??
-  corrections.find((other) => other[0] === word[0] && editDistance(other, word) <= 2);
+  corrections.find((other) => other[0] === word[0] && editDistance(other, word) <= mostSlips);
 
 /** Kanji in the comment that differ by one from kanji on screen, which the comment quotes as well. */
 function kanjiSlip(content: string, said: string): [old: string, meant: string][] {
@@ -56,10 +56,15 @@ export function readSpelling(scene: Scene): Ask | undefined {
     if (given && (pointedOut || (!scene.spelling.isWord(word) && scene.spelling.isWord(given))))
       return reword(word, given);
   }
-  for (const { word, inView } of shown) {
-    const suspect = said.includes(word) ? pointedOut || said.length <= 3 : pointedOut && inView;
-    const mended =
-      suspect && !scene.spelling.isWord(word) && likeliestOf(word, scene.spelling.corrections(word));
+  // Names are in no dictionary either, so a word that the comment quotes is the only suspect.
+  const unknown = shown.filter(({ word }) => !scene.spelling.isWord(word));
+  const quoted = unknown.filter(({ word }) => said.includes(word));
+  const suspects =
+    quoted.length > 0
+      ? quoted.filter(() => pointedOut || said.length <= 3)
+      : unknown.filter(({ inView }) => pointedOut && inView);
+  for (const { word } of suspects) {
+    const mended = likeliestOf(word, scene.spelling.corrections(word), quoted.length > 0 ? 2 : 1);
     if (mended) return reword(word, mended);
   }
   return undefined;
