@@ -90,8 +90,10 @@ async function sendPlayhead(projectId: string) {
 }
 
 async function exchange(projectId: string, fetchFirst: boolean) {
+  // A save moves the account's draft on.
+  const isSaving = !!draftOf(projectId)?.saves.length;
   await sendSaves(projectId);
-  if (fetchFirst) await fetchEdit(projectId);
+  if (fetchFirst || isSaving) await fetchEdit(projectId);
   await sendEdit(projectId).catch(async (error) => {
     if (!(error instanceof ApiError && error.status === 409)) throw error;
     await fetchEdit(projectId);

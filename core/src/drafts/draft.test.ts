@@ -130,6 +130,14 @@ it('keeps edits made while a save is on its way, and tells its own save from wor
   expect([merged.base.number, merged.arrivals, titles(merged)]).toEqual([3, 1, ['a', 'b']]);
 });
 
+it('does not offer saved edits to another device as unsaved', () => {
+  const { sync, save, versions } = makeWorld();
+  sync(withSaveQueued(sync(titled(startDraft(first), 'a')), 'key'));
+  const moved = save(versions[1], changeText(versions[1].timeline, 'a', { y: 0.2 }), 'teammate');
+  const pc = sync(startDraft(moved));
+  expect([pc.base.number, hasUnsavedEdits(pc), pc.timeline.texts[0].y]).toEqual([3, false, 0.2]);
+});
+
 it('compares as stored JSON does', () => {
   expect(sameData({ a: 1, b: [{ c: undefined }] }, { b: [{}], a: 1 })).toBe(true);
   expect(sameData({ a: [1] }, { a: [1, 2] })).toBe(false);

@@ -48,7 +48,9 @@ export const lastSaved = (draft: Draft): Timeline => draft.saves.at(-1)?.timelin
 
 export const hasUnsavedEdits = (draft: Draft): boolean => !sameData(draft.timeline, lastSaved(draft));
 
-export const differsFromAccount = (draft: Draft): boolean => !sameData(draft.timeline, draft.agreed.timeline);
+/** A save changes only the base, and until the account hears of it, other devices take the edit for unsaved. */
+export const differsFromAccount = ({ base, timeline, agreed }: Draft): boolean =>
+  base.id !== agreed.baseId || !sameData(timeline, agreed.timeline);
 
 function combine(ancestor: Timeline, theirs: Timeline, mine: Timeline): Timeline {
   if (sameData(mine, ancestor)) return theirs;

@@ -9,6 +9,7 @@ import type { Database } from '../data/database';
 import { pageOf, readCursor } from '../data/pagination';
 import { users } from '../data/schema/accounts';
 import { versions, type VersionRow } from '../data/schema/projects';
+import { settleDraft } from '../drafts/settleDraft';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
 import { assertSavable } from './assertSavable';
@@ -65,6 +66,7 @@ export function versionRoutes(router: Router, services: Services): void {
       source: 'manual',
       note,
     });
+    await settleDraft(tx, user.id, draft, version);
     return { ...presentVersion(services, viewer, version, user.displayName), merge };
   });
 

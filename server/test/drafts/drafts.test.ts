@@ -34,6 +34,18 @@ it("gives an account's other device its unsaved edit and playhead, and makes no 
   expect((await phone.get(`${path}/versions`)).items).toHaveLength(1);
 });
 
+it('takes a stored edit for saved as soon as it is, and leaves any other edit alone', async () => {
+  const { editor, path, edit } = await start();
+  await editor.put(`${path}/draft`, edit(0, 'Stored'));
+  await editor.post(`${path}/versions`, edit(0, 'Another'));
+  expect(await editor.get(`${path}/draft`)).toMatchObject({ revision: 1, edit: { base: { number: 1 } } });
+  const { id, number, timeline } = await editor.post(`${path}/versions`, edit(0, 'Stored'));
+  expect(await editor.get(`${path}/draft`)).toMatchObject({
+    revision: 2,
+    edit: { base: { id, number, timeline }, timeline },
+  });
+});
+
 it('lets one of two devices that write at once win, and tells the other', async () => {
   const { editor, path, edit } = await start();
   for (const revision of [0, 1]) {
