@@ -40,6 +40,33 @@ export async function decodePictures(
 /** Raw AAC has no clock, and ffmpeg makes one up from the first sample rate, even where the rate changes. */
 export const hasFalseClock = (container: string): boolean => container === 'aac';
 
+const coarseBytesPerSecond = 16_000;
+
+/** Enough to measure a sound by. Throws a refusal if it cannot be decoded. */
+async function* coarseSamples(
+  path: string,
+  audio: StreamHeader,
+  options: RunOptions,
+): AsyncGenerator<Buffer> {
+  const output = [
+    '-max_error_rate',
+    '1',
+    '-ar',
+    String(coarseBytesPerSecond / 2),
+    '-ac',
+    '1',
+    '-f',
+    's16le',
+    '-',
+  ];
+  try {
+    yield* streamFfmpeg([...guardedInput(path), '-map', `0:${audio.index}`, ...output], options);
+  } catch (error) {
+    if (!(error instanceof FfmpegFailure) || error.reason !== 'failed') throw error;
+    throw new MediaRefusal('damaged');
+  }
+}
+
 /** The length of a sound, by counting its decoded samples. It stops counting past `enoughSeconds`. */
 export async function decodeSoundLength(
   path: string,
@@ -47,19 +74,33 @@ export async function decodeSoundLength(
   enoughSeconds: number,
   options: RunOptions,
 ): Promise<number> {
-  const bytesPerSecond = 8000;
-  const output = ['-max_error_rate', '1', '-ar', String(bytesPerSecond), '-ac', '1', '-f', 'u8', '-'];
   let seconds = 0;
-  try {
-    for await (const chunk of streamFfmpeg(
-      [...guardedInput(path), '-map', `0:${audio.index}`, ...output],
-      options,
-    ))
-      if ((seconds += chunk.length / bytesPerSecond) > enoughSeconds) break;
-  } catch (error) {
-    if (!(error instanceof FfmpegFailure) || error.reason !== 'failed') throw error;
-    throw new MediaRefusal('damaged');
-  }
+  for await (const chunk of coarseSamples(path, audio, options))
+    if ((seconds += chunk.length / coarseBytesPerSecond) > enoughSeconds) break;
   if (seconds === 0) throw new MediaRefusal('damaged');
   return seconds;
+}
+
+/** Telling a silent track takes decoding all of it, so this much stands for the whole. */
+const listened = { seconds: 120, tracks: 8 };
+
+async function isAudible(path: string, audio: StreamHeader, options: RunOptions): Promise<boolean> {
+  let seconds = 0;
+  for await (const chunk of coarseSamples(path, audio, options)) {
+    if (chunk.some(Boolean)) return true;
+    if ((seconds += chunk.length / coarseBytesPerSecond) > listened.seconds) break;
+  }
+  return false;
+}
+
+/** Cameras and screen recorders write a track for each input, also for those with nothing plugged in. */
+export async function firstAudible(path: string, sounds: StreamHeader[], options: RunOptions) {
+  if (sounds.length > 1)
+    for (const audio of sounds.slice(0, listened.tracks)) {
+      const audible = await isAudible(path, audio, options).catch((error: unknown) => {
+        if (!(error instanceof MediaRefusal)) throw error;
+      });
+      if (audible) return audio;
+    }
+  return sounds[0];
 }

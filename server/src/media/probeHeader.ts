@@ -79,23 +79,23 @@ function causeOf(log: string) {
 }
 
 /** The default track wins, then the longest: a motion photo also holds a larger track of a few frames. */
-const preferred = (streams: StreamHeader[]) =>
+const bestFirst = (streams: StreamHeader[]) =>
   streams.toSorted(
     (a, b) =>
       b.disposition.default - a.disposition.default || Math.round(b.duration) - Math.round(a.duration),
-  )[0];
+  );
 
 export const choosePicture = (streams: StreamHeader[]) =>
-  preferred(
+  bestFirst(
     streams.filter(
       ({ codec_type, disposition }) =>
         codec_type === 'video' && !disposition.attached_pic && !disposition.timed_thumbnails,
     ),
-  );
+  )[0];
 
 /** An iPhone's spatial track has no decoder, and stands beside a stereo one that has. */
-export const chooseSound = (streams: StreamHeader[]) =>
-  preferred(
+export const decodableSounds = (streams: StreamHeader[]) =>
+  bestFirst(
     streams.filter(
       ({ codec_type, codec_name, channels, sample_rate }) =>
         codec_type === 'audio' &&

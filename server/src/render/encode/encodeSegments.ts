@@ -21,6 +21,8 @@ export async function* encodeSegments(
   const keyframes = lengths.slice(0, -1).map((length) => (frame += length));
   const args = [
     ...[...input, '-filter_complex', graph, ...pictureOutput(fps, shot.frameCount)],
+    // Or ffmpeg adds the source's other tracks, and fails on any that FLV cannot hold, such as sound at 32 kHz.
+    ...['-an', '-sn', '-dn'],
     ...[...h264Output(rendition, canvasSize(canvas, shortSides[rendition]), fps, keyframes), ...flvOutput],
   ];
 
