@@ -16,6 +16,8 @@ interface Props {
   initialHeight?: number;
   /** Off for content that is a list of its own. */
   scroll?: boolean;
+  /** Takes all the height that there is, where the stage stands beside it. */
+  fills?: boolean;
 }
 
 const minHeight = 150;
@@ -30,6 +32,7 @@ export function PullUpPanel({
   onClose,
   initialHeight = 280,
   scroll = true,
+  fills,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,7 +43,7 @@ export function PullUpPanel({
   const draggedHeight = (event: GestureResponderEvent) => bottomEdge.current - event.nativeEvent.pageY;
 
   return (
-    <View style={[styles.panel, { height }]}>
+    <View style={[styles.panel, fills ? styles.fill : { height }]}>
       <View style={styles.header}>
         <View
           accessible
@@ -61,7 +64,7 @@ export function PullUpPanel({
             {title}
           </Text>
         </View>
-        <View style={styles.grip} />
+        {!fills && <View style={styles.grip} />}
         {actions}
         {onClose && <IconButton icon="chevron-down" label={t('close')} onPress={onClose} />}
       </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { parseTimecode } from '@core/timeline/timecode';
 import { themedStyles } from '@design/theme';
 import { radius, size, space } from '@design/tokens';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
@@ -31,7 +32,7 @@ export function Slider({ scale = 1, unit = '', ...track }: Props) {
 
   function finishTyping() {
     if (typed === undefined) return;
-    const number = readNumber(typed);
+    const number = unit === 's' ? (parseTimecode(typed) ?? NaN) / 1000 : readNumber(typed);
     const valid = number >= scaled(min) && number <= scaled(max);
     setTyped(undefined);
     setRefusedAt(valid ? undefined : value);

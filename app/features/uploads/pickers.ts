@@ -45,27 +45,34 @@ async function offerSettings(source: VideoSource) {
   if (agreed) await Linking.openSettings();
 }
 
-/** `undefined` if cancelled or not permitted. By default a refusal is explained in a dialog. */
-export async function pickVideo(
-  source: VideoSource = 'library',
-  onDenied: (source: VideoSource) => unknown = offerSettings,
-): Promise<PickedFile | undefined> {
+type OnDenied = (source: VideoSource) => unknown;
+
+async function openPicker(source: VideoSource, onDenied: OnDenied, several: boolean): Promise<PickedFile[]> {
   const [ask, launch] =
     source === 'camera'
       ? [ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync]
       : [ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync];
   if (!(await ask()).granted) {
     onDenied(source);
-    return undefined;
+    return [];
   }
   const { assets } = await launch({
     mediaTypes: ['videos'],
     videoMaxDuration: limits.videoMs / 1000,
     shouldDownloadFromNetwork: true,
+    allowsMultipleSelection: several,
+    orderedSelection: several,
   });
-  const [video] = assets ?? [];
-  return video && reopenFile(video.uri, video.fileName, video.duration);
+  return (assets ?? []).flatMap((video) => reopenFile(video.uri, video.fileName, video.duration) ?? []);
 }
+
+/** `undefined` if cancelled or not permitted. By default a refusal is explained in a dialog. */
+export const pickVideo = async (
+  source: VideoSource = 'library',
+  onDenied: OnDenied = offerSettings,
+): Promise<PickedFile | undefined> => (await openPicker(source, onDenied, false))[0];
+
+export const pickVideos = (): Promise<PickedFile[]> => openPicker('library', offerSettings, true);
 
 export async function pickAudio(): Promise<PickedFile | undefined> {
   const { assets } = await getDocumentAsync({ type: 'audio/*' });

@@ -8,24 +8,25 @@ export const canRecord = matchMedia('(pointer: coarse)').matches;
 export const reopenFile: typeof Phone.reopenFile = () => undefined;
 
 // expo-image-picker throws on any file whose type the browser does not know, which the server may well read.
-function chooseFile(accept: string, capture?: string): Promise<PickedFile | undefined> {
+function chooseFiles(accept: string, attributes: Record<string, string> = {}): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept, hidden: true });
-  if (capture) input.setAttribute('capture', capture);
+  for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
   // Safari forgets an input that is not in the page.
   document.body.append(input);
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () => {
-      const file = input.files?.[0];
       input.remove();
-      resolve(file && fromBrowserFile(file));
+      resolve(Promise.all([...(input.files ?? [])].map(fromBrowserFile)));
     };
     input.click();
   });
 }
 
-export const pickVideo: typeof Phone.pickVideo = (source) =>
-  source === 'camera'
-    ? chooseFile('video/*', 'environment')
-    : chooseFile('video/*,.mov,.mkv,.mts,.m2ts,.avi');
+const videoTypes = 'video/*,.mov,.mkv,.mts,.m2ts,.avi';
 
-export const pickAudio = () => chooseFile('audio/*,.mp3,.m4a,.wav,.flac,.ogg,.opus');
+export const pickVideo: typeof Phone.pickVideo = async (source) =>
+  (await chooseFiles(videoTypes, source === 'camera' ? { capture: 'environment' } : {}))[0];
+
+export const pickVideos: typeof Phone.pickVideos = () => chooseFiles(videoTypes, { multiple: '' });
+
+export const pickAudio = async () => (await chooseFiles('audio/*,.mp3,.m4a,.wav,.flac,.ogg,.opus'))[0];

@@ -3,7 +3,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { fromBrowserFile } from './browserFile';
 import type * as Phone from './useDroppedFile';
 
-export const useDroppedFile: typeof Phone.useDroppedFile = (onFile, enabled = true) => {
+const asDropped = async (file: File): Promise<Phone.DroppedFile> => ({
+  file: await fromBrowserFile(file),
+  kind: file.type.startsWith('audio/') ? 'audio' : 'video',
+});
+
+export const useDroppedFile: typeof Phone.useDroppedFile = (onDrop, enabled = true) => {
   const focused = useIsFocused();
   const [hovering, setHovering] = useState(false);
 
@@ -12,9 +17,9 @@ export const useDroppedFile: typeof Phone.useDroppedFile = (onFile, enabled = tr
     // Otherwise the browser leaves the app to show the file.
     event.preventDefault();
     setHovering(enabled && event.type === 'dragover');
-    const [file] = event.dataTransfer.files;
-    if (enabled && event.type === 'drop' && file)
-      onFile(await fromBrowserFile(file), file.type.startsWith('audio/') ? 'audio' : 'video');
+    if (!enabled || event.type !== 'drop') return;
+    const [first, ...others] = await Promise.all([...event.dataTransfer.files].map(asDropped));
+    if (first) onDrop(first, ...others);
   });
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { showToast } from '@components/toast';
 import { clipRefusal, duplicateClip } from '@core/editing/arrange';
 import { deleteClip, splitAt } from '@core/editing/cuts';
-import { addSpeech, addTitle, duplicateText, removeItem } from '@core/editing/items';
+import { addSpeech, addTitle, duplicateText, removeItem, splitText } from '@core/editing/items';
 import { limits } from '@core/limits';
 import { frameAt } from '@core/timeline/frames';
 import { clipAtFrame, placeClips } from '@core/timeline/placement';
@@ -66,7 +66,9 @@ export function createCommands(store: EditorStore, playback: Playback) {
 
     split() {
       playback.pause();
-      const { settled } = store.getState();
+      const { settled, selection, edit } = store.getState();
+      const withTextSplit = splitText(settled, selection?.id ?? '', playheadMs(), newItemId());
+      if (withTextSplit !== settled) return edit(() => withTextSplit);
       const id = clipAtFrame(placeClips(settled), frameAt(playheadMs(), settled.canvas.fps))?.clip.id ?? '';
       const refusal = settled.clips.length >= limits.clips ? 'too_many_clips' : 'at_cut';
       // The earlier piece is selected, so that two splits and Delete remove what lies between them.

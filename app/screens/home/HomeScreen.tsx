@@ -16,7 +16,7 @@ import { useAppNavigation } from '@features/routing/routes';
 import { handOver } from '@features/uploads/handedFile';
 import type { PickedFile } from '@features/uploads/pickedFile';
 import { pickVideo } from '@features/uploads/pickers';
-import { useDroppedFile } from '@features/uploads/useDroppedFile';
+import { useDroppedVideo } from '@features/uploads/useDroppedVideo';
 import { VideoDropZone } from '@features/uploads/VideoDropZone';
 import { Invitations } from './Invitations';
 import { ProjectRow } from './ProjectRow';
@@ -40,7 +40,7 @@ export default function HomeScreen() {
     if (file) handOver(file);
     navigation.navigate('NewProject');
   }
-  const hovering = useDroppedFile(startProject, online);
+  const hovering = useDroppedVideo(startProject, online);
   const hasDropZone = useWindowDimensions().width >= dropZoneFromWidth && Platform.OS === 'web';
   const newProject = <Button icon="add" label={t('newProject')} disabled={!online} onPress={startProject} />;
 

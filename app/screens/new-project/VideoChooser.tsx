@@ -7,13 +7,13 @@ import { showToast } from '@components/toast';
 import { errorMessage } from '@features/api/ApiError';
 import type { PickedFile, VideoSource } from '@features/uploads/pickedFile';
 import { canRecord, pickVideo } from '@features/uploads/pickers';
-import { useDroppedFile } from '@features/uploads/useDroppedFile';
+import { useDroppedVideo } from '@features/uploads/useDroppedVideo';
 import { VideoDropZone } from '@features/uploads/VideoDropZone';
 
 export function VideoChooser({ onChosen }: { onChosen: (file: PickedFile) => void }) {
   const { t } = useTranslation(['home', 'common']);
   const [denied, setDenied] = useState<VideoSource>();
-  const hovering = useDroppedFile(onChosen);
+  const hovering = useDroppedVideo(onChosen);
 
   const pick = (source: VideoSource) =>
     pickVideo(source, setDenied).then(

@@ -17,6 +17,7 @@ const exportJobSchema = z.object({
   waitingForSpeech: z.boolean(),
   assetId: uuid.nullable(),
   error: z.string().nullable(),
+  speechFailed: z.boolean().describe('The export failed for want of speech, which the Editor can make again'),
   fileName: z.string().describe('Made from the title and the version, in any script'),
   sizeBytes: z.int().nullable(),
   sha256: z.string().nullable(),

@@ -94,12 +94,13 @@ export function diffTimelines(before: Timeline, after: Timeline): TimelineChange
     differences: (old: Item, item: Item, retimed: boolean) => Difference[],
   ): TimelineChange[] {
     const spanOf = ({ startMs, endMs = startMs }: Item) => ({ startMs, endMs });
+    const carried = (old: Item) => carry({ id: old.id, ...spanOf(old) });
     const oldById = new Map(oldItems.map((old) => [old.id, old]));
     const kept = new Set(items.map(({ id }) => id));
     const removed = oldItems.filter(({ id }) => !kept.has(id));
     return [
       ...removed.map((old) => {
-        const at = Math.min(carry(spanOf(old)).startMs, durationMs);
+        const at = Math.min(carried(old).startMs, durationMs);
         return {
           kind: `${name}_removed`,
           values: { words: excerpt(wordsOf(old)) },
@@ -117,11 +118,11 @@ export function diffTimelines(before: Timeline, after: Timeline): TimelineChange
           values: { words: excerpt(wordsOf(item)), old: excerpt(wordsOf(old ?? item)) },
         };
         if (!old) return [{ ...common, kind: `${name}_added`, fields: [] }];
-        const [was, carried, is] = [spanOf(old), carry(spanOf(old)), spanOf(item)];
+        const [was, along, is] = [spanOf(old), carried(old), spanOf(item)];
         const retimed =
-          wasRetimed(was.startMs, carried.startMs, is.startMs, after) ||
+          wasRetimed(was.startMs, along.startMs, is.startMs, after) ||
           (name === 'text' &&
-            wasRetimed(was.endMs, Math.min(carried.endMs, Math.max(durationMs, is.endMs)), is.endMs, after));
+            wasRetimed(was.endMs, Math.min(along.endMs, Math.max(durationMs, is.endMs)), is.endMs, after));
         return differences(old, item, retimed).map(([kind, ...fields]) => ({ ...common, kind, fields }));
       }),
     ];

@@ -14,7 +14,7 @@ interface TimedItem {
   endMs?: number;
 }
 
-const spanOf = ({ startMs, endMs = startMs + 1 }: TimedItem): Span => ({ startMs, endMs });
+const spanOf = ({ id, startMs, endMs = startMs + 1 }: TimedItem) => ({ id, startMs, endMs });
 
 /** Merges texts or speech items. Their times are compared, and carried, through source time. */
 function itemMerger(sides: Sides<Timeline>, merged: Footage, onClash: OnClash) {

@@ -2,65 +2,33 @@ import { limits } from '../limits';
 import { frameAt, msOfFrame } from '../timeline/frames';
 import { frameCountOf } from '../timeline/placement';
 import type { SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
-
-const wide = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}ー、。！？]/u;
-/** About one line of a 9:16 canvas. */
-const captionWidth = 26;
-
-/** In Latin letters. A Japanese character is twice as wide, and takes about twice as long to say. */
-const widthOf = (text: string) => [...text].reduce((sum, letter) => sum + (wide.test(letter) ? 2 : 1), 0);
-
-// Japanese has no spaces; a phrase tends to end where its hiragana does.
-const wordEnd = /(?<=\s)(?=\S)|(?<=\p{Script=Hiragana})(?=[\p{Script=Han}\p{Script=Katakana}A-Za-z\d「])/u;
-const clauseEnd = /(?<=[,;:]\s|[、，])/u;
-const sentenceEnd = /(?<=[.!?…]["'”’)]?)\s+|(?<=[。！？])(?![。！？」』）])|\n+/u;
-
-function wordsOf(sentence: string): string[] {
-  return sentence.split(wordEnd).flatMap((word) => {
-    if (widthOf(word) <= captionWidth) return [word];
-    return word.match(/(?:\P{M}\p{M}*){1,12}|\p{M}+/gu) ?? [];
-  });
-}
-
-/** Cuts a long clause into pieces of similar width, so that no word is left alone on screen. */
-function evenPieces(clause: string): string[] {
-  const width = widthOf(clause);
-  const pieces = Array.from({ length: Math.ceil(width / captionWidth) }, () => '');
-  let before = 0;
-  for (const word of wordsOf(clause)) {
-    pieces[Math.floor(((before + widthOf(word) / 2) / width) * pieces.length)] += word;
-    before += widthOf(word);
-  }
-  return pieces;
-}
-
-/** Clauses share a caption while they fit. */
-function phrasesOf(sentence: string): string[] {
-  const groups: string[] = [];
-  for (const clause of sentence.split(clauseEnd)) {
-    const joined = (groups.at(-1) ?? '') + clause;
-    if (widthOf(joined) <= captionWidth) groups.splice(-1, 1, joined);
-    else groups.push(clause);
-  }
-  return groups
-    .flatMap(evenPieces)
-    .map((piece) => piece.trim())
-    .filter(Boolean);
-}
-
-/** A voice pauses at punctuation; the numbers are letters' worth of time. */
-const timeToSay = (phrase: string) =>
-  widthOf(phrase) + (/[.!?…。！？]$/.test(phrase) ? 6 : /[,;:、，]$/.test(phrase) ? 3 : 1);
+import { captionPhrases, timeToSay } from './captionPhrases';
 
 const captionPrefix = (item: SpeechItem) => `${[...item.id].slice(0, 48).join('')}:caption`;
 
 export const captionsOf = (timeline: Timeline, item: SpeechItem): TextItem[] =>
   timeline.texts.filter(({ id }) => id.startsWith(captionPrefix(item)));
 
+/** What the captions of one speech item share. An ordinary text has none. */
+export const captionGroup = (textId: string): string | undefined => /^.*:caption(?=\d+$)/su.exec(textId)?.[0];
+
+/** The speech that a text is a caption of. */
+export function speechCaptionedBy(textId: string, speech: SpeechItem[]): SpeechItem | undefined {
+  const group = captionGroup(textId);
+  return group === undefined ? undefined : speech.find((item) => captionPrefix(item) === group);
+}
+
 /** The captions that were made together with a text, itself included. An ordinary text has none. */
 export function fellowCaptions(timeline: Timeline, id: string): TextItem[] {
-  const prefix = /^.*:caption(?=\d+$)/su.exec(id)?.[0];
+  const prefix = captionGroup(id);
   return prefix ? timeline.texts.filter((text) => text.id.startsWith(prefix)) : [];
+}
+
+/** An id for one more caption beside this one. An ordinary text gets none. */
+export function nextCaptionId(timeline: Timeline, id: string): string | undefined {
+  const prefix = captionGroup(id);
+  const numbers = fellowCaptions(timeline, id).map((text) => Number(text.id.slice(prefix?.length)) || 0);
+  return prefix && `${prefix}${Math.max(...numbers) + 1}`;
 }
 
 /** Gives a caption's look and place to its fellows, which keep their words and times. */
@@ -88,14 +56,14 @@ export function addCaptions(timeline: Timeline, item: SpeechItem, lengthMs: numb
     backing: 'plate' as const,
     wrapWidth: 0.8,
   };
-  const phrases = item.text.split(sentenceEnd).flatMap(phrasesOf);
-  const total = phrases.reduce((sum, phrase) => sum + timeToSay(phrase), 0);
+  const phrases = captionPhrases(item.text);
+  const total = timeToSay(phrases);
   const lastFrame = frameCountOf(timeline);
 
   let said = 0;
   let start = frameAt(item.startMs, fps);
   const captions = phrases.flatMap((content, index): TextItem[] => {
-    said += timeToSay(content);
+    said += timeToSay([content]);
     const end = Math.min(
       Math.max(start + 1, frameAt(item.startMs + (lengthMs * said) / total, fps)),
       lastFrame,
@@ -107,4 +75,19 @@ export function addCaptions(timeline: Timeline, item: SpeechItem, lengthMs: numb
   });
   if (others.length + captions.length > limits.texts) return timeline;
   return { ...timeline, texts: [...others, ...captions] };
+}
+
+const usualLetterMs = 62;
+/** Fewer letters than this say little about a voice's pace. */
+const leastLettersTimed = 20;
+
+/** Gives captions their speech's new words, at the pace of the old ones. Speech without captions gets none. */
+export function rewordCaptions(timeline: Timeline, item: SpeechItem): Timeline {
+  const old = captionsOf(timeline, item);
+  if (old.length === 0) return timeline;
+  const whole = old.filter(({ endMs }) => frameAt(endMs, timeline.canvas.fps) < frameCountOf(timeline));
+  const letters = timeToSay(whole.map(({ content }) => content));
+  const shownMs = whole.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0);
+  const letterMs = letters < leastLettersTimed ? usualLetterMs : shownMs / letters;
+  return addCaptions(timeline, item, letterMs * timeToSay(captionPhrases(item.text)));
 }

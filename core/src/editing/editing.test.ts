@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { title as text } from '../../test/title';
+import { diffTimelines } from '../changes/diffTimelines';
+import { mergeTimelines } from '../changes/mergeTimelines';
 import { limits } from '../limits';
 import { frameAt, frameRates, msOfFrame } from '../timeline/frames';
 import { durationOf, frameCountOf, placeClips } from '../timeline/placement';
@@ -9,7 +11,17 @@ import { timelineSchema } from '../timeline/timeline.schema';
 import { clipRefusal, duplicateClip, insertClip, moveClip, replaceFootage, wholeClip } from './arrange';
 import { addCaptions, matchCaptions } from './captions';
 import { cutRange, deleteClip, splitAt, trimClip } from './cuts';
-import { addSpeech, addTitle, changeSpeech, changeText, duplicateText, moveItem, trimText } from './items';
+import {
+  addSpeech,
+  addTitle,
+  changeSpeech,
+  changeText,
+  duplicateText,
+  moveItem,
+  removeItem,
+  splitText,
+  trimText,
+} from './items';
 import { packRows } from './lanes';
 import { findSnap, snapTargets } from './snapping';
 
@@ -75,6 +87,8 @@ const allEdits = {
   speak: (t, a, _, id) => addSpeech(t, voice(id, time(t, a), 'One, two. Three and four!')),
   captions: (t, a, b) => (t.speech.length ? addCaptions(t, pick(t.speech, a), b * 9000) : t),
   moveItem: (t, a, b) => moveItem(t, pick([...t.texts, ...t.speech], a)?.id, time(t, b)),
+  splitText: (t, a, b, id) => splitText(t, pick(t.texts, a)?.id, time(t, b), id),
+  reword: (t, a, b) => changeSpeech(t, pick(t.speech, a)?.id, { text: 'Again. '.repeat(1 + b * 9).trim() }),
   textStart: (t, a, b) => trimText(t, pick(t.texts, a)?.id, 'start', time(t, b)),
   textEnd: (t, a, b) => trimText(t, pick(t.texts, a)?.id, 'end', time(t, b)),
 };
@@ -228,6 +242,63 @@ describe('speech', () => {
     ]);
   });
 
+  it.each([
+    [
+      "Visit Dr. Lee on St. Mark's Ave. at 9 a.m. today.",
+      ["Visit Dr. Lee on St. Mark's", 'Ave. at 9 a.m. today.'],
+    ],
+    ['秋限定のマロンクリームフラペチーノが新登場！', ['秋限定の', 'マロンクリームフラペチーノが新登場！']],
+    ['ぜひお気軽にお問い合わせください。', ['ぜひお気軽に', 'お問い合わせください。']],
+  ])('gets captions that keep the names and words of "%s" whole', (words, contents) => {
+    expect(captions(words).map(({ content }) => content)).toEqual(contents);
+  });
+
+  describe('with captions', () => {
+    const item = voice('s', 1000, 'One. Two. Six.');
+    const bare = build(
+      [
+        [0, 2000],
+        [0, 7000],
+      ],
+      [text('title', 0, 1500)],
+      [item],
+    );
+    const captioned = addCaptions(bare, item, 3000);
+    const inStep = [
+      [1000, 2000],
+      [2000, 3000],
+      [3000, 4000],
+    ];
+
+    it('keeps them in step through a cut or new footage beneath it, and nothing else is listed as changed', () => {
+      const cut = cutRange(captioned, 1900, 3200);
+      expect(spans(cut).slice(1)).toEqual(inStep);
+      expect(diffTimelines(captioned, cut).filter(({ kind }) => kind.startsWith('text'))).toEqual([]);
+      expect(spans(insertClip(captioned, wholeClip(bare, 'x', asset(9), 4000), 1)).slice(1)).toEqual(inStep);
+      expect(spans(cutRange(captioned, 0, 500))[3]).toEqual([2500, 3500]);
+    });
+
+    it("keeps them in step when they are merged onto a teammate's cut", () => {
+      const { timeline } = mergeTimelines({
+        base: bare,
+        theirs: cutRange(bare, 1900, 3200),
+        draft: captioned,
+      });
+      expect(spans(timeline).slice(1)).toEqual(inStep);
+    });
+
+    it('gives them its new words, and takes them along when it is deleted', () => {
+      const contents = (timeline) => timeline.texts.slice(1).map(({ content }) => content);
+      expect(contents(changeSpeech(captioned, 's', { text: 'One. Ten.' }))).toEqual(['One.', 'Ten.']);
+      expect(contents(changeSpeech(bare, 's', { text: 'One. Ten.' }))).toEqual([]);
+      expect(removeItem(splitText(captioned, 's:caption2', 2500, 'x'), 's').texts).toEqual(bare.texts);
+    });
+
+    it('shows them in one row', () => {
+      expect(packRows(captioned.texts)).toEqual([0, 1, 1, 1]);
+    });
+  });
+
   it('gets captions that hold every word and fill its time without a gap', () => {
     const words = fc.string({
       unit: fc.constantFrom(...'ab cd,.!秋の、。\n😀'),
@@ -292,6 +363,15 @@ describe('speech', () => {
     expect(changeSpeech(timeline, 's', { text: 'Bye' }).speech[0]).not.toHaveProperty('assetId');
     expect(moveItem(timeline, 's', 2000).speech[0].assetId).toBe(asset(5));
   });
+});
+
+it('starts a title at the playhead while a second is left, and splits it there', () => {
+  const timeline = build([[0, 5000]]);
+  expect(spans(addTitle(timeline, 'a', 'A', 4000))).toEqual([[4000, 5000]]);
+  expect(spans(splitText(addTitle(timeline, 'a', 'A', 4900), 'a', 3000, 'b'))).toEqual([
+    [2000, 3000],
+    [3000, 5000],
+  ]);
 });
 
 it('snaps the nearer edge to the nearest target, but never to itself', () => {

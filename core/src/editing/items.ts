@@ -2,10 +2,11 @@
 import { clamp } from '../clamp';
 import { limits } from '../limits';
 import { frameAt, msOfFrame } from '../timeline/frames';
-import { frameCountOf } from '../timeline/placement';
+import { durationOf, frameCountOf } from '../timeline/placement';
 import type { Clip, SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
-import { captionsOf } from './captions';
+import { captionsOf, nextCaptionId, rewordCaptions, speechCaptionedBy } from './captions';
 import type { Edge } from './cuts';
+import { moveTexts, shifted } from './ripple';
 
 const changeById = <Item extends { id: string }>(items: Item[], id: string, change: (item: Item) => Item) =>
   items.map((item) => (item.id === id ? change(item) : item));
@@ -22,19 +23,29 @@ export const changeText = (timeline: Timeline, id: string, change: Partial<TextI
   texts: changeById(timeline.texts, id, (text) => ({ ...text, ...change })),
 });
 
-/** Audio made for other words or another voice no longer belongs to the item. */
-export const changeSpeech = (timeline: Timeline, id: string, change: Partial<SpeechItem>): Timeline => ({
-  ...timeline,
-  speech: changeById(timeline.speech, id, (item) => {
-    const { assetId, ...changed } = { ...item, ...change };
-    return changed.text === item.text && changed.voice === item.voice ? { ...item, ...change } : changed;
-  }),
-});
+/** Its captions follow its time and its words. Audio made for other words or another voice no longer belongs to it. */
+export function changeSpeech(timeline: Timeline, id: string, change: Partial<SpeechItem>): Timeline {
+  const old = timeline.speech.find((candidate) => candidate.id === id);
+  if (!old) return timeline;
+  const { fps } = timeline.canvas;
+  const { assetId, ...unspoken } = { ...old, ...change };
+  const item = unspoken.text === old.text && unspoken.voice === old.voice ? { ...old, ...change } : unspoken;
+  const shift = frameAt(item.startMs, fps) - frameAt(old.startMs, fps);
+  const texts = timeline.texts.flatMap((text) =>
+    shift !== 0 && speechCaptionedBy(text.id, [old])
+      ? moveTexts({ ...timeline, texts: [text] }, frameCountOf(timeline), (span) => shifted(span, shift))
+      : text,
+  );
+  const changed = { ...timeline, texts, speech: changeById(timeline.speech, id, () => item) };
+  return item.text === old.text ? changed : rewordCaptions(changed, item);
+}
 
-/** Removes a text or a speech item. */
+/** Removes a text, or a speech item with its captions. */
 export const removeItem = (timeline: Timeline, id: string): Timeline => ({
   ...timeline,
-  texts: timeline.texts.filter((text) => text.id !== id),
+  texts: timeline.texts.filter(
+    (text) => text.id !== id && speechCaptionedBy(text.id, timeline.speech)?.id !== id,
+  ),
   speech: timeline.speech.filter((item) => item.id !== id),
 });
 
@@ -60,14 +71,10 @@ export function moveItem(timeline: Timeline, id: string, startMs: number): Timel
 
   const captions = captionsOf(timeline, item);
   const from = frameAt(item.startMs, fps);
-  // Captions that were pushed against the video's end would pile up there, and lose their timing.
+  // Captions that were pushed against the video's end would be lost.
   const reach = Math.max(1, ...captions.map(({ endMs }) => frameAt(endMs, fps) - from));
   const start = clamp(frameAt(startMs, fps), 0, frameCountOf(timeline) - reach);
-  const shift = start - from;
-  return captions.reduce(
-    (moved, caption) => moveText(moved, caption, frameAt(caption.startMs, fps) + shift),
-    changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) }),
-  );
+  return changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) });
 }
 
 /** Moves one end of a text, which keeps at least one frame. */
@@ -93,6 +100,7 @@ export function trimText(timeline: Timeline, id: string, edge: Edge, timeMs: num
 
 export const titleSizePt = 88;
 const titleMs = 3000;
+const shortestTitleMs = 1000;
 const titleHeights = [0.5, 0.3, 0.7, 0.18, 0.82];
 
 /** Adds a title that reads on any footage, white with an outline, clear of the texts already on screen. */
@@ -100,7 +108,10 @@ export function addTitle(timeline: Timeline, id: string, content: string, atMs: 
   if (timeline.texts.length >= limits.texts) return timeline;
   const shown = timeline.texts.filter((text) => text.startMs < atMs + titleMs && text.endMs > atMs);
   const y = titleHeights.find((height) => shown.every((text) => Math.abs(text.y - height) > 0.08)) ?? 0.5;
-  const title = { id, content, startMs: 0, endMs: titleMs, x: 0.5, y, sizePt: titleSizePt, color: '#FFFFFF' };
+  // Near the end it gets shorter, and with too little room even for that it starts sooner.
+  const roomMs = durationOf(timeline) - atMs;
+  const endMs = roomMs < shortestTitleMs ? titleMs : Math.min(titleMs, roomMs);
+  const title = { id, content, startMs: 0, endMs, x: 0.5, y, sizePt: titleSizePt, color: '#FFFFFF' };
   return moveItem({ ...timeline, texts: [...timeline.texts, title] }, id, atMs);
 }
 
@@ -113,6 +124,21 @@ export function duplicateText(timeline: Timeline, id: string, copyId: string): T
   const y = fits ? text.y : text.y + (text.y > 0.8 ? -0.1 : 0.1);
   const withCopy = { ...timeline, texts: [...timeline.texts, { ...text, id: copyId, y }] };
   return fits ? moveItem(withCopy, copyId, text.endMs) : withCopy;
+}
+
+/** Divides a text in time. One that is not showing on both sides of `timeMs` stays whole. */
+export function splitText(timeline: Timeline, id: string, timeMs: number, laterId: string): Timeline {
+  const { fps } = timeline.canvas;
+  const frame = frameAt(timeMs, fps);
+  const text = timeline.texts.find((candidate) => candidate.id === id);
+  if (!text || timeline.texts.length >= limits.texts) return timeline;
+  if (frame <= frameAt(text.startMs, fps) || frame >= frameAt(text.endMs, fps)) return timeline;
+  const atMs = msOfFrame(frame, fps);
+  const pieces = [
+    { ...text, endMs: atMs },
+    { ...text, id: nextCaptionId(timeline, id) ?? laterId, startMs: atMs },
+  ];
+  return { ...timeline, texts: timeline.texts.flatMap((each) => (each === text ? pieces : each)) };
 }
 
 export function addSpeech(timeline: Timeline, item: SpeechItem): Timeline {

@@ -18,6 +18,8 @@ export const faceFiles = {
   notoHebrew: '@expo-google-fonts/noto-sans-hebrew/700Bold/NotoSansHebrew_700Bold.ttf',
   notoThai: '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf',
   notoDevanagari: '@expo-google-fonts/noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold.ttf',
+  notoSymbols: '@expo-google-fonts/noto-sans-symbols-2/400Regular/NotoSansSymbols2_400Regular.ttf',
+  notoMath: '@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf',
   emoji: 'twemoji-colr-font/twemoji.woff2',
 } as const;
 export type FaceId = keyof typeof faceFiles;
@@ -40,6 +42,8 @@ const scriptFaces: [RegExp, FaceId][] = [
   [/[\u0e00-\u0e7f]/, 'notoThai'],
   [/[\u0900-\u097f]/, 'notoDevanagari'],
   [/[\u1100-\u11ff\u3130-\u318f\uac00-\ud7ff]/, 'notoKorean'],
+  // What people paste from "fancy font" sites.
+  [/[\u{1d400}-\u{1d7ff}]/u, 'notoMath'],
 ];
 const eastAsian = /[\u2e80-\u9fff\uf900-\ufaff\ufe10-\ufe6f\uff00-\uffef\u{20000}-\u{3ffff}]/u;
 const symbol = /[\u2000-\u2bff\u{1f100}-\u{1f2ff}]/u;
@@ -61,5 +65,6 @@ export function facesToTry(grapheme: string, font: Lettering['font']): FaceId[] 
   const faces: FaceId[] = [latin, 'inter'];
   if (symbol.test(grapheme)) faces.push(japanese, 'notoJapanese');
   if (pictograph.test(grapheme)) faces.push('emoji');
+  if (symbol.test(grapheme)) faces.push('notoSymbols', 'notoMath');
   return faces;
 }

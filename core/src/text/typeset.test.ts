@@ -173,7 +173,10 @@ describe('scripts', () => {
   );
 
   test.each(fontIds)('%s falls back for other scripts, and names what no face has', async (font) => {
-    const { missing } = await set({ font, content: 'Việt Привет Ελλάδα 髙﨑 这个 한국 ไทย हिंदी ★♪→€™ ሀ' });
+    const { missing } = await set({
+      font,
+      content: 'Việt Привет Ελλάδα 髙﨑 这个 한국 ไทย हिंदी ★♪→€™ ✦➤❯ 𝐒𝐀𝐋𝐄 ℋ𝒾 ሀ',
+    });
     expect(missing).toEqual(['ሀ']);
   });
 });

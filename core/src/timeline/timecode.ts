@@ -6,9 +6,14 @@ export function formatTimecode(ms: number): string {
   return `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;
 }
 
-/** Reads "12", "0:12", "00:12.5", "0:00:12" and their full-width forms. Anything else is `undefined`. */
+/** Reads "12", "0:12", "00:12.5", "0:00:12", "12s", "1m 12s", "1分12秒" and their full-width forms. Else `undefined`. */
 export function parseTimecode(typed: string): number | undefined {
-  const match = /^(?:(?:(\d+):)?(\d+):)?(\d+(?:[.,]\d+)?)$/.exec(typed.normalize('NFKC').replace(/\s/g, ''));
+  const clock = typed
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/(?<=\d)(?:s|secs?|seconds?|秒)$/i, '')
+    .replace(/(?<=\d)(?:mins?|m|分)(\d?)/i, (_, digit: string) => `:${digit || '0'}`);
+  const match = /^(?:(?:(\d+):)?(\d*):)?(\d+(?:[.,]\d+)?|[.,]\d+)$/.exec(clock);
   if (!match) return undefined;
   const [, hours = '0', minutes, secondsText = ''] = match;
   const seconds = Number(secondsText.replace(',', '.'));

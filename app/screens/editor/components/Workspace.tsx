@@ -9,6 +9,7 @@ import type { BaseVersion } from '@core/drafts/draft';
 import { themedStyles } from '@design/theme';
 import { size, space } from '@design/tokens';
 import { useIsWide } from '@design/useIsWide';
+import { useSideBySide } from '@design/useSideBySide';
 import { FeedbackPanel } from '@features/feedback/FeedbackPanel';
 import { SuggestionsPanel } from '@features/suggestions/SuggestionsPanel';
 import { useDroppedFile } from '@features/uploads/useDroppedFile';
@@ -36,9 +37,11 @@ const allLanes = rulerHeight + 200;
 const roomyLanes = allLanes + 44;
 const clipLane = rulerHeight + 66;
 const oneRow = rulerHeight + 44;
+const transportAndTools = 112;
 
 /** What a phone has room for. With a keyboard up or on a small screen, the stage and the open tool come first. */
-function phoneTimelineHeight(room: number, panel: Panel | undefined) {
+function phoneTimelineHeight(room: number, panel: Panel | undefined, onItsSide: boolean) {
+  if (!panel && onItsSide) return Math.max(clipLane, room - transportAndTools);
   if (!panel) return room > 520 ? allLanes : clipLane;
   if (room < 540) return 0;
   return panel === 'cut' || panel === 'color' ? clipLane : panel === 'feedback' ? rulerHeight : oneRow;
@@ -48,17 +51,19 @@ function phoneTimelineHeight(room: number, panel: Panel | undefined) {
 const panelHeight = (room: number, panel: Panel) =>
   panel === 'feedback' ? Math.min(380, room * 0.5) : clamp(room * 0.42, 248, 304);
 
-/** The stage, the timeline and the tools, arranged for a phone or for a wide window. */
+/** The stage, the timeline and the tools, arranged for a phone, upright or on its side, or for a wide window. */
 export function Workspace({ base, importer }: Props) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const wide = useIsWide();
+  const onItsSide = useSideBySide() && !wide;
   const { projectId, store, playback, readOnly } = useEditorSession();
   const panel = useEditor((state) => state.panel);
   const { pins, selectedId, selected, onSelect, onPinPress, showComment, draft } = usePins(base);
   const [room, setRoom] = useState(700);
   const dropping = useDroppedFile(
-    (file, kind) => importer.take(file, kind === 'audio' ? 'music' : 'add'),
+    (...dropped) =>
+      importer.take(dropped.map(({ file, kind }) => ({ file, purpose: kind === 'audio' ? 'music' : 'add' }))),
     !readOnly,
   );
   const addVideo = useCallback(() => importer.choose('add'), [importer]);
@@ -86,13 +91,17 @@ export function Workspace({ base, importer }: Props) {
     ),
     suggestions: <SuggestionsPanel projectId={projectId} onSeek={showComment} />,
   };
-  const timelineHeight = wide ? (room > 760 ? roomyLanes : allLanes) : phoneTimelineHeight(room, panel);
-  const cramped = !wide && !!panel && room < 480;
+  const timelineHeight = wide
+    ? room > 760
+      ? roomyLanes
+      : allLanes
+    : phoneTimelineHeight(room, panel, onItsSide);
+  const cramped = !wide && !onItsSide && !!panel && room < 480;
   const toolBar = <ToolBar wide={wide} openComments={pins.length} />;
 
   return (
     <View
-      style={styles.fill}
+      style={[styles.fill, onItsSide && styles.across]}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout.height)}
     >
       <View style={styles.upper}>
@@ -107,31 +116,34 @@ export function Workspace({ base, importer }: Props) {
           </View>
         )}
       </View>
-      {!cramped && <TransportBar wide={wide} />}
-      {timelineHeight > 0 && (
-        <TimelineView
-          centred={!wide}
-          onAddVideo={addVideo}
-          height={timelineHeight}
-          pins={pins}
-          selectedId={selectedId}
-          onPinPress={onPinPress}
-        />
-      )}
-      {!wide && panel && (
-        <View style={[styles.pullUp, cramped && styles.low]}>
-          <PullUpPanel
-            title={t(`tool.${panel}`)}
-            scroll={false}
-            key={String(panel === 'feedback')}
-            initialHeight={panelHeight(room, panel)}
-            onClose={() => showPanel(undefined)}
-          >
-            {panels[panel]}
-          </PullUpPanel>
-        </View>
-      )}
-      {!wide && !panel && toolBar}
+      <View style={onItsSide ? styles.beside : !wide && styles.shrinking}>
+        {!cramped && <TransportBar wide={wide} />}
+        {timelineHeight > 0 && (
+          <TimelineView
+            centred={!wide}
+            onAddVideo={addVideo}
+            height={timelineHeight}
+            pins={pins}
+            selectedId={selectedId}
+            onPinPress={onPinPress}
+          />
+        )}
+        {!wide && panel && (
+          <View style={[styles.shrinking, cramped && styles.low, onItsSide && styles.fill]}>
+            <PullUpPanel
+              title={t(`tool.${panel}`)}
+              scroll={false}
+              fills={onItsSide}
+              key={String(panel === 'feedback')}
+              initialHeight={panelHeight(room, panel)}
+              onClose={() => showPanel(undefined)}
+            >
+              {panels[panel]}
+            </PullUpPanel>
+          </View>
+        )}
+        {!wide && !panel && toolBar}
+      </View>
       {dropping && (
         <View style={[StyleSheet.absoluteFill, styles.drop]}>
           <EmptyState icon="cloud-upload-outline" title={t('import.drop')} message={t('import.dropHint')} />
@@ -144,7 +156,9 @@ export function Workspace({ base, importer }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   upper: { flex: 1, minHeight: 90, flexDirection: 'row' },
-  pullUp: { flexShrink: 1 },
+  across: { flexDirection: 'row' },
+  beside: { width: '55%', minWidth: 360 },
+  shrinking: { flexShrink: 1 },
   // Just the tabs and one field, which leaves the stage the rest of what a keyboard does not cover.
   low: { maxHeight: 196 },
   sidePanel: { width: size.sidePanel, borderLeftWidth: 1, borderColor: colors.divider },

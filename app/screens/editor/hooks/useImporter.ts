@@ -7,18 +7,24 @@ import { setMusic } from '@core/editing/music';
 import { errorMessage } from '@features/api/ApiError';
 import { refreshQueries } from '@features/api/queryClient';
 import type { PickedFile } from '@features/uploads/pickedFile';
-import { pickAudio, pickVideo } from '@features/uploads/pickers';
+import { pickAudio, pickVideo, pickVideos } from '@features/uploads/pickers';
 import { uploadFile, type UploadProgress } from '@features/uploads/uploadFile';
 import { i18n } from '@i18n/i18n';
 import { newItemId } from '../commands';
 import type { EditorSession } from '../editorContext';
 
-type Purpose = 'add' | 'replace' | 'music';
+const pickers = { add: pickVideos, replace: pickVideo, music: pickAudio };
+type Purpose = keyof typeof pickers;
+
+interface Import {
+  file: PickedFile;
+  purpose: Purpose;
+}
 
 export interface Importer {
   busy: boolean;
   choose: (purpose: Purpose) => void;
-  take: (file: PickedFile, purpose: Purpose) => void;
+  take: (imports: Import[]) => void;
   cancel: () => void;
 }
 
@@ -41,7 +47,7 @@ function place({ store, commands }: EditorSession, asset: MediaAsset, purpose: P
   commands.showClip(clip.id);
 }
 
-/** Uploads a video or a track while editing goes on, and puts it on the timeline when it is ready. */
+/** Uploads videos or a track in turn while editing goes on, and puts each on the timeline when it is ready. */
 export function useImporter(session: EditorSession) {
   const { t } = useTranslation('editor');
   const [state, setState] = useState<ImportState>();
@@ -50,29 +56,36 @@ export function useImporter(session: EditorSession) {
   useEffect(() => () => current.current?.abort(), []);
 
   const importer = useMemo((): Importer => {
-    async function take(file: PickedFile, purpose: Purpose) {
-      if (busy) return showToast(t('import.busy'));
-      const { signal } = (current.current = new AbortController());
+    async function importOne({ file, purpose }: Import, signal: AbortSignal) {
       const onProgress = (progress: UploadProgress) =>
         !signal.aborted && setState({ name: file.name, progress });
       onProgress({ phase: 'sending', share: 0 });
-      try {
-        const kind = purpose === 'music' ? 'audio' : 'video';
-        const asset = await uploadFile(file, { kind, projectId: session.projectId, onProgress, signal });
-        await refreshQueries();
-        if (signal.aborted) return;
-        place(session, asset, purpose);
-        setState(undefined);
-      } catch (error) {
-        if (!signal.aborted) setState({ error: errorMessage(error) });
-      }
+      const kind = purpose === 'music' ? 'audio' : 'video';
+      const asset = await uploadFile(file, { kind, projectId: session.projectId, onProgress, signal });
+      await refreshQueries();
+      if (!signal.aborted) place(session, asset, purpose);
     }
+
+    async function take(imports: Import[]) {
+      if (busy) return showToast(t('import.busy'));
+      const { signal } = (current.current = new AbortController());
+      const failures: string[] = [];
+      for (const each of imports) {
+        await importOne(each, signal).catch((error: unknown) => {
+          const reason = errorMessage(error);
+          failures.push(imports.length > 1 ? t('import.leftOut', { name: each.file.name, reason }) : reason);
+        });
+        if (signal.aborted) return;
+      }
+      setState(failures.length > 0 ? { error: failures.join('\n') } : undefined);
+    }
+
     return {
       busy,
       take,
       async choose(purpose) {
-        const file = await (purpose === 'music' ? pickAudio() : pickVideo());
-        if (file) await take(file, purpose);
+        const files = [(await pickers[purpose]()) ?? []].flat();
+        if (files.length > 0) await take(files.map((file) => ({ file, purpose })));
       },
       cancel() {
         current.current?.abort();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useApi } from '@features/api/hooks';
 import type { Playables } from '@features/player/preview/reel';
@@ -19,7 +19,9 @@ function useFootagePoster(versionId: string, enabled: boolean) {
 export function usePlayables(baseId: string): { media: Playables; voices: Playables } {
   const { assets, speech } = useSources();
   const anyMissing = [...assets.values()].some(({ playUrl }) => !playUrl);
-  const { assetId: posterOf, url: posterUrl } = useFootagePoster(baseId, anyMissing);
+  // A save with a title in it must not take the picture away.
+  const [openedOnId] = useState(baseId);
+  const { assetId: posterOf, url: posterUrl } = useFootagePoster(openedOnId, anyMissing);
 
   const media = useMemo(
     () =>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { OptionChips } from '@components/OptionChips';
 import { Text } from '@components/Text';
-import { changeText, titleSizePt, trimText } from '@core/editing/items';
+import { changeText, moveItem, titleSizePt, trimText } from '@core/editing/items';
 import { limits } from '@core/limits';
 import { msOfFrame } from '@core/timeline/frames';
 import { fontIds, textAlignments, textBackings, textDefaults } from '@core/timeline/options';
@@ -161,15 +161,18 @@ export const TextTiming = drawnFrom(
     const frameMs = useEditor(({ settled }) => msOfFrame(1, settled.canvas.fps));
     const fromPlayhead = () => playback.getState().timeMs;
     const { id, startMs, endMs } = text;
+    // People type the start first, so one that lies past the end takes the text along.
+    const startAt = (timeline: Timeline, ms: number) =>
+      trimText(ms > endMs - frameMs ? moveItem(timeline, id, ms) : timeline, id, 'start', ms);
     return (
       <>
         <TimeField
           label={t('start')}
           valueMs={startMs}
           minMs={0}
-          maxMs={endMs - frameMs}
+          maxMs={durationMs - frameMs}
           fromPlayhead={fromPlayhead}
-          onChange={(ms) => edit((timeline) => trimText(timeline, id, 'start', ms))}
+          onChange={(ms) => edit((timeline) => startAt(timeline, ms))}
         />
         <TimeField
           label={t('end')}

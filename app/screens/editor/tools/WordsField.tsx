@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import { useRef, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 import { TextField } from '@components/TextField';
@@ -26,10 +26,18 @@ export function WordsField({ schema, value, onChange, ...field }: Props) {
   // Undo, or typing on the stage, has changed the words.
   if (typing.value !== value) setTyping({ typed: value, value });
 
+  const wordsBefore = useRef(value);
+
   function type(typed: string) {
-    const words = schema.safeParse(typed).data;
+    // Words cannot be empty, so a cleared field falls back on what it said before, and not on its last letter.
+    const words = typed.trim() ? schema.safeParse(typed).data : wordsBefore.current;
     setTyping({ typed, value: words ?? value });
     if (words !== undefined) onChange(words);
+  }
+
+  function leave() {
+    store.getState().endRun();
+    if (!typing.typed.trim()) setTyping({ typed: value, value });
   }
 
   const error = useWordsProblem(schema, typing.typed);
@@ -39,7 +47,8 @@ export function WordsField({ schema, value, onChange, ...field }: Props) {
       multiline
       value={typing.typed}
       onChangeText={type}
-      onBlur={store.getState().endRun}
+      onFocus={() => (wordsBefore.current = value)}
+      onBlur={leave}
       error={error}
     />
   );

@@ -10,6 +10,7 @@ import { useOnline } from '@data/connectivity';
 import { space } from '@design/tokens';
 import { errorMessage } from '@features/api/ApiError';
 import { useApiMutation } from '@features/api/hooks';
+import { useAppNavigation } from '@features/routing/routes';
 import type { Deliverer } from '../hooks/useDelivery';
 import { isUnderWay, type Exports } from '../hooks/useExports';
 import { deliveries } from '../services/deliveries';
@@ -66,6 +67,7 @@ function Finished({ job, deliverer: { running, start } }: { job: ExportJob; deli
 export function ExportAction({ choice, job, exports: { cancel, retry, list }, deliverer }: Props) {
   const { t } = useTranslation(['export', 'common']);
   const online = useOnline();
+  const navigation = useAppNavigation();
   const start = useApiMutation('POST /exports', { silent: true });
 
   if (job?.status === 'done' && job.downloadUrl) return <Finished job={job} deliverer={deliverer} />;
@@ -97,7 +99,14 @@ export function ExportAction({ choice, job, exports: { cancel, retry, list }, de
   return (
     <>
       {!!problem && <Banner tone="danger" message={problem} />}
+      {failed?.speechFailed && (
+        <Button
+          label={t('openEditor')}
+          onPress={() => navigation.navigate('Editor', { projectId: failed.projectId }, { pop: true })}
+        />
+      )}
       <Button
+        variant={failed?.speechFailed ? 'secondary' : 'primary'}
         label={failed ? t('common:retry') : t('start', { resolution: choice.resolution })}
         busy={busy}
         disabled={!online}

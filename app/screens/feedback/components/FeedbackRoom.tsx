@@ -8,7 +8,7 @@ import { size } from '@design/tokens';
 import { useApproverWatching } from '@features/approvals/useApproverWatching';
 import { CommentLayer } from '@features/comments/CommentLayer';
 import { pinsOf, showComment, thumbnailsOf } from '@features/comments/marks';
-import { useSideBySide } from '@features/comments/useSideBySide';
+import { useSideBySide } from '@design/useSideBySide';
 import { FeedbackPanel } from '@features/feedback/FeedbackPanel';
 import { useComments } from '@features/feedback/useComments';
 import { useNoteComposer } from '@features/feedback/useNoteComposer';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { size } from '@design/tokens';
-import { useSideBySide } from '@features/comments/useSideBySide';
+import { useSideBySide } from '@design/useSideBySide';
 
 /** Below this the keyboard is open, and only the stage and the input bar fit. */
 const crampedHeight = 440;

@@ -38,6 +38,7 @@ export const presentExport = (
   ...job,
   versionNumber,
   error: job.error && t(job.error.key, job.error.values),
+  speechFailed: job.error?.key === 'speech:speech_failed',
   fileName: exportFileName(title, versionNumber, job.resolution),
   downloadUrl: job.status === 'done' ? downloadUrl(services, viewer, job) : null,
 });
