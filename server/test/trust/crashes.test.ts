@@ -194,7 +194,13 @@ test(
   'afterwards every job has finished, and every acknowledged version is there once',
   { timeout: 900_000 },
   async () => {
-    await server.idle(800_000);
+    // A killed job is not due, and so not pending, while it waits for its retry.
+    const unfinished = () => server.sql(`select 1 from pgboss.job where state in ('retry', 'active')`);
+    await until(
+      async () => (await server.idle(800_000)) && (await unfinished()).length === 0,
+      'the retries',
+      { limitMs: 800_000 },
+    );
     const numbers = await server.sql('select number from versions where project_id = $1 order by number', [
       project.id,
     ]);
