@@ -7,26 +7,44 @@ const folder = z.string().transform((path) => resolve(path));
 const commaList = z.string().transform((list) =>
   list
     .toLowerCase()
-    .split(/[\s,]+/)
+    .split(/[\s,;]+/)
     .filter(Boolean),
 );
+
+const proxy = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  {
+    error: 'must list addresses or ranges, or be loopback or uniquelocal',
+  },
+);
+const encodingHint = 'with any # / ? or @ in the password percent-encoded';
 
 const environmentSchema = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-    HOST: z.string().default('127.0.0.1'),
+    HOST: z
+      .union([z.hostname(), z.ipv6()], { error: 'must be an IP address or a host name' })
+      .default('127.0.0.1'),
     PUBLIC_URL: z
       .url({ protocol: /^https?$/, abort: true, error: 'must start with http:// or https://' })
       .refine((url) => new URL(url).pathname === '/', 'must have no path')
       .transform((url) => new URL(url).origin)
       .optional(),
-    TRUST_PROXY: commaList.default([]),
+    TRUST_PROXY: commaList.pipe(z.array(proxy)).default([]),
     ROLE: z.enum(['all', 'api', 'worker']).default('all'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     DATA_DIR: folder.default(userFolders.data),
-    DATABASE_URL: z.string().optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(
+        /^postgres(?:ql)?:\/\/(?:[^#/?]*@)?[^#@?]*(?:\?.*)?$/,
+        `must be a postgres:// address, ${encodingHint}`,
+      )
+      .optional(),
     SECRET_KEY: z.string().min(32).optional(),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: `must be an smtp:// or smtps:// address, ${encodingHint}` })
+      .optional(),
     MAIL_FROM: z.string().optional(),
     S3_BUCKET: z.string().optional(),
     S3_ENDPOINT: z.url().optional(),
@@ -42,13 +60,20 @@ const environmentSchema = z
     LANGUAGE_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(120),
     SPEECH_MODEL: z.string().optional(),
     ALLOWED_SIGN_UPS: commaList.default([]),
-    CHAT_ALLOWED_HOSTS: commaList.default([]),
+    CHAT_ALLOWED_HOSTS: commaList
+      .transform((hosts) => hosts.map((host) => host.replace(/^https?:\/\/|\/.*/g, '')))
+      .default([]),
   })
   .check(({ value, issues }) => {
-    if (!value.S3_BUCKET) return;
-    for (const name of ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'SECRET_KEY'] as const)
+    if (!(value.S3_BUCKET ?? value.S3_ENDPOINT ?? value.S3_ACCESS_KEY_ID)) return;
+    for (const name of ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'SECRET_KEY'] as const)
       if (!value[name])
-        issues.push({ code: 'custom', input: value, path: [name], message: 'is needed with S3_BUCKET' });
+        issues.push({
+          code: 'custom',
+          input: value,
+          path: [name],
+          message: 'is needed with the other S3 settings',
+        });
   });
 
 export type Settings = z.infer<typeof environmentSchema> & {
@@ -66,19 +91,16 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const parsed = environmentSchema.safeParse(Object.fromEntries(given));
   if (parsed.success) return { ...parsed.data, standIn: false };
   throw new SetupError(
-    parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
+    parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
   );
 }
 
 /** Anyone can sign in to the stand-in, so it must reach no real store, mail server or network. */
 export function standInSettings(environment: NodeJS.ProcessEnv, throwawayDir: string): Settings {
-  const settings = readSettings({
-    ...environment,
-    S3_BUCKET: '',
-    DATABASE_URL: '',
-    SMTP_URL: '',
-    SECRET_KEY: '',
-  });
+  const harmless = Object.entries(environment).filter(
+    ([name]) => !/^(?:S3_.*|DATABASE_URL|SMTP_URL|SECRET_KEY|HOST)$/.test(name),
+  );
+  const settings = readSettings(Object.fromEntries(harmless));
   return {
     ...settings,
     standIn: true,

@@ -53,7 +53,9 @@ export async function openStore(
   onStop: OnStop,
   { besideServer = false } = {},
 ) {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error: Error) => {
+    throw new SetupError(`DATA_DIR cannot be used as a folder: ${error.message}`);
+  });
   const databaseUrl = await openDatabase(settings, log, onStop, besideServer);
   const scratchDir = await makeScratchDir(settings.DATA_DIR);
   onStop(() => rm(scratchDir, { recursive: true, force: true, maxRetries: 3 }));
