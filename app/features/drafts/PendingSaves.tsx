@@ -75,6 +75,9 @@ export function PendingSaves() {
       {clashes.map((clash, index) => (
         <Text key={index}>• {clash}</Text>
       ))}
+      {merge?.displaced.map((text, index) => (
+        <Text key={index}>{t('save.displaced', { text })}</Text>
+      ))}
     </Dialog>
   );
 }

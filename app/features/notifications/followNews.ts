@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { AppState } from 'react-native';
 import { showToast } from '@components/toast';
+import { excerpt } from '@core/changes/change';
 import { removeStoredUnder } from '@data/deviceStorage';
 import { api } from '@features/api/api';
 import { onSignOut } from '@features/auth/session';
@@ -40,7 +41,7 @@ function toast(notices: Notice[]): void {
   if (!notice) return;
   if (notices.length > 1)
     return showToast(i18n.t('notifications:inProjects', { count: notices.length }), { waits: true });
-  const characters = [...`${notice.title} · ${notice.body}`];
+  const characters = [...`${excerpt(notice.title)} · ${notice.body}`];
   showToast(characters.slice(0, toastLength).join('') + (characters.length > toastLength ? '…' : ''), {
     waits: true,
     action: { label: i18n.t('notifications:show'), onPress: () => openItem(notice) },

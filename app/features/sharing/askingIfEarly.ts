@@ -3,7 +3,7 @@ import { ApiError } from '@features/api/ApiError';
 import { i18n } from '@i18n/i18n';
 
 const needsConfirmation = (error: unknown): error is ApiError =>
-  error instanceof ApiError && error.code === 'shareNeedsConfirmation';
+  error instanceof ApiError && error.code === 'share_needs_confirmation';
 
 /** Shares a version, asking first if an approval stage has yet to pass it. Undefined if the user thinks better of it. */
 export async function askingIfEarly<Result>(

@@ -65,7 +65,7 @@ test('asks before sending a version that an approval stage has yet to pass', asy
     'POST /versions/:id/send': ({ body }) =>
       body.confirmEarly
         ? {}
-        : refusal(409, 'Supervisor has not approved it.', { code: 'shareNeedsConfirmation' }),
+        : refusal(409, 'Supervisor has not approved it.', { code: 'share_needs_confirmation' }),
   });
   fireEvent.press(await screen.findByText('Send version 2'));
   await screen.findByText('Supervisor has not approved it.');

@@ -47,6 +47,9 @@ const mergeNotice = z.object({
   clashes: z
     .array(z.string())
     .describe("In plain words, each of the other person's changes that the draft replaced"),
+  displaced: z
+    .array(z.string())
+    .describe('The first words of each text that moved because its footage was cut'),
 });
 
 export const projectRoutes = defineRoutes({

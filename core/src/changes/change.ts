@@ -26,7 +26,3 @@ export const describeChange = (
   { kind, values = {} }: TimelineChange,
   t: (key: string, values: Record<string, string | number>) => string,
 ): string => t(`changes:${kind}`, values);
-
-// Timelines hold plain JSON, and the only nested values in an element are colors with fixed key order.
-export const sameValue = (a: unknown, b: unknown): boolean =>
-  a === b || JSON.stringify(a) === JSON.stringify(b);

@@ -175,3 +175,45 @@ describe('merging a draft', () => {
     );
   });
 });
+
+describe('a merge', () => {
+  const added = (startMs, endMs) => ({ ...base, texts: [...base.texts, text('New', startMs, endMs)] });
+  const timesOf = ({ texts }) => texts.map(({ id, startMs, endMs }) => [id, startMs, endMs]).sort();
+
+  it("moves a new text through the other side's reordering just as the Editor would", () => {
+    fc.assert(
+      fc.property(
+        fc.nat(17),
+        fc.nat(17),
+        fc.constantFrom('a', 'b', 'c'),
+        fc.nat(2),
+        (a, b, clipId, index) => {
+          const titled = added(Math.min(a, b) * 1000, (Math.max(a, b) + 1) * 1000);
+          const [reordered, wanted] = [base, titled].map((timeline) => moveClip(timeline, clipId, index));
+          expect(timesOf(merge(reordered, titled).timeline)).toEqual(timesOf(wanted));
+          expect(timesOf(merge(titled, reordered).timeline)).toEqual(timesOf(wanted));
+        },
+      ),
+    );
+  });
+
+  it('names a text whose footage the other side has cut', () => {
+    expect(merge(cutRange(base, 4000, 6000), added(4500, 5500)).displaced).toMatchObject([
+      { id: 'New', startMs: 4000 },
+    ]);
+    expect(merge(cutRange(base, 4000, 6000), added(3500, 5500)).displaced).toEqual([]);
+  });
+
+  it('takes another spelling of a color for no change', () => {
+    const merged = merge(
+      withText(base, 'Title', { color: '#ff0000' }),
+      withText(base, 'Title', { color: '#fFf' }),
+    );
+    expect([merged.timeline.texts[0].color, merged.replaced]).toEqual(['#ff0000', []]);
+  });
+
+  it('keeps a text and a speech item that were given the same id', () => {
+    const { timeline } = merge(added(0, 500), { ...base, speech: [{ ...base.speech[0], id: 'New' }] });
+    expect([timeline.texts.at(-1).id, timeline.speech[0].id]).toEqual(['New', 'New.2']);
+  });
+});

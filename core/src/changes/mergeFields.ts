@@ -1,4 +1,4 @@
-import { sameValue } from './change';
+import { sameData } from '../sameData';
 
 /** Told of each change of the other person's that the draft replaces. No `field` means the whole element. */
 export type OnClash = (targetId: string, field?: string) => void;
@@ -19,6 +19,20 @@ export const mapSides = <From, To>(
   draft: read(draft),
 });
 
+const inOneSpelling = (item: object | undefined) =>
+  item &&
+  Object.fromEntries(
+    Object.entries(item).map(([field, value]: [string, unknown]) => [
+      field,
+      /color$/i.test(field) && typeof value === 'string'
+        ? value.toLowerCase().replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3')
+        : value,
+    ]),
+  );
+
+/** `#FFF` in place of `#ffffff` is nobody's change. */
+const alike = (a: object | undefined, b: object | undefined) => sameData(inOneSpelling(a), inOneSpelling(b));
+
 /** Each field comes from whoever changed it, and from the draft if both did. */
 export function mergeFields<Item extends object>(
   { base, theirs, draft }: Sides<Item>,
@@ -27,9 +41,9 @@ export function mergeFields<Item extends object>(
 ): Item {
   const fields = new Set([base, theirs, draft].flatMap(Object.keys)) as Set<keyof Item & string>;
   const entries = [...fields].map((field) => {
-    if (sameValue(draft[field], base[field])) return [field, theirs[field]];
-    if (!sameValue(theirs[field], base[field]) && !sameValue(theirs[field], draft[field]))
-      onClash(targetId, field);
+    const agree = (a: Item, b: Item) => alike({ [field]: a[field] }, { [field]: b[field] });
+    if (agree(draft, base)) return [field, theirs[field]];
+    if (!agree(theirs, base) && !agree(theirs, draft)) onClash(targetId, field);
     return [field, draft[field]];
   });
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined)) as Item;
@@ -43,7 +57,7 @@ export function mergeElement<Item extends object>(
 ): Item | undefined {
   const { base, theirs, draft } = sides;
   if (base && theirs && draft) return mergeFields({ base, theirs, draft }, targetId, onClash);
-  if (sameValue(draft, base)) return theirs;
-  if (!sameValue(theirs, base) && !sameValue(theirs, draft)) onClash(targetId);
+  if (alike(draft, base)) return theirs;
+  if (!alike(theirs, base) && !alike(theirs, draft)) onClash(targetId);
   return draft;
 }

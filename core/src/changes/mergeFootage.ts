@@ -2,7 +2,7 @@ import { limits } from '../limits';
 import { frameAt, msOfFrame, type FrameRate } from '../timeline/frames';
 import { neutralColor } from '../timeline/options';
 import type { Clip } from '../timeline/timeline.schema';
-import { sameValue } from './change';
+import { sameData } from '../sameData';
 import { mapSides, mergeFields, type OnClash, type Sides } from './mergeFields';
 import { byKey, movedPieces, pieceCutter, runsOf, type Piece } from './pieces';
 
@@ -33,7 +33,7 @@ function joinIntoClips(
     const look = {
       ...(volume !== undefined && { volume }),
       ...(muted && { muted }),
-      ...(!sameValue(color, neutralColor) && { color }),
+      ...(!sameData(color, neutralColor) && { color }),
     };
     const id = clips.draft.id === clips.base.id ? clips.theirs.id : clips.draft.id;
     // A split by either side stays a split.
@@ -45,7 +45,7 @@ function joinIntoClips(
     (previous, next) =>
       previous.piece.clip.assetId === next.piece.clip.assetId &&
       previous.piece.toFrame === next.piece.fromFrame &&
-      sameValue(previous.look, next.look) &&
+      sameData(previous.look, next.look) &&
       previous.origins.every((clip, side) => !clip || !next.origins[side] || clip === next.origins[side]),
   );
   const taken = new Set<string>();
@@ -60,8 +60,8 @@ function joinIntoClips(
 
 /** Footage that either side cut is gone, and footage that either added stays. The draft's order wins. */
 export function mergeFootage(sides: Sides<Clip[]>, fps: FrameRate, onClash: OnClash): Clip[] {
-  if (sameValue(sides.draft, sides.base)) return sides.theirs;
-  if (sameValue(sides.theirs, sides.base) || sameValue(sides.theirs, sides.draft)) return sides.draft;
+  if (sameData(sides.draft, sides.base)) return sides.theirs;
+  if (sameData(sides.theirs, sides.base) || sameData(sides.theirs, sides.draft)) return sides.draft;
 
   const lists = mapSides(sides, pieceCutter(Object.values(sides), fps));
   const { base, theirs, draft } = lists;

@@ -1,9 +1,12 @@
+import { captionGroup } from '../editing/captions';
 import { limits } from '../limits';
 import { msOfFrame } from '../timeline/frames';
 import { durationOf, type Footage } from '../timeline/placement';
-import type { Timeline } from '../timeline/timeline.schema';
+import type { TextItem, Timeline } from '../timeline/timeline.schema';
+import { timeMapper } from '../timeline/timeMapping';
 import { spanCarrier, wasRetimed, type Span } from './carrySpan';
-import { sameValue, type TimelineChange } from './change';
+import type { TimelineChange } from './change';
+import { sameData } from '../sameData';
 import { diffTimelines } from './diffTimelines';
 import { mapSides, mergeElement, mergeFields, type OnClash, type Sides } from './mergeFields';
 import { mergeFootage } from './mergeFootage';
@@ -20,7 +23,7 @@ const spanOf = ({ id, startMs, endMs = startMs + 1 }: TimedItem) => ({ id, start
 function itemMerger(sides: Sides<Timeline>, merged: Footage, onClash: OnClash) {
   const fromBase = mapSides(sides, (side) => spanCarrier(sides.base, side));
   const toMerged = mapSides(sides, (side) =>
-    sameValue(side.clips, merged.clips) ? (span: Span) => span : spanCarrier(side, merged),
+    sameData(side.clips, merged.clips) ? (span: Span) => span : spanCarrier(side, merged),
   );
   const [durationMs, frameMs] = [durationOf(merged), msOfFrame(1, merged.canvas.fps)];
 
@@ -82,9 +85,47 @@ function itemMerger(sides: Sides<Timeline>, merged: Footage, onClash: OnClash) {
   };
 }
 
-/** Puts a draft of `base` on top of `theirs`. `replaced` lists their changes that lost a clash with the draft. */
-export function mergeTimelines(sides: Sides<Timeline>): { timeline: Timeline; replaced: TimelineChange[] } {
-  if (sameValue(sides.theirs, sides.base)) return { timeline: sides.draft, replaced: [] };
+/** Each side may have given one id to a new item of another kind. */
+function withDistinctIds(timeline: Timeline): Timeline {
+  const taken = new Set<string>();
+  const distinct = <Item extends { id: string }>(item: Item): Item => {
+    let { id } = item;
+    for (let copy = 2; taken.has(id); copy++) id = `${[...item.id].slice(0, 56).join('')}.${copy}`;
+    taken.add(id);
+    return { ...item, id };
+  };
+  const { clips, texts, speech } = timeline;
+  return {
+    ...timeline,
+    clips: clips.map(distinct),
+    texts: texts.map(distinct),
+    speech: speech.map(distinct),
+  };
+}
+
+/** Texts that one side has, over footage that the other has cut. */
+function displacedTexts({ theirs, draft }: Sides<Timeline>, merged: Timeline): TextItem[] {
+  const ids = [theirs, draft].flatMap((side) => {
+    const map = timeMapper(side, merged);
+    const frameMs = msOfFrame(1, side.canvas.fps);
+    const isCut = ({ id, startMs, endMs }: TextItem) =>
+      !captionGroup(id) && [startMs, (startMs + endMs) / 2, endMs - frameMs].every((ms) => map(ms).cut);
+    return side.texts.filter(isCut).map(({ id }) => id);
+  });
+  return merged.texts.filter(({ id }) => ids.includes(id));
+}
+
+interface Merge {
+  timeline: Timeline;
+  /** Their changes that lost a clash with the draft. */
+  replaced: TimelineChange[];
+  /** Texts whose footage is gone. They are kept, at the cut. */
+  displaced: TextItem[];
+}
+
+/** Puts a draft of `base` on top of `theirs`. */
+export function mergeTimelines(sides: Sides<Timeline>): Merge {
+  if (sameData(sides.theirs, sides.base)) return { timeline: sides.draft, replaced: [], displaced: [] };
   const clashes: { targetId: string; field?: string }[] = [];
   const onClash: OnClash = (targetId, field) => void clashes.push({ targetId, field });
 
@@ -125,5 +166,9 @@ export function mergeTimelines(sides: Sides<Timeline>): { timeline: Timeline; re
     clashes.some(
       ({ targetId, field }) => targetId === change.targetId && (!field || change.fields.includes(field)),
     );
-  return { timeline, replaced: diffTimelines(sides.base, sides.theirs).filter(lost) };
+  return {
+    timeline: withDistinctIds(timeline),
+    replaced: diffTimelines(sides.base, sides.theirs).filter(lost),
+    displaced: displacedTexts(sides, timeline),
+  };
 }

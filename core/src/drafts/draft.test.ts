@@ -11,7 +11,7 @@ import {
   withSaveConfirmed,
   withSaveQueued,
 } from './draft';
-import { sameData } from './sameData';
+import { sameData } from '../sameData';
 
 const first = {
   id: 'v1',

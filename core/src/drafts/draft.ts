@@ -2,7 +2,7 @@
 import { mergeTimelines } from '../changes/mergeTimelines';
 import { timeMapper } from '../timeline/timeMapping';
 import type { Timeline } from '../timeline/timeline.schema';
-import { sameData } from './sameData';
+import { sameData } from '../sameData';
 
 export interface BaseVersion {
   id: string;

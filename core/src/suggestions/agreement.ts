@@ -1,4 +1,4 @@
-import { sameValue } from '../changes/change';
+import { sameData } from '../sameData';
 import type { Timeline } from '../timeline/timeline.schema';
 import { targetOf, valuesSetBy } from './patch';
 import type { Patch, SetPatch } from './patch.schema';
@@ -35,6 +35,6 @@ export function agree(timeline: Timeline, first: Proposal, second: Proposal): bo
     );
   if (a.op !== b.op || a.targetId !== b.targetId) return false;
   if (a.op !== 'set' || b.op !== 'set') return true;
-  if (first.exact && second.exact) return a.field === b.field && sameValue(a.value, b.value);
-  return sameValue(directionsOf(timeline, a), directionsOf(timeline, b));
+  if (first.exact && second.exact) return a.field === b.field && sameData(a.value, b.value);
+  return sameData(directionsOf(timeline, a), directionsOf(timeline, b));
 }

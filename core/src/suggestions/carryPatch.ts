@@ -1,4 +1,4 @@
-import { sameValue } from '../changes/change';
+import { sameData } from '../sameData';
 import { spanCarrier, wasRetimed, type Span } from '../changes/carrySpan';
 import { frameAt, msOfFrame } from '../timeline/frames';
 import { durationOf, placeClips } from '../timeline/placement';
@@ -59,7 +59,7 @@ export function joinSpans(spans: Span[]): Span[] {
 function withCarriedTimes(patch: Patch, from: Timeline, to: Timeline): Patch[] {
   if (patch.op === 'cut')
     return joinSpans(piecesOf(from, to, patch.value)).map((value) => ({ ...patch, value }));
-  if (sameValue(from.clips, to.clips)) return [patch];
+  if (sameData(from.clips, to.clips)) return [patch];
   const carry = (span: Span) => {
     const { startMs, endMs } = spanCarrier(from, to)(span);
     return { startMs, endMs: Math.min(endMs, durationOf(to)) };

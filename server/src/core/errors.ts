@@ -16,7 +16,9 @@ export class HttpError extends Error {
   }
 
   get code(): string {
-    return this.key.slice(this.key.indexOf(':') + 1);
+    return this.key
+      .slice(this.key.indexOf(':') + 1)
+      .replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
   }
 }
 

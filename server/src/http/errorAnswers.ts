@@ -16,6 +16,7 @@ function invalidField({ keyword, instancePath, params }: SchemaIssue, part = 'bo
   if (keyword === 'invalid_type') reason = 'type';
   if (keyword === 'invalid_value') reason = 'choice';
   if (params.format === 'email') reason = 'email';
+  if (keyword === 'invalid_format' && /color$/i.test(field)) reason = 'color';
   const values = { field, limit, expected: String(params.expected), choices: String(params.values) };
   return new HttpError(400, `validation:invalid_${reason}`, values, { field });
 }

@@ -47,13 +47,21 @@ export class Router {
     this.add(route, (call) => handler(call as unknown as Call<R>));
   }
 
-  /** The handler runs in one transaction, and an `Idempotency-Key` makes a repeat give the first answer. */
-  transact<R extends Route>(route: R, handler: (call: Call<R> & { tx: Database }) => Answer<R>): void {
+  /**
+   * The handler runs in one transaction, and an `Idempotency-Key` makes a repeat give the first answer.
+   * `admit` runs before it, for a check whose count must outlast a refusal.
+   */
+  transact<R extends Route>(
+    route: R,
+    handler: (call: Call<R> & { tx: Database }) => Answer<R>,
+    admit?: (call: Call<R>) => Promise<void>,
+  ): void {
     const { db, secrets } = this.services;
     const { response }: RouteSpec = routes[route];
     this.add(route, async (call) => {
       const { request, reply, body } = call;
       const key = request.headers['idempotency-key'];
+      await admit?.(call as unknown as Call<R>);
       const json = await db.transaction(async (tx) => {
         const act = async () => {
           const answer = await handler({ ...(call as unknown as Call<R>), tx });

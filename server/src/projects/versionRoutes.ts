@@ -1,4 +1,4 @@
-import { describeChange } from '@core/changes/change';
+import { describeChange, excerpt } from '@core/changes/change';
 import { mergeTimelines } from '@core/changes/mergeTimelines';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { and, desc, eq, lt } from 'drizzle-orm';
@@ -12,7 +12,8 @@ import { versions, type VersionRow } from '../data/schema/projects';
 import { settleDraft } from '../drafts/settleDraft';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
-import { assertSavable } from './assertSavable';
+import { withVoices } from '../speech/speechAssets';
+import { adoptUploads, assertSavable } from './assertSavable';
 import { completeTimeline } from './completeTimeline';
 import { presentVersion } from './presentVersion';
 import { appendVersion, loadVersion, lockNewestVersion } from './versionLog';
@@ -25,10 +26,21 @@ const versionsWithAuthors = (db: Database) =>
 
 async function mergeOnto(tx: Database, newest: VersionRow, base: VersionRow, draft: Timeline, t: Translate) {
   await assertSavable(tx, newest.projectId, draft);
-  const { timeline, replaced } = mergeTimelines({ base: base.timeline, theirs: newest.timeline, draft });
+  // Saved speech has a concrete voice, so `default` would pass for a change.
+  const speech = await withVoices(tx, newest.projectId, draft.speech);
+  const sides = { base: base.timeline, theirs: newest.timeline, draft: { ...draft, speech } };
+  const { timeline, replaced, displaced } = mergeTimelines(sides);
   const { authorName } = found(await versionsWithAuthors(tx).where(eq(versions.id, newest.id)));
   const clashes = replaced.map((change) => describeChange(change, t));
-  return { timeline, merge: { ontoNumber: newest.number, authorName, clashes } };
+  return {
+    timeline,
+    merge: {
+      ontoNumber: newest.number,
+      authorName,
+      clashes,
+      displaced: displaced.map(({ content }) => excerpt(content)),
+    },
+  };
 }
 
 export function versionRoutes(router: Router, services: Services): void {
@@ -56,6 +68,7 @@ export function versionRoutes(router: Router, services: Services): void {
     const base =
       body.baseVersionId === newest.id ? newest : await loadVersion(tx, projectId, body.baseVersionId);
     const draft = completeTimeline(body.timeline, base.timeline);
+    await adoptUploads(tx, projectId, user.id, draft);
     const { timeline, merge } =
       base === newest ? { timeline: draft, merge: null } : await mergeOnto(tx, newest, base, draft, t);
     const note = body.note ?? '';

@@ -61,12 +61,12 @@ export function reviewerRoutes(router: Router, services: Services): void {
     };
   });
 
-  router.handle('POST /review/:token/reviewers', async ({ link, body, language, request }) => {
-    await requirePasscode(services, link, body.passcode, request.ip);
-    await consumeRateLimit(db, `reviewers ${link.id}`, reviewLimits.newReviewers);
-    const reviewerToken = randomToken();
-    const identity = { name: body.name, language, tokenHash: sha256(reviewerToken), lockedTokenHash: null };
-    await db.transaction(async (tx) => {
+  router.transact(
+    'POST /review/:token/reviewers',
+    async ({ tx, link, body, language }) => {
+      await consumeRateLimit(tx, `reviewers ${link.id}`, reviewLimits.newReviewers);
+      const reviewerToken = randomToken();
+      const identity = { name: body.name, language, tokenHash: sha256(reviewerToken), lockedTokenHash: null };
       const [returning] = await tx
         .update(reviewers)
         .set(identity)
@@ -84,9 +84,10 @@ export function reviewerRoutes(router: Router, services: Services): void {
         );
       const newest = await newestSentVersion(tx, link.id);
       if (newest) await recordViewing(services, tx, reviewer, newest);
-    });
-    return { reviewerToken };
-  });
+      return { reviewerToken };
+    },
+    ({ link, body, request }) => requirePasscode(services, link, body.passcode, request.ip),
+  );
 
   router.transact('PATCH /review/:token/reviewer', async ({ tx, link, reviewer, body: { name } }) => {
     await consumeRateLimit(tx, `renames ${link.id}`, reviewLimits.commentEdits);

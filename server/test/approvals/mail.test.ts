@@ -141,7 +141,7 @@ test('a nudge reaches only the open stage, once an hour', async () => {
   expect([sent.body, refused.status]).toEqual([{ names: ['Sam'] }, 429]);
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
   for (const { id } of [people.Lee, people.Rin])
-    expect(refusalOf(await nudge({ approverId: id }))).toEqual([409, 'nobodyToNudge']);
+    expect(refusalOf(await nudge({ approverId: id }))).toEqual([409, 'nobody_to_nudge']);
   await mailSettled(server);
   expect([(await subjectsTo(sam)).sort(), await subjectsTo(rin)]).toEqual([
     ['Reminder', 'Your approval is requested'],

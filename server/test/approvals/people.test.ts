@@ -27,17 +27,17 @@ describe('who decided', () => {
     const { Rin } = people;
     const forwarded = await visit(server, Rin, 'Assistant');
     const verify = (code) => Rin.client.call('POST', `${Rin.path}/approval/verify`, { code });
-    expect(refusalOf(await Rin.approve(version))).toEqual([403, 'codeNeeded']);
+    expect(refusalOf(await Rin.approve(version))).toEqual([403, 'code_needed']);
     await Rin.client.post(`${Rin.path}/approval/code`);
     expect(refusalOf(await verify('12345'))).toEqual([400, 'wrong_code']);
     await verify(await server.newestCode(email));
     await Rin.approve(version);
     expect((await history()).at(-1)).toMatchObject({ kind: 'approved', identifiedBy: 'verified_email' });
-    expect(refusalOf(await forwarded.withdraw(version))).toEqual([403, 'codeNeeded']);
+    expect(refusalOf(await forwarded.withdraw(version))).toEqual([403, 'code_needed']);
 
     const second = await edited(version);
     await request(second);
-    expect(refusalOf(await Rin.approve(second))).toEqual([403, 'codeNeeded']);
+    expect(refusalOf(await Rin.approve(second))).toEqual([403, 'code_needed']);
   });
 
   test('another name on a personal link goes on record', async () => {
@@ -52,7 +52,7 @@ describe('who decided', () => {
       start: false,
     });
     const seat = [stage('Supervisor', [{ name: 'ignored', userId: boss.user.id }]), twoStages[1]];
-    await expect(setPlan(seat)).rejects.toThrow('notAMember');
+    await expect(setPlan(seat)).rejects.toThrow('not_a_member');
     await addMember(server, project, boss);
     const { stages } = await setPlan(seat);
     await request(version);

@@ -70,7 +70,7 @@ test('a later stage gets nothing until it opens, and never the earlier comments'
   await Sam.comment(version, 'The client is fussy');
   expect(await Rin.client.get(Rin.path)).toMatchObject({ version: null, versions: [] });
   expect(await Rin.request()).toBeNull();
-  expect(refusalOf(await Rin.approve(version))).toEqual([409, 'notAsked']);
+  expect(refusalOf(await Rin.approve(version))).toEqual([409, 'not_asked']);
   await expect(Rin.comment(version, 'Early')).rejects.toThrow('404');
   const [{ link_id }] = await server.sql('select link_id from approvers where id = $1', [Rin.id]);
   expect(
@@ -151,7 +151,7 @@ test('a new version in mid-round reaches nobody until its own round supersedes t
   const second = await edited(version);
   expect((await Sam.approve(version)).status).toBe(200);
   expect([await Sam.versionNumbers(), await Rin.versionNumbers()]).toEqual([[1], [1]]);
-  expect(refusalOf(await Rin.approve(second))).toEqual([409, 'notAsked']);
+  expect(refusalOf(await Rin.approve(second))).toEqual([409, 'not_asked']);
 
   await request(second);
   expect([await statusOf(), await statusOf(second)]).toEqual(['superseded', 'pending']);
@@ -163,7 +163,7 @@ test('a new version in mid-round reaches nobody until its own round supersedes t
       'A newer version has replaced version 1, so it is no longer up for decision.',
     ]);
   }
-  expect(refusalOf(await request(version))).toEqual([409, 'newerRound']);
+  expect(refusalOf(await request(version))).toEqual([409, 'newer_round']);
 });
 
 test('a restore of the approved version starts unapproved', async () => {
@@ -171,7 +171,7 @@ test('a restore of the approved version starts unapproved', async () => {
     stage('Client', ['Rin']),
   ]);
   await people.Rin.approve(version);
-  expect(refusalOf(await request(version))).toEqual([409, 'alreadyApproved']);
+  expect(refusalOf(await request(version))).toEqual([409, 'already_approved']);
   const restored = await editor.post(`/versions/${version.id}/restore`);
   expect([await statusOf(), await statusOf(restored)]).toEqual(['approved', 'none']);
   expect((await editor.get(`/projects/${project.id}`)).approval).toMatchObject({
@@ -193,7 +193,7 @@ test('a decision can be withdrawn until its stage closes', async () => {
   await Kai.approve(version);
   expect(await statusOf()).toBe('pending');
   await Rin.approve(version);
-  expect(refusalOf(await Rin.withdraw(version))).toEqual([409, 'stageClosed']);
+  expect(refusalOf(await Rin.withdraw(version))).toEqual([409, 'stage_closed']);
   expect([await statusOf(), await count('approved'), await count('decision_withdrawn')]).toEqual([
     'approved',
     3,
@@ -205,7 +205,7 @@ test('requesting changes takes a note or a comment, and open comments are listed
   const { version, people } = await inReview(server, editor, [stage('Client', ['Rin', 'Kai'])]);
   const { Rin, Kai } = people;
   await Kai.comment(version, 'Not by Rin');
-  expect(refusalOf(await Rin.reject(version, '  '))).toEqual([400, 'noteNeeded']);
+  expect(refusalOf(await Rin.reject(version, '  '))).toEqual([400, 'note_needed']);
   const done = await Rin.comment(version, 'Done already');
   await editor.patch(`/comments/${done.id}`, { resolved: true });
   await Rin.comment(version, 'Brighter');
@@ -282,14 +282,14 @@ test('an ordinary link needs confirmation while a later stage waits, and cannot 
   const { project, version, people, history, count } = await inReview(server, editor, twoStages);
   const share = (more = {}) =>
     editor.call('POST', '/share-links', { projectId: project.id, versionId: version.id, ...more });
-  expect(refusalOf(await share())).toEqual([409, 'shareNeedsConfirmation']);
+  expect(refusalOf(await share())).toEqual([409, 'share_needs_confirmation']);
   const { body: link } = await share({ confirmEarly: true, label: 'Agency' });
   expect((await history()).at(-1).summary).toContain(
     'shared version 1 by an ordinary link before “Supervisor” had passed (link: Agency)',
   );
   expect(refusalOf(await (await visit(server, link, 'Sam')).approve(version))).toEqual([
     403,
-    'notAnApprover',
+    'not_an_approver',
   ]);
   await people.Sam.approve(version);
   expect((await share()).status).toBe(200);

@@ -95,7 +95,7 @@ test('the approved file can be downloaded after the last approval, for as long a
   const { Rin, Kai } = people;
   const ask = () => Rin.client.call('POST', `${Rin.path}/approval/download`);
   await Rin.approve(version);
-  expect(refusalOf(await ask())).toEqual([403, 'downloadNotAllowed']);
+  expect(refusalOf(await ask())).toEqual([403, 'download_not_allowed']);
 
   await Kai.approve(version);
   await saveVersion(editor, version, { clips: [{ ...version.timeline.clips[0], outMs: 250 }] });
@@ -124,7 +124,7 @@ test('an approved file that keeps failing is reported, and not started again', a
   );
   expect(refusalOf(await people.Rin.client.call('POST', `${people.Rin.path}/approval/download`))).toEqual([
     409,
-    'downloadFailed',
+    'download_failed',
   ]);
   expect((await editor.get(`/projects/${project.id}/exports`)).items).toHaveLength(2);
 });

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
-import { aText, createProject, saveVersion } from '../support/projects';
+import { aText, createProject, makeMedia, saveVersion, upload } from '../support/projects';
 import { until } from '../support/until';
 import { useServer } from '../support/useServer';
 
@@ -76,6 +76,7 @@ test('a draft of an older version wins a clash, and the notice says what it repl
     ontoNumber: 3,
     authorName: editor.user.displayName,
     clashes: ['Moved “Order ahead” up'],
+    displaced: [],
   });
 });
 
@@ -154,4 +155,40 @@ test('deleting a project removes its media', async () => {
   await editor.delete(`/projects/${project.id}`);
   expect((await editor.call('GET', `/projects/${project.id}`)).status).toBe(404);
   await until(() => !existsSync(file));
+});
+
+test('a text and music that a teammate removed stay removed, though the draft still has them', async () => {
+  const { version, asset } = await createProject(editor);
+  const base = await saveVersion(editor, version, {
+    texts: [aText()],
+    music: { assetId: asset.id, volume: 0.5 },
+  });
+  await saveVersion(editor, base, { texts: [], music: null });
+  const { timeline, merge } = await saveVersion(editor, base, { color: { contrast: 0.2 } });
+  expect([timeline.texts, timeline.music, merge.clashes]).toEqual([[], undefined, []]);
+});
+
+test('speech that is sent again with the voice `default` does not undo its deletion', async () => {
+  const speech = [{ id: 'line', text: 'Hello there', voice: 'default', startMs: 0 }];
+  const base = await saveVersion(editor, (await createProject(editor)).version, { speech });
+  await saveVersion(editor, base, { speech: [] });
+  const merged = await saveVersion(editor, base, { speech, texts: [aText()] });
+  expect([merged.timeline.speech, merged.merge.clashes]).toEqual([[], []]);
+});
+
+test("optional fields may be null, and one's own upload needs no project until it is used", async () => {
+  const { version, asset } = await createProject(editor);
+  const tone = await makeMedia('wav', ['-f', 'lavfi', '-i', 'sine=d=1']);
+  const musicOf = async (client) => ({
+    assetId: (await upload(client, tone, { kind: 'audio', projectId: null })).id,
+    volume: 0.5,
+  });
+  const music = await musicOf(editor);
+  const clips = [{ id: null, assetId: asset.id, inMs: 0, outMs: 1000, volume: null }];
+  const saved = await saveVersion(editor, version, { clips, music, canvas: null }, null);
+  expect(saved).toMatchObject({ note: '', durationMs: 1000, timeline: { music } });
+  expect(await refusal(saved, { clips: null })).toMatchObject({ status: 400, field: 'timeline.clips' });
+  expect(await refusal(saved, { music: await musicOf(await server.signIn()) })).toMatchObject({
+    code: 'music_not_in_project',
+  });
 });

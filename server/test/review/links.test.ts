@@ -20,6 +20,14 @@ it('gives the same address again, while the database holds only its hash', async
   });
 });
 
+it('makes one reviewer of a repeated request, and two of two people with one name', async () => {
+  const { editor, project, link } = await inReview(server);
+  const enter = () =>
+    server.anonymous.post(`${link.path}/reviewers`, { name: 'Rin' }, { 'idempotency-key': 'once' });
+  expect(await enter()).toEqual(await enter());
+  expect((await linksOf(editor, project))[0].visitors).toHaveLength(2);
+});
+
 it('takes an expiry of 1 to 30 days, ends on time, and can be extended', async () => {
   const { editor, project, version } = await inReview(server);
   for (const expiresInDays of [0, 31, 1.5]) {

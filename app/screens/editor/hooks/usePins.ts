@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { BaseVersion } from '@core/drafts/draft';
-import { sameData } from '@core/drafts/sameData';
+import { sameData } from '@core/sameData';
 import { useComments } from '@features/feedback/useComments';
 import { useEditor, useEditorSession } from '../editorContext';
 import type { Pin } from '../timeline/CommentPins';

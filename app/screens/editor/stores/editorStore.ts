@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { sameData } from '@core/drafts/sameData';
+import { sameData } from '@core/sameData';
 import type { Timeline } from '@core/timeline/timeline.schema';
 
 export const tools = ['cut', 'text', 'music', 'color', 'speech'] as const;

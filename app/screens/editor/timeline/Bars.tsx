@@ -1,6 +1,6 @@
 import { isValidElement, memo, useMemo, useRef, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
-import { sameData } from '@core/drafts/sameData';
+import { sameData } from '@core/sameData';
 import type { Span } from '@core/sound/gain';
 import type { Timeline } from '@core/timeline/timeline.schema';
 import { useEditor, useSources } from '../editorContext';

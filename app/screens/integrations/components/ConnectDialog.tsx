@@ -83,6 +83,7 @@ export function ConnectDialog({ projectId, provider, callbackUrl, onClose }: Pro
               key={field}
               label={t(`fields.${field}`)}
               hint={field === 'webhook' ? t('webhookHint') : undefined}
+              placeholder={field === 'address' ? t('addressExample') : undefined}
               value={typed[field]}
               onChangeText={(text) => setTyped((before) => ({ ...before, [field]: text }))}
               onSubmitEditing={submit}

@@ -1,5 +1,5 @@
 import { spanCarrier } from '../../changes/carrySpan';
-import { sameValue } from '../../changes/change';
+import { sameData } from '../../sameData';
 import type { Timeline } from '../../timeline/timeline.schema';
 import type { Proposal } from '../agreement';
 import { carryPatch } from '../carryPatch';
@@ -68,7 +68,7 @@ function proposeOnScene(intent: Intent, seen: Scene, scene: Scene, newId: () => 
 
 /** The footage that the comment's author saw, with today's values, so that "bigger" means bigger than it is now. */
 function withNewestValues(seen: Timeline, newest: Timeline): Timeline {
-  if (sameValue(seen.clips, newest.clips)) return { ...newest, canvas: seen.canvas };
+  if (sameData(seen.clips, newest.clips)) return { ...newest, canvas: seen.canvas };
   const back = spanCarrier(newest, seen);
   const byId = <Item extends { id: string }>(items: Item[], { id }: Item) =>
     items.find((item) => item.id === id);
