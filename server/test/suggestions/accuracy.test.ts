@@ -96,6 +96,9 @@ test.each([
   ['Maya Okafor, Desinger', 'there is a typo', 'Maya Okafor, Designer'],
   ['Your frist visit', 'typo here', 'Your first visit'],
   ['3月1日発売', '発売日は3月8日に変更になりました', '3月8日発売'],
+  ['Fresh strawberrys', '*strawberries', 'Fresh strawberries'],
+  ['春の感謝祭', '春→初夏 に修正お願いします', '初夏の感謝祭'],
+  ['Ring 020 7946 0011', 'number is wrong, 020 7946 0018', 'Ring 020 7946 0018'],
 ])('"%s" with the comment "%s" becomes "%s"', (content, text, value) => {
   const scene = {
     text,

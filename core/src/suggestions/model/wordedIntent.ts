@@ -1,7 +1,7 @@
 import type { Intent } from '../intent';
 import type { PhraseReading } from '../reading/readPhrases';
 import { readSpelling } from '../reading/readSpelling';
-import type { Scene } from '../scene';
+import { textsInView, type Scene } from '../scene';
 import { findSpeech } from '../targets/findSpeech';
 import { findTexts } from '../targets/findTexts';
 import { piecesOf } from '../targets/mentions';
@@ -61,7 +61,11 @@ async function correction(request: WordedRequest, scene: Scene, models: Models):
   const line =
     request.about === 'text' ? findTexts(whole, scene)[0]?.content : findSpeech(whole, scene)[0]?.text;
   if (line === undefined) return [];
-  const value = correctedValue(line, scene.text) ?? otherNumber(line, request.said);
+  // A new date or price says by its kind which text it is for.
+  const rivals = request.about === 'text' ? textsInView(scene).map(({ content }) => content) : [];
+  const value =
+    [line, ...rivals].map((each) => correctedValue(each, scene.text)).find(Boolean) ??
+    otherNumber(line, request.said);
   if (value) return [{ ...whole, old: value.old, new: value.new }];
   const words = await written(line, scene, models);
   return words && words !== line && isGrounded(words, line, scene)

@@ -119,7 +119,7 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
     'loose',
   ],
   [
-    /(?:ではなく|じゃなくて?|でなく|正しくは)[、 ]?(?<words>.+?) ?(?:です|でした|に(?:し|変|修|直|訂|なり)|でお願|が正|だ(?:と|よ)|$)/,
+    /(?:ではなく|じゃなくて?|でなく|正しくは)[、 ]?(?<words>.+?) ?(?:です|でした|でござ|に(?:し|変|修|直|訂|なり)|でお願|が正|だ(?:と|よ)|$)/,
     'plain',
   ],
   [/[をは]、?(?<words>[^をは、]+?)(?:[にへ](?:変更|変え|修正|訂正|直し|差し替)|の(?:間違|誤))/, 'plain'],
@@ -129,9 +129,9 @@ const frames: [RegExp, 'sure' | 'plain' | 'loose'][] = [
 ];
 const respelledInJapanese = /(?:^|[ 、]|は)(?<words>[一-鿿゠-ヿ]+)(?:のみ|だけ)?(?:です|かと|では|だと|なん)/;
 const afterthought =
-  /,? (?:instead|not |rather than|please|thanks|(?<!book |order |shop |call |apply |buy |join )now\b|here\b|though|at the (?:end|start|top|bottom))|,(?!\d)| \d\) | -+ | and (?:make|move|turn|also|then|the|it|can|put)\b| (?:because|so |since (?!\d))|(?:です)?\s?\p{Extended_Pictographic}/u;
+  /,? (?:instead|not |rather than|please|thanks|(?<!book |order |shop |call |apply |buy |join )now\b|here\b|though|at the (?:end|start|top|bottom))|,(?!\d)| \d\) | -+ | and (?:make|move|turn|also|then|the|it|can|put)\b| (?:because|so |since (?!\d))| ?[にへ](?:変更|修正|訂正|変え|直し)| ?でお願い|(?:です)?\s?\p{Extended_Pictographic}/u;
 const placeholder =
-  /^(?:something|some|anything|what|more|less|an? |the (?:same|other)|match|it\b|this\b|that\b|him|her\b|them|else|fine|ok)|何か|もの$|感じ|同じ/;
+  /^(?:something|some|anything|what|more|less|an? |the (?:same|other)|match|it\b|this\b|that\b|him|her\b|them|else|fine|ok)|何か|ミス$|^誤[字変]|もの$|感じ|同じ/;
 
 const adjusts = (words: string) =>
   leaningsOf(words).some((leaning) => leaning.plainness > plainness.symptom) ||

@@ -39,6 +39,8 @@ export function readSpelling(scene: Scene): Ask | undefined {
     wordsOf(text.content).map((word) => ({ word, inView: textsInView(scene).includes(text) })),
   );
   const reword = (old: string, words: string): Ask => ({ about: 'text', change: 'reword', old, new: words });
+  const isStarred = (word: string) =>
+    [`*${word}`, `${word}*`].some((form) => fold(scene.text).includes(form));
 
   const japanese = textsInView(scene).flatMap(({ content }) => kanjiSlip(content, scene.text));
   if (japanese[0]) return reword(...japanese[0]);
@@ -46,7 +48,7 @@ export function readSpelling(scene: Scene): Ask | undefined {
     const isNear = (other: string) =>
       other[0] === word[0] &&
       stemOf(other) !== stemOf(word) &&
-      editDistance(other, word) <= (word.length > 6 ? 2 : 1);
+      editDistance(other, word) <= (isStarred(other) ? 3 : word.length > 6 ? 2 : 1);
     const given = said.find(
       (other) =>
         isNear(other) &&

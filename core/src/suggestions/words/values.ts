@@ -21,7 +21,7 @@ export const valueKinds = {
   address:
     /(?:https?:\/\/)?[a-z0-9-]+(?:\.[a-z0-9-]+)*\.(?:com|net|org|jp|co|io|uk|app|shop|example)\b[/a-z0-9-]*/,
   handle: /[@#](?![\da-f]{6}\b)[a-z][a-z0-9_]{2,}/,
-  phone: /(?<![\d:])\d{2,4}-\d{3,4}(?:-\d{4})?/,
+  phone: /(?<![\d:])(?:\d{2,4}-\d{3,4}(?:-\d{4})?|0\d{2,4} \d{3,4} ?\d{3,4})/,
 };
 export const contactDetail = new RegExp(
   [valueKinds.address, valueKinds.handle, valueKinds.phone].map(({ source }) => source).join('|'),
