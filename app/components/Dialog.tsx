@@ -5,6 +5,7 @@ import { themedStyles } from '@design/theme';
 import { radius, raisedShadow, size, space } from '@design/tokens';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useDialogTurn } from './useDialogTurn';
 
 interface Props {
   visible: boolean;
@@ -19,6 +20,8 @@ interface Props {
   onClose: () => void;
   /** Ignores taps outside, which would lose typed text. */
   keepOpen?: boolean;
+  /** It opens by itself, and so waits until no other dialog is showing. */
+  waits?: boolean;
   onDismiss?: () => void;
 }
 
@@ -34,10 +37,12 @@ export function Dialog({
   cancellable,
   onClose,
   keepOpen,
+  waits,
   onDismiss,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const showing = useDialogTurn(visible, waits);
   const cancel = cancellable && (
     <Button key="cancel" variant="secondary" label={t('cancel')} onPress={onClose} />
   );
@@ -45,7 +50,7 @@ export function Dialog({
     <Modal
       transparent
       animationType={animation}
-      visible={visible}
+      visible={showing}
       aria-label={title}
       onRequestClose={onClose}
       onDismiss={onDismiss}

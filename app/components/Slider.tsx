@@ -6,6 +6,7 @@ import { themedStyles } from '@design/theme';
 import { radius, size, space } from '@design/tokens';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
 import { Text } from './Text';
+import { useOnUnmount } from './useOnUnmount';
 
 interface Props extends SliderTrackProps {
   /** People see and type `value * scale`: 100 with the unit "%", or 0.001 with "s". */
@@ -45,6 +46,7 @@ export function Slider({ scale = 1, unit = '', ...track }: Props) {
     onChange(next);
     onCommit?.(next);
   }
+  useOnUnmount(finishTyping);
 
   return (
     <View>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
 import { create } from 'zustand';
 import { themedStyles } from '@design/theme';
 import { radius, raisedShadow, size, space } from '@design/tokens';
@@ -38,7 +38,10 @@ export function ToastHost() {
   }, [toast]);
 
   return (
-    <View role="status" style={styles.host}>
+    <View
+      role="status"
+      style={[styles.host, Keyboard.isVisible() && { marginBottom: Keyboard.metrics()?.height }]}
+    >
       {toast && (
         <View style={[styles.toast, toast.tone === 'error' && styles.error, !toast.action && styles.inert]}>
           <Text variant="label" color="onFill" style={styles.message}>

@@ -13,6 +13,8 @@ const screenOptions = {
   // Without `flex`, a card on the web grows with its content and nothing scrolls.
   cardStyle: { flex: 1 },
   ...(Platform.OS !== 'web' && TransitionPresets.SlideFromRightIOS),
+  // A wider edge for swiping back would take drags that begin on a scrubber at 0:00.
+  gestureResponseDistance: 10,
 };
 
 // A screen is evaluated on first use, but ships in the one script, so that every screen opens offline.

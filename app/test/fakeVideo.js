@@ -24,6 +24,8 @@ class FakePlayer {
   }
   set playbackRate(rate) {
     this.mark({ rate });
+    // As on iOS.
+    this.playing = true;
   }
   mark(changes) {
     this.clock = { ...this.clock, seconds: this.currentTime, at: Date.now(), ...changes };

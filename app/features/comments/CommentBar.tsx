@@ -51,8 +51,11 @@ export function CommentBar({ composer, post, kind, canDraw, ref }: Props) {
 
   function submit() {
     setWordsMissing(length === 0 && hasDrawing);
-    if (length === 0) focus();
-    else if (excess <= 0) send();
+    if (length === 0) return focus();
+    if (excess > 0) return;
+    send();
+    // On a small phone it hides the list and the decision.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
   }
   const manners = useFieldManners(field, text, submit);
 

@@ -47,6 +47,7 @@ export function PendingSaves() {
   if (!outcome || plainSave) return null;
   const frame = {
     visible: true,
+    waits: true,
     onClose: dismiss,
     buttons: [<Button key="close" label={t('common:close')} onPress={dismiss} />],
   };

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Keyboard, Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles } from '@design/theme';
 import { DeckView } from './deck/DeckView';
 import { Stage } from './Stage';
@@ -55,7 +55,7 @@ export function StreamPlayer({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={playback.toggle}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : playback.toggle())}
           style={[StyleSheet.absoluteFill, styles.tapArea]}
         >
           {inviting && <PlayInvitation playback={playback} />}
@@ -93,7 +93,10 @@ export function StreamPlayer({
           onRequestClose={leaveFullScreen}
           supportedOrientations={['portrait', 'landscape']}
         >
-          <SafeAreaView style={[styles.player, styles.filling]}>{player}</SafeAreaView>
+          {/* A modal has a window of its own, which the app's provider does not measure. */}
+          <SafeAreaProvider>
+            <SafeAreaView style={[styles.player, styles.filling]}>{player}</SafeAreaView>
+          </SafeAreaProvider>
         </Modal>
       ) : (
         player

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 
 /** Plays a sound for as long as it is mounted. */
 export function Listening({ url, onEnd }: { url: string; onEnd: () => void }) {
-  const player = useAudioPlayer({ uri: url });
+  // The preview shares the session, and would stop with it.
+  const player = useAudioPlayer({ uri: url }, { keepAudioSessionActive: true });
 
   useEffect(() => {
     const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {

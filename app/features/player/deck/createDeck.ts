@@ -1,4 +1,5 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 import type { Deck, DeckOptions } from './deck.types';
 
 export type PlatformDeck = Deck & { player: VideoPlayer };
@@ -11,6 +12,8 @@ const interruptedAfterMs = 600;
 export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): PlatformDeck {
   const player = createVideoPlayer(null);
   player.preservesPitch = true;
+  // Android would hold the screen awake from here on, for a deck that may never play.
+  player.keepScreenOnWhilePlaying = false;
   const set = { running: false, rate: 1, gain: 1 };
   let seeking: { seconds: number; at: number } | undefined;
   let replacing: Promise<void> | undefined;
@@ -51,7 +54,7 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
 
   function setRunning(running: boolean) {
     if (running === set.running || (running && replacing)) return;
-    set.running = running;
+    player.keepScreenOnWhilePlaying = set.running = running;
     clearTimeout(stillCheck);
     if (running) player.play();
     else player.pause();
@@ -80,14 +83,20 @@ export function createDeck({ kind, onChange, onInterrupted }: DeckOptions): Plat
       replacing = replacement;
     },
     setRate(rate) {
-      if (rate !== set.rate) player.playbackRate = set.rate = rate;
+      if (rate === set.rate) return;
+      player.playbackRate = set.rate = rate;
+      // On iOS, any rate but 0 starts the player.
+      if (!set.running) player.pause();
     },
     // A phone's player cannot amplify.
     setGain(gain) {
-      if (gain !== set.gain) player.volume = Math.min(1, (set.gain = gain));
+      if (gain === set.gain) return;
+      player.volume = Math.min(1, (set.gain = gain));
+      // Android writes each volume back as it is applied, so two that wait would chase each other. This read waits for it.
+      if (Platform.OS === 'android') Reflect.get(player, 'currentTime');
     },
     unlock() {},
-    seconds: () => seeking?.seconds ?? player.currentTime,
+    seconds: () => (seeking && status() !== 'ready' ? seeking.seconds : player.currentTime),
     ended: () => ended,
     release() {
       replacing = undefined;

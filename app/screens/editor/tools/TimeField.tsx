@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/Button';
 import { Text } from '@components/Text';
 import { TextField } from '@components/TextField';
+import { useOnUnmount } from '@components/useOnUnmount';
 import { parseTimecode } from '@core/timeline/timecode';
 import { useTheme } from '@design/theme';
 import { space } from '@design/tokens';
@@ -37,6 +38,11 @@ export function TimeField({ label, valueMs, minMs, maxMs, onChange, fromPlayhead
     onChange(Math.max(minMs, Math.min(timeMs, maxMs)));
   }
 
+  function finishTyping() {
+    if (typed !== undefined) accept(parseTimecode(typed), typed);
+  }
+  useOnUnmount(() => error || finishTyping());
+
   return (
     <View>
       <View style={styles.row}>
@@ -53,7 +59,7 @@ export function TimeField({ label, valueMs, minMs, maxMs, onChange, fromPlayhead
           aria-invalid={!!error}
           value={typed ?? preciseTime(valueMs)}
           onChangeText={(text) => setEntry({ forMs: valueMs, typed: text })}
-          onBlur={() => typed !== undefined && accept(parseTimecode(typed), typed)}
+          onBlur={finishTyping}
           selectTextOnFocus
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"

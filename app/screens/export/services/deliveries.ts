@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { confirm } from '@components/confirm';
 import { showToast } from '@components/toast';
 import { i18n } from '@i18n/i18n';
@@ -13,7 +13,12 @@ async function fetchFile(
   onProgress: (share: number) => void,
 ) {
   const kept = new Directory(Paths.cache, 'exports');
-  const file = new File(kept, id, fileName);
+  // These stay unescaped in the file's address, which Android then cannot parse or find a type for.
+  const file = new File(
+    kept,
+    id,
+    Platform.OS === 'android' ? fileName.replace(/[[\]^'!&,+;=@$~]/g, '_') : fileName,
+  );
   if (file.exists && file.size === sizeBytes) return file;
   if (kept.exists) kept.delete();
   file.parentDirectory.create({ intermediates: true });

@@ -13,7 +13,7 @@ export function ChannelPicker({ integration, onClose }: { integration: Integrati
   const pick = useApiMutation('PATCH /integrations/:id', { onSuccess: onClose });
 
   return (
-    <Dialog visible title={t('pickChannel')} onClose={onClose} cancellable>
+    <Dialog visible waits title={t('pickChannel')} onClose={onClose} cancellable>
       <QueryState
         query={{ ...channels, data: channels.data?.items }}
         empty={<Text color="muted">{t('noChannels')}</Text>}
