@@ -153,6 +153,7 @@ test('9. a revoked link reads "This link is no longer active"', async () => {
 
 test('10. a save made offline is kept as a draft, and becomes a version after reconnecting', async () => {
   const ui = await openEditor(page, editor, project);
+  await expect(page.getByText('v3 · Saved')).toBeVisible();
   await page.context().setOffline(true);
   await addText(ui, 'Open daily');
   await ui.press('Save');

@@ -17,6 +17,8 @@ export function useOpenDraft(
   projectId: string,
   project: Project | undefined,
   newest: Version | undefined,
+  /** `project` has come from the server, and not from the device's cache. */
+  isFresh: boolean,
 ): boolean {
   const loaded = useDrafts((state) => state.userId !== undefined);
   const exists = useDrafts((state) => state.byProject[projectId] !== undefined);
@@ -24,7 +26,9 @@ export function useOpenDraft(
     const draft = state.byProject[projectId];
     return draft && newest && canMoveOn(draft, newest.number);
   });
+  const [synced, setSynced] = useState(false);
   const [caughtUp, setCaughtUp] = useState(false);
+  if (!caughtUp && synced && isFresh && newest && !outdated) setCaughtUp(true);
   const title = project?.title;
 
   useEffect(() => {
@@ -41,9 +45,9 @@ export function useOpenDraft(
   useEffect(() => {
     if (!exists) return;
     const catchUp = () => syncDraft(projectId, { fetchFirst: true });
-    // Waiting a moment for the other device's work spares the user a picture that changes under them.
+    // Waiting a moment for newer work spares the user a picture that changes under them.
     const patience = setTimeout(() => setCaughtUp(true), isOnline() ? patienceMs : 0);
-    void catchUp().then(() => setCaughtUp(true));
+    void catchUp().then(() => setSynced(true));
     const stopWatching = onOnlineChange((online) => online && catchUp());
     const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     return () => {

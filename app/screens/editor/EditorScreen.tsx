@@ -21,6 +21,7 @@ function useProjectAndVersion({ projectId, versionId }: Props['route']['params']
     project: project.data,
     version: version.data,
     gone,
+    isFresh: project.isFetchedAfterMount,
     awaited: gone || !project.data ? project : version,
   };
 }
@@ -44,7 +45,7 @@ function Editing({ route: { params }, navigation }: Props) {
   const { projectId, timeMs } = params;
   const loaded = useProjectAndVersion(params);
   const { project, version, gone } = loaded;
-  const first = useOpenDraft(projectId, project, version) && draftOf(projectId);
+  const first = useOpenDraft(projectId, project, version, loaded.isFresh) && draftOf(projectId);
   if (!first || gone) return <Opening loaded={loaded} onBack={navigation.goBack} />;
   return (
     <DraftEditor projectId={projectId} first={first} timeMs={timeMs} project={project} newest={version} />
