@@ -24,8 +24,15 @@ export const typedText = (min: number, max: number) =>
 export const typedLine = (min: number, max: number) =>
   typedText(min, max).overwrite((text) => text.replace(/\s*[\n\t]\s*/g, ' '));
 
-/** NFKC turns the full-width letters of a Japanese keyboard into plain ones. */
-export const emailAddress = z.string().normalize('NFKC').trim().toLowerCase().max(254).check(z.email());
+/** NFKC turns the full-width letters of a Japanese keyboard into plain ones. Mail apps copy `Name <address>`. */
+export const emailAddress = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((text) => /^[^<>]*<([^<>]+)>\s*$/.exec(text)?.[1] ?? text)
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
 
 export const personName = typedLine(1, limits.personNameLength);
 export const uuid = z.uuid();

@@ -115,6 +115,27 @@ test('a reply that was never begun does not turn the next note into one that rev
   await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('Will');
 });
 
+test('a team-only reply stays so when Reply is pressed again, here or in another thread', async ({
+  page,
+  server,
+  editor,
+}) => {
+  const { rin, feedback } = await reviewed(server, editor);
+  await rin.say('brighter here');
+  await rin.say('louder', { timeMs: 1000 });
+  await page.goto(feedback);
+  await page.getByText('brighter here', { exact: true }).click();
+  await button(page, 'Reply').click();
+  await page.getByText('Team only', { exact: true }).click();
+  await page.getByRole('textbox', { name: 'Reply' }).fill('Bill this extra');
+  await button(page, 'Reply').click();
+  await page.getByText('louder', { exact: true }).click();
+  await button(page, 'Reply').click();
+  await page.keyboard.press('Enter');
+  await expect(thread(page, 'louder')).toContainText('Bill this extra');
+  expect((await rin.read()).map(({ text }) => text)).toEqual(['brighter here', 'louder']);
+});
+
 test("another reviewer's comment reaches the Review page over its socket alone", async ({
   server,
   editor,

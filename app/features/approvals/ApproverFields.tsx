@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   member: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   guest: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  name: { flexGrow: 2, flexBasis: 100 },
-  email: { flexGrow: 3, flexBasis: 170 },
+  name: { flexGrow: 2, flexBasis: 160 },
+  email: { flexGrow: 3, flexBasis: 220 },
 });

@@ -17,6 +17,7 @@ const open = {
   verdict: null,
   hasCommented: true,
   openComments: [{ id: 'c1', timeMs: 12_000, text: 'brighter here' }],
+  approvedVersion: null,
   canDownload: false,
 };
 let bar;

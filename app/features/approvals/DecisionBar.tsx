@@ -28,7 +28,7 @@ export function DecisionBar({ deciding: { link, query, ask }, versionId, onShowV
       <RequestState
         link={link}
         request={request}
-        isOnScreen={request.versionId === versionId}
+        versionId={versionId}
         compact={compact}
         onShow={() => onShowVersion(request.versionId)}
         onAsk={(action) => ask(action, request)}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@components/Banner';
@@ -32,13 +32,15 @@ interface Props {
   error: ApiError | null;
   /** The mailed-code step, where the stage has one. */
   children?: ReactNode;
-  onSubmit: (note: string) => void;
+  note: string;
+  onNoteChange: (note: string) => void;
+  onSubmit: () => void;
   onClose: () => void;
 }
 
 const submitVariants = { approve: 'success', request_changes: 'primary', withdraw: 'danger' } as const;
 
-/** Keep it mounted: a note survives Cancel, so that its writer can look at the video again. */
+/** The caller holds the note, which survives Cancel so that its writer can look at the video again. */
 export function DecisionDialog({
   visible,
   action,
@@ -48,12 +50,13 @@ export function DecisionDialog({
   disabled,
   error,
   children,
+  note,
+  onNoteChange,
   onSubmit,
   onClose,
 }: Props) {
   const { t } = useTranslation('decision');
   const styles = useStyles();
-  const [notes, setNotes] = useState({ approve: '', request_changes: '', withdraw: '' });
   const { approverName, versionNumber: number, openComments } = request;
   const unsentTexts = unsent?.texts ?? [];
   const hasCommented = request.hasCommented || unsentTexts.length > 0;
@@ -74,7 +77,7 @@ export function DecisionDialog({
           label={t(`submit.${action}`, { number })}
           busy={busy}
           disabled={disabled}
-          onPress={() => onSubmit(notes[action])}
+          onPress={onSubmit}
           style={styles.submit}
         />,
       ]}
@@ -109,10 +112,10 @@ export function DecisionDialog({
           autoFocus={wantsChanges && !hasCommented}
           label={t(wantsChanges && !hasCommented ? 'whatToChange' : 'note')}
           hint={wantsChanges && request.hasCommented ? t('commentsGoAlong') : undefined}
-          error={error?.field === 'note' && !notes[action].trim() ? error.message : undefined}
+          error={error?.field === 'note' && !note.trim() ? error.message : undefined}
           maxLength={limits.noteLength}
-          value={notes[action]}
-          onChangeText={(note) => setNotes({ ...notes, [action]: note })}
+          value={note}
+          onChangeText={onNoteChange}
         />
       )}
       {children}

@@ -4,7 +4,7 @@ import type { Deciding } from './useDecision';
 
 /** Mount it once, outside of anything that hides when the keyboard opens. */
 export function DecisionPrompt({
-  deciding: { link, question, answer, code, setCode, close },
+  deciding: { link, question, answer, note, setNote, code, setCode, close },
 }: {
   deciding: Deciding;
 }) {
@@ -20,7 +20,9 @@ export function DecisionPrompt({
       busy={answer.isPending}
       disabled={request.needsCode && !code}
       error={answer.error}
-      onSubmit={(note) => answer.mutate({ ...question, note })}
+      note={note}
+      onNoteChange={setNote}
+      onSubmit={() => answer.mutate({ ...question, note })}
       onClose={close}
     >
       {request.needsCode && (

@@ -16,19 +16,29 @@ import { useApprovedFile } from './useApprovedFile';
 interface Props {
   link: PersonalLink;
   request: ApprovalRequest;
-  isOnScreen: boolean;
+  /** The version on screen. */
+  versionId: string;
   compact?: boolean;
   onShow: () => void;
   onAsk: (action: DecisionAction) => void;
 }
 
 /** The two buttons while the approver's decision is wanted, and otherwise what became of the request. */
-export function RequestState({ link, request, isOnScreen, compact, onShow, onAsk }: Props) {
+export function RequestState({ link, request, versionId, compact, onShow, onAsk }: Props) {
   const { t } = useTranslation('decision');
-  const { state, verdict, versionNumber: number, isAwaited, canDownload } = request;
+  const { state, verdict, versionNumber: number, isAwaited, canDownload, approvedVersion } = request;
   const download = useApprovedFile(link, request);
+  const done = { tone: 'success', icon: 'checkmark-circle' } as const;
+  const approved = approvedVersion && (
+    <Banner
+      {...done}
+      message={t('state.approved', { number: approvedVersion.number })}
+      action={canDownload ? download : undefined}
+    />
+  );
 
-  if (isAwaited && !isOnScreen) {
+  if (state === 'approved' || approvedVersion?.id === versionId) return approved;
+  if (isAwaited && request.versionId !== versionId) {
     return <Banner message={t('otherVersion', { number })} action={{ label: t('show'), onPress: onShow }} />;
   }
   if (isAwaited) {
@@ -39,7 +49,6 @@ export function RequestState({ link, request, isOnScreen, compact, onShow, onAsk
       </View>
     );
   }
-  const done = { tone: 'success', icon: 'checkmark-circle' } as const;
   switch (state) {
     case 'open': {
       const withdraw = { label: t('withdraw'), onPress: () => onAsk('withdraw') };
@@ -47,17 +56,13 @@ export function RequestState({ link, request, isOnScreen, compact, onShow, onAsk
     }
     case 'passed':
       return <Banner {...done} message={t(verdict ? 'state.passedByYou' : 'state.passed', { number })} />;
-    case 'approved':
-      return (
-        <Banner
-          {...done}
-          message={t('state.approved', { number })}
-          action={canDownload ? download : undefined}
-        />
-      );
     default: {
       const key = verdict?.decision === 'request_changes' ? 'changesByYou' : state;
-      return <Banner tone="neutral" icon="time-outline" message={t(`state.${key}`, { number })} />;
+      return (
+        (state === 'cancelled' && approved) || (
+          <Banner tone="neutral" icon="time-outline" message={t(`state.${key}`, { number })} />
+        )
+      );
     }
   }
 }

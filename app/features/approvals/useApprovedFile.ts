@@ -10,10 +10,10 @@ import { linkCall, type PersonalLink } from './linkCall';
 const askAgainMs = 1500;
 
 /** The download action. The file is asked for ahead, since browsers open an address only during a tap. */
-export function useApprovedFile(link: PersonalLink, { canDownload, versionId }: ApprovalRequest) {
+export function useApprovedFile(link: PersonalLink, { canDownload, approvedVersion }: ApprovalRequest) {
   const { t } = useTranslation('decision');
   const { data, error, refetch } = useQuery({
-    queryKey: ['approved file', link.linkToken, versionId],
+    queryKey: ['approved file', link.linkToken, approvedVersion?.id],
     queryFn: ({ signal }) => lightApi('POST /review/:token/approval/download', { ...linkCall(link), signal }),
     enabled: canDownload,
     refetchInterval: ({ state }) => !state.error && !state.data?.downloadUrl && askAgainMs,

@@ -1,8 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { showToast } from '@components/toast';
 import type { ApprovalRequest } from '@core/approvals/round.schema';
+import { limits } from '@core/limits';
+import { useKeptText } from '@data/useKeptText';
 import type { ApiError } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
+import { i18n } from '@i18n/i18n';
 import type { DecisionAction, Unsent } from './DecisionDialog';
 import { linkCall, type PersonalLink } from './linkCall';
 
@@ -32,6 +36,8 @@ export function useDecision(link: PersonalLink, isPersonal: boolean, bar: Commen
   const current = query.data?.request;
   const [asked, setAsked] = useState<Question>();
   const [code, setCode] = useState<string>();
+  // Fetching a mailed code takes people out of the page, which a phone may then reload.
+  const [note, setNote] = useKeptText(`note:${link.linkToken}:${asked?.request.versionId}:${asked?.action}`);
   const close = () => setAsked((question) => question && { ...question, visible: false });
 
   const answer = useMutation<unknown, ApiError, Question & { note: string }>({
@@ -46,9 +52,19 @@ export function useDecision(link: PersonalLink, isPersonal: boolean, bar: Commen
       return lightApi('POST /review/:token/decisions', {
         ...call,
         body: { ...body, decision: action, note },
+      }).catch(async (error: ApiError) => {
+        // A colleague's request ended the round first, and the editor needs this one's words as well.
+        if (error.code !== 'changes_requested' || action !== 'request_changes') throw error;
+        const text = [...note.trim()].slice(0, limits.commentLength).join('');
+        if (text)
+          await lightApi('POST /review/:token/comments', { ...call, body: { ...body, timeMs: 0, text } });
+        showToast(i18n.t('decision:joinedRequest'));
       });
     },
-    onSuccess: close,
+    onSuccess() {
+      setNote('');
+      close();
+    },
     onSettled: () => query.refetch(),
   });
 
@@ -58,6 +74,8 @@ export function useDecision(link: PersonalLink, isPersonal: boolean, bar: Commen
     question:
       asked && current?.versionId === asked.request.versionId ? { ...asked, request: current } : asked,
     answer,
+    note,
+    setNote,
     code,
     setCode,
     close,

@@ -1,11 +1,19 @@
 import { useEffect, useMemo } from 'react';
+import { showToast } from '@components/toast';
 import type { Stroke } from '@core/review/annotation.schema';
 import type { Comment } from '@core/review/comment.schema';
 import { reviewLimits } from '@core/review/reviewLimits';
 import { pointCount } from '@core/review/strokes';
 import type { Playback } from '@features/player/usePlayback';
+import { i18n } from '@i18n/i18n';
 import { newId } from '@utils/newId';
-import { createComposerStore, emptyComment, type CommentDraft, type Moment } from './composerStore';
+import {
+  createComposerStore,
+  emptyComment,
+  type CommentDraft,
+  type Moment,
+  type ReplyDraft,
+} from './composerStore';
 
 // Two screens that are open at once must write the same draft.
 const stores = new Map<string, ReturnType<typeof createComposerStore>>();
@@ -57,9 +65,14 @@ function createComposer(name: string, playback: Playback, versionId: string, ver
     undoStroke: () => write({ strokes: getState().comment.strokes.slice(0, -1) }),
     toggleDrawing() {
       const { drawing, comment } = getState();
+      const { moment, strokes } = comment;
       playback.pause();
-      if (comment.moment?.versionId === versionId) playback.seek(comment.moment.timeMs);
-      else if (comment.moment && !drawing) moveHere();
+      if (moment?.versionId === versionId) playback.seek(moment.timeMs);
+      else if (moment && !drawing) {
+        if (strokes.length > 0)
+          return showToast(i18n.t('review:draw.elsewhere', { number: moment.versionNumber }));
+        moveHere();
+      }
       setState({ drawing: !drawing });
     },
     /** A reply with no words yet ends on leaving its thread, lest the next note go to that thread's reviewers. */
@@ -67,13 +80,15 @@ function createComposer(name: string, playback: Playback, versionId: string, ver
       const { reply } = getState();
       if (reply && !reply.text && reply.parentId !== threadId) setState({ reply: undefined });
     },
-    replyTo({ id: parentId, versionId, authorName, text: quote }: Comment, teamOnly?: boolean) {
+    replyTo({ id: parentId, versionId, authorName, text: quote }: Comment, atFirst?: ReplyDraft['teamOnly']) {
       const { reply } = getState();
-      const id = reply?.parentId === parentId ? reply.id : newId();
+      if (reply?.parentId === parentId) return;
       const text = reply?.text ?? '';
+      // Words that were written for the team stay so in another thread.
+      const teamOnly = atFirst === undefined ? undefined : atFirst || (!!text && reply?.teamOnly !== false);
       setState({
         drawing: false,
-        reply: { id, text, parentId, versionId, toName: authorName, quote, teamOnly },
+        reply: { id: newId(), text, parentId, versionId, toName: authorName, quote, teamOnly },
       });
     },
   };

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { excerpt } from '@core/changes/change';
 import type { TeamComment } from '@core/review/comment.schema';
 import type { Thread } from '@core/review/threads';
 
@@ -33,7 +34,7 @@ export function useThreadFilter(threads: Thread<TeamComment>[], versionNumber: n
       ],
       ...names.map((name): [string, string, Test] => [
         `by ${name}`,
-        name,
+        excerpt(name, 20),
         ({ comment }) => comment.authorName === name,
       ]),
     ];

@@ -30,19 +30,23 @@ function openItem({ projectId, commentId }: Notice): void {
   });
 }
 
-function isAlreadyOnScreen({ projectId, commentId }: Notice): boolean {
+/** The name of the screen in front, if it is about the notice's project. */
+function screenOf({ projectId }: Notice): string | undefined {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
-  const params: { projectId?: string } | undefined = route?.name === 'Feedback' ? route.params : undefined;
-  return !!commentId && params?.projectId === projectId;
+  return route?.params && 'projectId' in route.params && route.params.projectId === projectId
+    ? route.name
+    : undefined;
 }
+
+const isAlreadyOnScreen = (notice: Notice) => !!notice.commentId && screenOf(notice) === 'Feedback';
 
 function toast(notices: Notice[]): void {
   const [notice] = notices;
   if (!notice) return;
   if (notices.length > 1)
     return showToast(i18n.t('notifications:inProjects', { count: notices.length }), { waits: true });
-  const characters = [...`${excerpt(notice.title)} · ${notice.body}`];
-  showToast(characters.slice(0, toastLength).join('') + (characters.length > toastLength ? '…' : ''), {
+  const words = screenOf(notice) ? notice.body : `${excerpt(notice.title)} · ${notice.body}`;
+  showToast(excerpt(words, toastLength), {
     waits: true,
     action: { label: i18n.t('notifications:show'), onPress: () => openItem(notice) },
   });

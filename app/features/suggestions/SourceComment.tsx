@@ -11,6 +11,8 @@ import { momentLabel } from '@features/comments/momentLabel';
 
 interface Props {
   comment: TeamComment;
+  /** They may take the request back, or argue against it. */
+  replies: TeamComment[];
   newestNumber: number;
   /** Why no card answers it. */
   reason?: string;
@@ -19,11 +21,15 @@ interface Props {
 
 const folded = { fromLength: 280, lines: 4 };
 
-export function SourceComment({ comment, newestNumber, reason, onPress }: Props) {
+export function SourceComment({ comment, replies, newestNumber, reason, onPress }: Props) {
   const { t } = useTranslation(['common', 'suggestions']);
   const styles = useStyles();
   const { authorName, versionNumber: number } = comment;
-  const byline = [authorName, momentLabel(comment), number !== newestNumber && t('versionShort', { number })];
+  const byline = [
+    authorName,
+    momentLabel(comment.shown),
+    number !== newestNumber && t('versionShort', { number }),
+  ];
   const [unfolded, setUnfolded] = useState(false);
   const isLong = comment.text.length > folded.fromLength;
   return (
@@ -38,6 +44,11 @@ export function SourceComment({ comment, newestNumber, reason, onPress }: Props)
             {byline.filter(Boolean).join(' · ')}
           </Text>
           <Text numberOfLines={isLong && !unfolded ? folded.lines : undefined}>{comment.text}</Text>
+          {replies.map((reply) => (
+            <Text key={reply.id} variant="caption" numberOfLines={2}>
+              {t('suggestions:reply', { name: reply.authorName, text: reply.text })}
+            </Text>
+          ))}
           {!!reason && (
             <Text variant="caption" color="warning">
               {reason}

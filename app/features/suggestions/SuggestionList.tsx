@@ -34,6 +34,7 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
         <SourceComment
           key={commentId}
           comment={comment}
+          replies={comments.filter(({ parentId }) => parentId === commentId)}
           newestNumber={board.video.number}
           reason={reason}
           onPress={onComment}

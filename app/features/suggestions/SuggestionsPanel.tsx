@@ -10,7 +10,7 @@ import type { SuggestionBoard } from '@core/api/suggestions.routes';
 import { useOnline } from '@data/connectivity';
 import { themedStyles } from '@design/theme';
 import { space } from '@design/tokens';
-import { SendVersionOffer } from '@features/sharing/SendVersionOffer';
+import { NewVersionOffer } from '@features/sharing/NewVersionOffer';
 import { ChangePlayer, type Showing } from './ChangePlayer';
 import { GenerateBar } from './GenerateBar';
 import { SuggestionList } from './SuggestionList';
@@ -43,7 +43,7 @@ function LoadedPanel({ projectId, onSeek, onApplied, stage, board }: Props & { b
   return (
     <View style={styles.fill}>
       {applied && (
-        <SendVersionOffer strip projectId={projectId} versionId={applied.id} versionNumber={applied.number} />
+        <NewVersionOffer projectId={projectId} versionId={applied.id} versionNumber={applied.number} />
       )}
       <SuggestionList
         board={board}

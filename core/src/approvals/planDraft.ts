@@ -47,3 +47,13 @@ export const withoutBlankRows = (stages: DraftStage[]): DraftStage[] =>
     const filled = stage.approvers.filter((approver) => !isBlankApprover(approver));
     return { ...stage, approvers: filled.length > 0 ? filled : [blankApprover] };
   });
+
+/** A stage that the draft puts ahead of one which the round has reached already, so that it cannot come first. */
+export function stageTooLate(
+  stages: DraftStage[],
+  round: { id: string; state: string }[],
+): DraftStage | undefined {
+  const isReached = (stage: DraftStage) =>
+    round.some(({ id, state }) => id === stage.id && state !== 'waiting');
+  return stages.find((stage, index) => !isReached(stage) && stages.slice(index).some(isReached));
+}

@@ -71,6 +71,10 @@ export const approvalRequestSchema = z.object({
   verdict: verdictSchema.nullable(),
   hasCommented: z.boolean(),
   openComments: z.array(z.object({ id: uuid, timeMs: z.int(), text: z.string() })),
-  canDownload: z.boolean(),
+  approvedVersion: z
+    .object({ id: uuid, number: z.int() })
+    .nullable()
+    .describe('The newest, of this round or an earlier one'),
+  canDownload: z.boolean().describe('The approved version'),
 });
 export type ApprovalRequest = z.input<typeof approvalRequestSchema>;

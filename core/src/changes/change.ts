@@ -12,9 +12,7 @@ export interface TimelineChange {
   endMs: number | null;
 }
 
-const quotedLength = 32;
-
-export function excerpt(text: string): string {
+export function excerpt(text: string, quotedLength = 32): string {
   const characters = [...text.replace(/\s+/g, ' ')];
   return characters.length > quotedLength
     ? `${characters.slice(0, quotedLength - 1).join('')}…`

@@ -47,6 +47,9 @@ async function presentRequest(db: Database, t: Translate, visit: Visit, round: R
   const { approvals, approver } = visit;
   const stage = reachedStageOf(round, approver.id);
   if (!stage) throw new HttpError(409, 'approvals:notAsked');
+  const approved = [round, ...roundsReaching(approvals, approver)].find(
+    ({ status }) => status === 'approved',
+  );
   const stageState = stage.state === 'open' ? 'open' : 'passed';
   return {
     approverName: nameOrDeleted(t, approver.name),
@@ -64,7 +67,8 @@ async function presentRequest(db: Database, t: Translate, visit: Visit, round: R
       .from(comments)
       .where(and(commentsOnLink(approver.linkId), isOpen))
       .orderBy(comments.timeMs),
-    canDownload: round.status === 'approved' && Boolean(approvals.plan?.allowDownload),
+    approvedVersion: approved ? { id: approved.versionId, number: approved.versionNumber } : null,
+    canDownload: Boolean(approved && approvals.plan?.allowDownload),
   } as const;
 }
 

@@ -20,6 +20,15 @@ function refuseProblems(stages: Parameters<typeof planProblems>[0]): void {
   throw new HttpError(400, `approvals:${code}`, { stage, name: name ?? '' }, { field });
 }
 
+/** Taking out a stage that the open round has yet to reach comes to the same as skipping it. */
+function refuseHiddenSkip({ approvals, actor }: Change, keptIds: (string | undefined)[]): void {
+  const dropped = openRoundOf(approvals)?.stages.find(
+    ({ id, state }) => state === 'waiting' && !keptIds.includes(id),
+  );
+  if (dropped && actor.actorUserId !== approvals.project.ownerId)
+    throw new HttpError(403, 'approvals:ownerDropsStage', { stage: dropped.name });
+}
+
 /** The stages without their people, who get entries of their own in the history. */
 function outline(
   t: Translate,
@@ -104,6 +113,7 @@ export async function setPlan(change: Change, sent: SentPlan, language: Language
     sentStages.push({ ...stage, id, approvers: await withAccountDetails(tx, projectId, stage.approvers) });
   }
   refuseProblems(sentStages);
+  refuseHiddenSkip(change, ids);
 
   const { allowDownload, timeZone } = sent;
   const [outlineBefore, detail] = [before, sentStages].map((stages) =>

@@ -4,13 +4,14 @@ import { and, eq, inArray, max, sql } from 'drizzle-orm';
 import { found } from '../core/errors';
 import type { Database } from '../data/database';
 import { prepared } from '../data/prepared';
+import { approvalPlans } from '../data/schema/approvals';
 import { versions, type VersionRow } from '../data/schema/projects';
 import { comments, linkVersions, shareLinks, type CommentRow } from '../data/schema/review';
 import type { LinkCaller, UserCaller } from '../http/guards';
 import type { Viewer } from '../http/tickets';
 import { frameUrl } from '../render/addresses';
 import type { Services } from '../services';
-import { unreadBy } from './visibility';
+import { isWrittenBy, unreadBy } from './visibility';
 
 /** Without `shownOn`, each comment is shown on its own version. */
 async function placed(
@@ -60,7 +61,9 @@ export async function presentToTeam(
       .where(eq(versions.projectId, projectId)),
   );
   const unreadIds = new Set(unread.map(({ id }) => id));
-  const labels = new Map(links.map(({ id, label }) => [id, label]));
+  const [plan] = await db.select().from(approvalPlans).where(eq(approvalPlans.projectId, projectId));
+  const stageNames = new Map(plan?.stages.map(({ id, name }) => [id, name]));
+  const labels = new Map(links.map(({ id, audienceId, label }) => [id, stageNames.get(audienceId) ?? label]));
   return (await placed(services, db, viewer, rows, shownOn)).map((comment) => ({
     ...comment,
     mine: comment.authorUserId === user.id,
@@ -92,7 +95,7 @@ export async function presentToReviewer(
   const sent = anyFixed ? await sentNumbers(db).execute({ linkId: link.id }) : [];
   return (await placed(services, db, viewer, rows, shownOn)).map((comment) => ({
     ...comment,
-    mine: comment.reviewerId === reviewer?.id,
+    mine: isWrittenBy(comment, link, reviewer),
     authorUserId: null,
     shareLinkId: comment.shareLinkId === link.id ? link.id : null,
     // To them a fix arrives with the first version that they are sent from then on.

@@ -21,12 +21,12 @@ export const openComments = (db: Database, projectId: string) =>
     .where(and(eq(comments.projectId, projectId), isOpen))
     .orderBy(comments.createdAt, comments.id);
 
-/** Records the version that did it. Comments that are gone or already resolved are passed over. */
+/** Records the version that did it, if any. Comments that are gone or already resolved are passed over. */
 export async function resolveComments(
   services: Services,
   tx: Database,
   ids: string[],
-  { projectId, number }: { projectId: string; number: number },
+  { projectId, number }: { projectId: string; number: number | null },
 ): Promise<void> {
   const changed = await tx
     .update(comments)

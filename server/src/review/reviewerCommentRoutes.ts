@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { requireSentVersion } from './links';
 import { presentToReviewer } from './presentComments';
 import { pageOfComments, upToVersion } from './readComments';
-import { visibleOn } from './visibility';
+import { isWrittenBy, visibleOn } from './visibility';
 import { addComment, deleteComment, lockComment, repostedComment, rewordComment } from './writeComments';
 
 const countEdit = (tx: Database, linkId: string) =>
@@ -18,7 +18,7 @@ const countEdit = (tx: Database, linkId: string) =>
 
 async function lockOwnComment(tx: Database, { link, reviewer }: CallerOf<'reviewer'>, id: string) {
   const comment = await lockComment(tx, id, visibleOn(link));
-  if (comment.reviewerId !== reviewer.id) throw new HttpError(403, 'review:not_your_comment');
+  if (!isWrittenBy(comment, link, reviewer)) throw new HttpError(403, 'review:not_your_comment');
   await countEdit(tx, link.id);
   return comment;
 }

@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { newestSentVersion } from './links';
 import { presentToReviewer } from './presentComments';
 import { pageOfComments } from './readComments';
-import { visibleOn } from './visibility';
+import { isWrittenBy, visibleOn } from './visibility';
 
 const longestPushedThread = 50;
 
@@ -27,13 +27,16 @@ export const threadReader =
 
     const visitor = { link, reviewer: undefined, viewer: linkViewer(link, origin) };
     const thread = (await presentToReviewer(services, db, visitor, items, shownOn)).map((comment) => ({
-      authorId: comment.reviewerId,
-      comment: z.encode(commentSchema, comment),
+      comment,
+      encoded: z.encode(commentSchema, comment),
     }));
     return (reviewer) => ({
       type: 'review.thread',
       versionId: shownOn.id,
       threadId,
-      comments: thread.map(({ authorId, comment }) => ({ ...comment, mine: authorId === reviewer.id })),
+      comments: thread.map(({ comment, encoded }) => ({
+        ...encoded,
+        mine: isWrittenBy(comment, link, reviewer),
+      })),
     });
   };

@@ -6,7 +6,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { found, HttpError } from '../core/errors';
 import type { Database } from '../data/database';
 import type { VersionRow } from '../data/schema/projects';
-import { comments, shareLinks, type CommentRow } from '../data/schema/review';
+import { commentReads, comments, shareLinks, type CommentRow } from '../data/schema/review';
 import { loadVersion } from '../projects/versionLog';
 import type { Services } from '../services';
 import { mailReply } from './reviewerMail';
@@ -73,6 +73,12 @@ const contentOf = ({ text, annotation }: NewComment) => ({
   annotation: annotation?.strokes.length ? annotation : null,
 });
 
+/** New words are a new request, which nobody has read or dealt with. Returns the columns to set. */
+async function askAnew(tx: Database, { id }: CommentRow) {
+  await tx.delete(commentReads).where(eq(commentReads.commentId, id));
+  return { editedAt: new Date(), resolved: false, resolvedInNumber: null };
+}
+
 /** After a lost answer, the author sends the same id again, perhaps having gone on writing. */
 export async function repostedComment(services: Services, tx: Database, posting: Posting) {
   const { version, audienceId, author, body } = posting;
@@ -99,7 +105,7 @@ export async function repostedComment(services: Services, tx: Database, posting:
   const comment = found(
     await tx
       .update(comments)
-      .set({ ...changes, ...(isReworded && { editedAt: new Date() }) })
+      .set({ ...changes, ...(isReworded && (await askAnew(tx, before))) })
       .where(eq(comments.id, before.id))
       .returning(),
   );
@@ -149,7 +155,7 @@ export async function rewordComment(services: Services, tx: Database, comment: C
   if (text === comment.text) return comment;
   const changed = await tx
     .update(comments)
-    .set({ text, editedAt: new Date() })
+    .set({ text, ...(await askAnew(tx, comment)) })
     .where(eq(comments.id, comment.id))
     .returning();
   await announceCommentChange(services, tx, changed);

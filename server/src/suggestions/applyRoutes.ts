@@ -41,7 +41,7 @@ export function applyRoutes(router: Router, services: Services): void {
 
   router.transact('POST /projects/:id/suggestions/apply', async ({ tx, projectId, user, viewer, t }) => {
     const after = await lockNewestVersion(tx, projectId);
-    const { cards, taken, timeline } = await pendingBatch(tx, after);
+    const { cards, taken, timeline, conflicts } = await pendingBatch(tx, after);
     const note = noteOf(diffTimelines(after.timeline, timeline).map((change) => describeChange(change, t)));
     const version = await appendVersion(services, tx, {
       after,
@@ -64,7 +64,17 @@ export function applyRoutes(router: Router, services: Services): void {
       .filter((card) => card.status !== 'rejected' && !taken.includes(card))
       .flatMap(({ commentIds }) => commentIds);
     const answered = taken.flatMap(({ commentIds }) => commentIds).filter((id) => !undecided.includes(id));
-    await resolveComments(services, tx, answered, version);
+    const carriedOut = taken
+      .filter((card) => !conflicts.some(({ overruledId }) => overruledId === card.id))
+      .flatMap(({ commentIds }) => commentIds);
+    await resolveComments(
+      services,
+      tx,
+      answered.filter((id) => carriedOut.includes(id)),
+      version,
+    );
+    // Those that lost a conflict are settled too, but no version did what they ask.
+    await resolveComments(services, tx, answered, { projectId, number: null });
     await announceSuggestions(services, tx, projectId);
     return presentVersion(services, viewer, version, user.displayName);
   });

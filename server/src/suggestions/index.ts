@@ -7,7 +7,8 @@ import { decisionRoutes } from './decisionRoutes';
 import { LanguageModel } from './model/languageModel';
 import { openScene } from './openScenes';
 import { runRoutes } from './runRoutes';
-import { continueRun, runQueue } from './runs';
+import { announceSuggestions, continueRun, runQueue } from './runs';
+import { withdrawOutdated } from './withdrawOutdated';
 
 const readAheadQueue = defineQueue<{ commentId: string }>('suggestion-read-ahead', { retryLimit: 0 });
 
@@ -32,7 +33,9 @@ export const suggestions: Capability = (services) => {
       });
     },
 
-    async onEvent(tx, { type, itemId }) {
+    async onEvent(tx, { type, projectId, itemId }) {
+      if (type === 'comment.updated' && itemId && (await withdrawOutdated(tx, projectId, itemId)))
+        await announceSuggestions(services, tx, projectId);
       if (type === 'comment.created' && itemId && (await readModelStates(tx)).language.status === 'ready')
         await jobs.enqueue(tx, readAheadQueue, { commentId: itemId });
     },

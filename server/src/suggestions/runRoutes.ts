@@ -1,5 +1,5 @@
 import { canvasRatio } from '@core/timeline/canvas';
-import { desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray, or } from 'drizzle-orm';
 import { notFound } from '../core/errors';
 import type { Database } from '../data/database';
 import { comments } from '../data/schema/review';
@@ -60,7 +60,11 @@ export function runRoutes(router: Router, services: Services): void {
       ...cards.flatMap(({ commentIds }) => commentIds),
       ...needsPerson.map(({ commentId }) => commentId),
     ];
-    const shown = await db.select().from(comments).where(inArray(comments.id, shownIds));
+    const shown = await db
+      .select()
+      .from(comments)
+      .where(or(inArray(comments.id, shownIds), inArray(comments.parentId, shownIds)))
+      .orderBy(comments.createdAt);
     return {
       items: await presentCards(services, db, call, newest, cards),
       nextCursor: null,

@@ -129,7 +129,8 @@ export async function continueRun(services: Services, model: LanguageModel, runI
       };
       await db.transaction(async (tx) => {
         const newest = await lockNewestVersion(tx, run.projectId);
-        if (reading && (await openScene(tx, commentId))) await recordReadings(tx, runId, newest, [reading]);
+        if (reading && (await openScene(tx, commentId))?.text === reading.scene.text)
+          await recordReadings(tx, runId, newest, [reading]);
         const waitingIds = run.waitingIds.slice(index + 1);
         await tx
           .update(suggestionRuns)

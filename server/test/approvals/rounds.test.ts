@@ -211,7 +211,7 @@ test('requesting changes takes a note or a comment, and open comments are listed
   await Rin.comment(version, 'Brighter');
   expect((await Rin.request()).openComments.map(({ text }) => text)).toEqual(['Brighter']);
   expect((await Rin.reject(version)).body.state).toBe('changes_requested');
-  expect(refusalOf(await Kai.approve(version))).toEqual([409, 'changesRequested']);
+  expect(refusalOf(await Kai.approve(version))).toEqual([409, 'changes_requested']);
 });
 
 test('a request for changes that is only a note becomes one open comment', async () => {
@@ -262,13 +262,45 @@ test('a cancelled round takes no decisions, and can be started afresh', async ()
   expect((await people.Rin.approve(version)).status).toBe(409);
 });
 
+test('an approved version stays in sight after a later round is cancelled', async () => {
+  const { project, version, people, request } = await inReview(server, editor, [twoStages[1]], {
+    allowDownload: true,
+  });
+  for (const person of Object.values(people)) await person.approve(version);
+  const second = await edited(version);
+  await request(second);
+  await editor.post(`/versions/${second.id}/approval/cancel`);
+  expect(await people.Rin.request()).toMatchObject({
+    state: 'cancelled',
+    approvedVersion: { number: 1 },
+    canDownload: true,
+  });
+  expect((await editor.get(`/projects/${project.id}`)).approval).toMatchObject({
+    state: 'none',
+    versionNumber: 1,
+  });
+});
+
+test("an approver's comments are theirs in another browser, and Feedback names their stage", async () => {
+  const { version, people } = await inReview(server, editor, twoStages);
+  const { id } = await people.Sam.comment(version, 'Brighter');
+  const reword = async (name) => {
+    const { client, path } = await visit(server, people.Sam, name);
+    return (await client.call('PATCH', `${path}/comments/${id}`, { text: `By ${name}` })).status;
+  };
+  expect([await reword('Sam'), await reword('A colleague')]).toEqual([200, 403]);
+  expect(await editor.get(`/comments/${id}`)).toMatchObject({ text: 'By Sam', linkLabel: 'Supervisor' });
+});
+
 test('only the owner skips, and only with a reason', async () => {
   const { project, version, plan, people, history } = await inReview(server, editor, twoStages);
+  const withoutClient = { stages: [twoStages[0]] };
   const member = await server.signIn();
   await addMember(server, project, member);
   const skip = (client, reason) =>
     client.call('POST', `/versions/${version.id}/approval/skip`, { stageId: plan.stages[0].id, reason });
   expect([(await skip(member, 'Away')).status, (await skip(editor, ' ')).status]).toEqual([403, 400]);
+  expect((await member.call('PUT', `/projects/${project.id}/approval-plan`, withoutClient)).status).toBe(403);
   await skip(editor, 'Sam is on leave');
   expect(await people.Rin.versionNumbers()).toEqual([1]);
   expect((await history()).at(-2)).toMatchObject({

@@ -187,3 +187,33 @@ test('strangers see no run and decide on no card', async () => {
   await expect(stranger.get(`/suggestion-runs/${run.id}`)).rejects.toThrow(': 404 ');
   await expect(stranger.post(`/suggestions/${run.suggestions[0].id}/approve`)).rejects.toThrow(': 404 ');
 });
+
+test('a comment whose card lost a conflict is resolved, but not as done in that version', async () => {
+  const video = await promo(editor);
+  const comments = [
+    await video.comment(1000, 'make the title red'),
+    await video.comment(1100, 'make the title yellow'),
+  ];
+  await video.approve((await video.generate()).suggestions);
+  const { number } = await video.apply();
+  expect(await Promise.all(comments.map(({ id }) => editor.get(`/comments/${id}`)))).toMatchObject([
+    { resolved: true, resolvedInNumber: null },
+    { resolved: true, resolvedInNumber: number },
+  ]);
+});
+
+test('rewording a comment takes back the cards that only it asked for, and reopens it once it was done', async () => {
+  const video = await promo(editor);
+  const changed = await video.comment(1000, 'too dark, and the music is too loud');
+  const steady = await video.comment(2000, 'music is too loud');
+  await video.approve((await video.generate()).suggestions);
+  await editor.patch(`/comments/${changed.id}`, { text: 'too bright' });
+  expect((await video.board()).items).toMatchObject([{ commentIds: [steady.id], status: 'approved' }]);
+
+  await video.approve((await video.generate()).suggestions);
+  expect((await video.apply()).timeline.clips[0].color.brightness).toBeLessThan(0);
+  expect(await editor.patch(`/comments/${changed.id}`, { text: 'still too bright' })).toMatchObject({
+    resolved: false,
+    resolvedInNumber: null,
+  });
+});

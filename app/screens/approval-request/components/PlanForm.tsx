@@ -39,11 +39,17 @@ export function PlanForm({ project, approval, onLeave }: Props) {
   const splice = (index: number, count: number, ...added: DraftStage[]) =>
     setStages([...stages.slice(0, index), ...added, ...stages.slice(index + count)]);
 
+  // The field may be out of view, so the footer says where it is.
+  const [field = '', problem] = [...errors][0] ?? [];
+  const faulty = Number(field.split('.')[1] ?? 0);
   const footer = (
     <>
-      {errors.size > 0 && (
+      {!!problem && (
         <Text role="alert" color="danger" center>
-          {t('problem.check')}
+          {t('problem.check', {
+            stage: stages[faulty]?.name.trim() || t('request.stageNumber', { number: faulty + 1 }),
+            problem,
+          })}
         </Text>
       )}
       <Button

@@ -5,7 +5,13 @@ import { confirm } from '@components/confirm';
 import { showToast } from '@components/toast';
 import type { ProjectApproval } from '@core/api/approvals.routes';
 import type { Project } from '@core/api/projects.routes';
-import { blankStage, draftOfStage, withoutBlankRows, type DraftStage } from '@core/approvals/planDraft';
+import {
+  blankStage,
+  draftOfStage,
+  stageTooLate,
+  withoutBlankRows,
+  type DraftStage,
+} from '@core/approvals/planDraft';
 import { useApiMutation } from '@features/api/hooks';
 import { isOverdue } from '@features/approvals/formatDue';
 import { planErrors } from '@features/approvals/planErrors';
@@ -50,36 +56,51 @@ export function usePlanForm(project: Project, approval: ProjectApproval, onLeave
   }, [isDone, onLeave]);
 
   const saving = useApiMutation('PUT /projects/:id/approval-plan');
-  const starting = useApiMutation('POST /versions/:id/approval', {
-    onSuccess() {
-      showToast(t('request.sent', { number: project.currentVersionNumber }));
-      setDone(true);
-    },
-  });
+  const starting = useApiMutation('POST /versions/:id/approval');
+  const cancelling = useApiMutation('POST /versions/:id/approval/cancel');
+  const busy = saving.isPending || starting.isPending || cancelling.isPending;
 
-  function submit(then: 'request' | 'leave') {
-    if (saving.isPending || starting.isPending) return;
+  function save(stages: DraftStage[], requested?: { id: string; number: number }) {
+    function finish() {
+      showToast(requested ? t('request.sent', { number: requested.number }) : t('request.saved'));
+      setDone(true);
+    }
+    saving.mutate(
+      { params: { id: project.id }, body: { ...draft, stages, timeZone: deviceTimeZone() } },
+      {
+        onSuccess: () =>
+          requested ? starting.mutate({ params: { id: requested.id } }, { onSuccess: finish }) : finish(),
+      },
+    );
+  }
+
+  async function submit(then: 'request' | 'leave') {
+    if (busy) return;
     const stages = withoutBlankRows(draft.stages);
     const isValid = planErrors(stages).size === 0;
     setDraft({ ...draft, stages });
     setShowsErrors(!isValid);
     if (!isValid) return;
-    saving.mutate(
-      { params: { id: project.id }, body: { ...draft, stages, timeZone: deviceTimeZone() } },
-      {
-        onSuccess() {
-          if (then === 'request') return starting.mutate({ params: { id: project.currentVersionId } });
-          showToast(t('request.saved'));
-          setDone(true);
-        },
-      },
-    );
+    if (then === 'request')
+      return save(stages, { id: project.currentVersionId, number: project.currentVersionNumber });
+
+    const { round } = approval;
+    const late = round?.status === 'pending' && stageTooLate(stages, round.stages);
+    if (!late) return save(stages);
+    const { versionId: id, versionNumber: number } = round;
+    const question = {
+      title: t('request.restartTitle'),
+      message: t('request.restartHint', { stage: late.name, number }),
+      confirmLabel: t('request.restart'),
+    };
+    if (await confirm(question))
+      cancelling.mutate({ params: { id } }, { onSuccess: () => save(stages, { id, number }) });
   }
 
   return {
     ...draft,
     errors: showsErrors ? planErrors(draft.stages) : new Map<string, string>(),
-    busy: saving.isPending || starting.isPending,
+    busy,
     setStages: (stages: DraftStage[]) => setDraft({ ...draft, stages }),
     setAllowDownload: (allowDownload: boolean) => setDraft({ ...draft, allowDownload }),
     submit,

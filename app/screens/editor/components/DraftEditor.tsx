@@ -14,7 +14,7 @@ import { useIsWide } from '@design/useIsWide';
 import { ProjectStatusLine } from '@features/approvals/ProjectStatusLine';
 import { useDrafts, type StoredDraft } from '@features/drafts/draftStore';
 import { useAppNavigation } from '@features/routing/routes';
-import { SendVersionOffer } from '@features/sharing/SendVersionOffer';
+import { NewVersionOffer } from '@features/sharing/NewVersionOffer';
 import { SessionContext } from '../editorContext';
 import { useDraftLink } from '../hooks/useDraftLink';
 import { useEditorKeys } from '../hooks/useEditorKeys';
@@ -98,8 +98,7 @@ export function DraftEditor({ projectId, timeMs, project, newest, ...props }: Pr
           />
         )}
         {state === 'saved' && base.id !== first.base.id && (
-          <SendVersionOffer
-            strip
+          <NewVersionOffer
             key={base.id}
             projectId={projectId}
             versionId={base.id}

@@ -14,12 +14,12 @@ import { StageStep } from './StageStep';
 /** Who has to say yes, who has, and to which version. */
 export function ApprovalPanel({
   project,
-  approval: { round, plan },
+  approval: { round, plan, versions },
 }: {
   project: Project;
   approval: ProjectApproval;
 }) {
-  const { t } = useTranslation('project');
+  const { t } = useTranslation(['project', 'approvals']);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const title = (
@@ -47,6 +47,7 @@ export function ApprovalPanel({
     );
   }
   const inPlan = plan.stages.flatMap(({ approvers }) => approvers.map(({ id }) => id));
+  const approved = round.status !== 'approved' && versions.find(({ status }) => status === 'approved');
   const about = [
     t('approval.round', { version: round.versionNumber, round: round.number }),
     round.status === 'cancelled' && t('approval.cancelled'),
@@ -71,6 +72,11 @@ export function ApprovalPanel({
           {round.versionId !== project.currentVersionId && (
             <Text variant="caption" color="warning">
               {t('approval.editedSince', { number: project.currentVersionNumber })}
+            </Text>
+          )}
+          {approved && (
+            <Text variant="caption" color="muted">
+              {t('approvals:notice.notCurrent', { number: approved.number })}
             </Text>
           )}
         </View>

@@ -12,6 +12,8 @@ export function MemberDecision({ round, approver }: { round: RoundView; approver
     decision: 'approve',
     visible: false,
   });
+  const [notes, setNotes] = useState({ approve: '', request_changes: '' });
+  const note = notes[decision];
   const close = () => setQuestion({ decision, visible: false });
   const deciding = useApiMutation('POST /versions/:id/decisions', { silent: true, onSuccess: close });
   const comments =
@@ -37,7 +39,9 @@ export function MemberDecision({ round, approver }: { round: RoundView; approver
         }}
         busy={deciding.isPending}
         error={deciding.error}
-        onSubmit={(note) => deciding.mutate({ params, body: { approverId: approver.id, decision, note } })}
+        note={note}
+        onNoteChange={(typed) => setNotes({ ...notes, [decision]: typed })}
+        onSubmit={() => deciding.mutate({ params, body: { approverId: approver.id, decision, note } })}
         onClose={close}
       />
     </>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@components/Icon';
 import { PullUpPanel } from '@components/PullUpPanel';
 import { Text } from '@components/Text';
+import { excerpt } from '@core/changes/change';
 import type { Comment } from '@core/review/comment.schema';
 import { themedStyles } from '@design/theme';
 import { opacity, size, space } from '@design/tokens';
@@ -57,7 +58,7 @@ export function ListDock({
       <Icon name="chatbubble-outline" size={19} color="muted" />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={1}>
-          {selected ? `${selected.authorName} · ${momentLabel(selected.shown)}  ` : `${count}  `}
+          {selected ? `${excerpt(selected.authorName, 12)} · ${momentLabel(selected.shown)}  ` : `${count}  `}
           <Text color={selected ? 'text' : 'accent'}>{selected ? selected.text : changesLine}</Text>
         </Text>
       </View>

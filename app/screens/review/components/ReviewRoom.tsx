@@ -97,7 +97,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
     setSelectedId(parentId ?? id);
   }
 
-  const showsList = listOpen ?? (layout.listFits || since !== undefined);
+  const showsList = listOpen ?? (layout.listFits || (since !== undefined && !layout.short));
   function showVersion(id: string) {
     // An open list stays open, and a closed one opens for a version with changes.
     setListOpen(showsList || undefined);
@@ -110,6 +110,8 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
 
   const link = { linkToken: call.params.token, reviewerToken: call.token ?? '', server: call.origin };
   const deciding = useDecision(link, review.personalFor !== null, useCommentInBar(composer, post));
+  const request = deciding.query.data?.request;
+  const decisionPointsOn = request?.isAwaited && request.approvedVersion?.id !== version.id;
   const decisionInHeader = layout.sideBySide && !layout.low;
   const stageOnly = !layout.sideBySide && (drawing || layout.cramped);
   const decision = review.personalFor !== null && (
@@ -166,7 +168,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
     <Screen scroll={false} fullWidth>
       <View role="main" style={styles.fill} onLayout={layout.onLayout}>
         <View style={(layout.low || layout.cramped) && styles.hidden}>{!layout.low && header}</View>
-        {version.id !== newest.id && !stageOnly && (
+        {version.id !== newest.id && !stageOnly && !decisionPointsOn && (
           <Banner
             strip
             message={t('versions.newer', { number: newest.number })}
@@ -179,6 +181,7 @@ export default function ReviewRoom({ review, reviewer, newest, call, onBack }: P
               playback={playback}
               version={version}
               compared={compared && difference && { version: compared, spans: difference.sync }}
+              selected={selected}
               inviting={!drawing && !selected}
               pins={pins}
               bands={changed.bands}

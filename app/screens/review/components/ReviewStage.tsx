@@ -2,10 +2,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/Text';
+import type { Comment } from '@core/review/comment.schema';
 import type { SentVersion } from '@core/review/link.schema';
 import { olderTimeAt, type SharedSpan } from '@core/review/sharedFootage';
 import { themedStyles } from '@design/theme';
 import { radius, space } from '@design/tokens';
+import { CommentDrawing } from '@features/comments/CommentLayer';
 import { thumbnailsOf } from '@features/comments/marks';
 import { StreamPlayer } from '@features/player/StreamPlayer';
 import type { ScrubberMarks } from '@features/player/transport/marks';
@@ -23,6 +25,7 @@ interface Props extends Omit<ScrubberMarks, 'thumbnailAt'> {
   version: SentVersion;
   /** An older version to play beside it. */
   compared?: Comparison;
+  selected: Comment | undefined;
   inviting: boolean;
   children: ReactNode;
 }
@@ -36,13 +39,19 @@ function VersionTag({ number }: { number: number }) {
   );
 }
 
-function OlderPlayer({ leader, version, spans }: Comparison & { leader: Playback }) {
+function OlderPlayer({
+  leader,
+  version,
+  spans,
+  selected,
+}: Comparison & Pick<Props, 'selected'> & { leader: Playback }) {
   const { t } = useTranslation('review');
   const styles = useStyles();
   const playback = useFollowingPlayback(leader, spans);
   const isNewFootage = usePlaybackValue(leader, ({ timeMs }) => olderTimeAt(spans, timeMs) === undefined);
   return (
     <StreamPlayer playback={playback} source={version} controls={false}>
+      {selected?.versionId === version.id && <CommentDrawing playback={leader} comment={selected} />}
       {isNewFootage && (
         <View style={[StyleSheet.absoluteFill, styles.missing]}>
           <Text color="onStage" center>
@@ -56,7 +65,7 @@ function OlderPlayer({ leader, version, spans }: Comparison & { leader: Playback
 }
 
 /** The player, or two in step under one bar, arranged whichever way gives the larger pictures. */
-export function ReviewStage({ playback, version, compared, inviting, children, ...marks }: Props) {
+export function ReviewStage({ playback, version, compared, selected, inviting, children, ...marks }: Props) {
   const styles = useStyles();
   const [roomRatio, setRoomRatio] = useState(1);
   const thumbnailAt = useMemo(() => thumbnailsOf(version.streamUrl), [version.streamUrl]);
@@ -66,7 +75,7 @@ export function ReviewStage({ playback, version, compared, inviting, children, .
         style={[styles.pair, roomRatio > version.ratio && styles.sideBySide]}
         onLayout={({ nativeEvent: { layout } }) => setRoomRatio(layout.width / layout.height)}
       >
-        {compared && <OlderPlayer leader={playback} {...compared} />}
+        {compared && <OlderPlayer leader={playback} selected={selected} {...compared} />}
         <StreamPlayer
           playback={playback}
           source={version}

@@ -5,6 +5,7 @@ import { useSideBySide } from '@design/useSideBySide';
 
 /** Below this the keyboard is open, and only the stage and the input bar fit. */
 const crampedHeight = 440;
+const shortHeight = 600;
 /** The header, the transport bar and the input bar. */
 const barsHeight = 200;
 const usefulListHeight = 220;
@@ -26,6 +27,8 @@ export function useRoomLayout(ratio: number, comparing: boolean) {
     /** A phone on its side: the stage takes the whole height, and the header moves over the list. */
     low: sideBySide && height < crampedHeight + 60,
     cramped: !sideBySide && height < crampedHeight,
+    /** An open list would leave an upright video the size of a stamp. */
+    short: height < shortHeight,
     sideWidth: Math.min(size.sidePanel, Math.max(320, window.width * 0.4)),
     /** A wide video leaves room for the list without shrinking. */
     listFits: spareHeight >= usefulListHeight,
