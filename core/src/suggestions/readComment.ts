@@ -33,5 +33,7 @@ export async function readComment(given: Scene, models: Models): Promise<Comment
     const second = await intentFor(runnerUp, scene, phrases, models);
     if (givesCards(second)) return { intents: second, beyondTools };
   }
-  return { intents, beyondTools, droppedCount };
+  // The models see only words, and beside an arrow those may be no more than "like so".
+  const drawn = phrases.intents.filter((intent) => intent.change === 'move' && intent.to === 'as drawn');
+  return { intents: requests.length === 0 && !beyondTools ? drawn : intents, beyondTools, droppedCount };
 }

@@ -75,6 +75,7 @@ test.each([
   ['text retime', 'in at 0:08, out at 0:14 please', { startMs: 8000, endMs: 14_000 }],
   ['text retime', 'Start this at exactly 8 seconds', { startMs: 8000, endMs: 11_000 }],
   ['text retime', '12秒ちょうどで消えるように', { startMs: 7000, endMs: 12_000 }],
+  ['text later', 'the van arrives at 0:09 so this should wait until then', { startMs: 9000 }],
   ['text shorter', 'Three seconds is plenty', { endMs: 10_000 }],
 ])('%s: "%s" gives the amount that it names', async (label, text, wanted) => {
   const title = { ...timeline.texts[0], startMs: 7000, endMs: 11_000, sizePt: 100 };
@@ -108,6 +109,33 @@ test.each([
   };
   const { proposals } = propose(readPhrases(scene).intents, scene, scene.timeline, () => 'new');
   expect(proposals).toMatchObject([{ patch: { field: 'content', value } }]);
+});
+
+test('an arrow from a text moves it, though its words ask for nothing', async () => {
+  const title = { ...timeline.texts[0], startMs: 0, endMs: 4000, x: 0.5, y: 0.2 };
+  const annotation = {
+    strokes: [
+      {
+        points: [
+          [0.5, 0.2],
+          [0.5, 0.7],
+        ],
+      },
+    ],
+  };
+  const scene = {
+    text: 'Like so.',
+    timeMs: 2000,
+    annotation,
+    timeline: { ...timeline, texts: [title] },
+    spelling,
+  };
+  const { intents } = await readComment(scene, {
+    label: async () => ({ shares: { 'none keep': 1 }, several: 0 }),
+  });
+  expect(propose(intents, scene, scene.timeline, () => 'new').proposals).toMatchObject([
+    { patch: { field: 'y', value: 0.7 } },
+  ]);
 });
 
 test.each(['Die Musik ist zu laut', '음악이 너무 시끄러워요'])('"%s" is left to a person', async (text) => {

@@ -5,7 +5,7 @@ import { textsInView, type Scene } from '../scene';
 import { findSpeech } from '../targets/findSpeech';
 import { findTexts } from '../targets/findTexts';
 import { piecesOf } from '../targets/mentions';
-import { editDistance, findAll, fold } from '../words/terms';
+import { editDistance, findAll, fold, quotationsIn } from '../words/terms';
 import { correctedValue } from '../words/values';
 import type { Request } from './chooseLabels';
 import type { Models } from './models.types';
@@ -87,6 +87,17 @@ export async function wordedIntent(
   const agreeing = read.filter(
     (intent) => intent.change === change && (intent.about === about || !isGuess(intent)),
   );
+  // In "should say Priya", one bare word replaces a part of the line far more often than all of it.
+  const isFragment = (intent: Intent) =>
+    intent.change === 'reword' &&
+    !intent.old &&
+    !intent.appends &&
+    !intent.new.includes(' ') &&
+    quotationsIn(fold(scene.text)).length === 0;
+  if (agreeing.length === 1 && agreeing.every(isFragment)) {
+    const corrected = await correction(request, scene, models);
+    if (corrected.length > 0) return corrected;
+  }
   if (agreeing.length > 0)
     return agreeing.map((intent) =>
       intent.change === 'reword' && intent.old ? intent : { ...intent, about },

@@ -7,7 +7,7 @@ import type { Intent, IntentAbout } from '../intent';
 import { targetOf } from '../patch';
 import type { Scene } from '../scene';
 import { findClip } from '../targets/findClip';
-import { decibelsIn, factorIn, percentIn, stepsIn } from '../words/amounts';
+import { bareLevelIn, decibelsIn, factorIn, percentIn, stepsIn } from '../words/amounts';
 import { wordsOf } from './wordsOf';
 import { fold, terms } from '../words/terms';
 import { theStart } from '../words/times';
@@ -54,7 +54,10 @@ export function proposeForPicture(intent: IntentAbout<'picture'>, scene: Scene):
   const { color } = scene.timeline;
   if (
     field === 'saturation' &&
-    terms('black (?:and|&) white|b ?[&/] ?w|monochrome|gr[ae]yscale', '白黒|モノクロ|モノトーン').test(said)
+    terms(
+      'black (?:and|&) white|b ?[&/] ?w|monochrome|gr[ae]yscale|(?:all (?:of )?the|every bit of) colou?r (?:out|from)',
+      '白黒|モノクロ|モノトーン',
+    ).test(said)
   )
     return [
       {
@@ -75,7 +78,7 @@ function proposeVolume(targetId: string, intent: Intent, timeline: Timeline, max
   if (intent.change === 'remove') return [{ patch, exact: true }];
   const now = Number(targetOf(timeline, patch)?.values.volume);
   const louder = intent.change === 'louder';
-  const [percent, factor] = [percentIn(said), factorIn(said)];
+  const [percent, factor] = [percentIn(said) ?? bareLevelIn(said), factorIn(said)];
   // One step is 4 dB, which everyone hears.
   const decibels = decibelsIn(said);
   const ratio = 10 ** (((louder ? 1 : -1) * (decibels ?? 4 * stepsIn(said))) / 20);

@@ -36,11 +36,12 @@ function timesFrom(time: SaidTime, { change, now, said }: Retiming): Partial<Spa
       /more|extra|another/.test(said.slice(time.start, time.end)) ||
       comparative.test(after));
   const ofEnd = change === 'longer' || change === 'shorter';
+  const waits = waiting.test(before) || (change === 'later' && /\bwait|待/.test(said));
   if (
     !isDifference &&
     (isDeadline || isMoment(time, said) || /^(?:目|あたり|頃)?(?:の|に(?!し))/.test(after))
   )
-    return !waiting.test(before) && (ofEnd || ending.test(said)) ? { endMs: time.ms } : { startMs: time.ms };
+    return !waits && (ofEnd || ending.test(said)) ? { endMs: time.ms } : { startMs: time.ms };
 
   const isLength =
     !isDifference &&

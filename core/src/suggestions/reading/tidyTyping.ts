@@ -32,11 +32,20 @@ export function tidyTyping(text: string, isWord: (word: string) => boolean): str
     // Folding would turn a list's circled numbers into digits.
     .replace(/[①-⑳]/g, '\n');
   const quotations = quotationsIn(fold(typed));
-  return findAll(/(?<![\w'’@#.-])[a-z]+(?![\w'’-])/, typed).reduceRight(
+  return findAll(/(?<![\w'’@#.-])[A-Za-z][a-z]*(?![\w'’-])/, typed).reduceRight(
     (result, { text: word, start, end }) => {
-      const meant = Object.hasOwn(shorthand, word) ? shorthand[word] : byShape.get(shapeOf(word));
+      const meant = Object.hasOwn(shorthand, word)
+        ? shorthand[word]
+        : byShape.get(shapeOf(word.toLowerCase()));
       const quoted = quotations.some((quotation) => quotation.start < start && quotation.end > end);
-      const mends = meant && meant !== word && !quoted && (Object.hasOwn(shorthand, word) || !isWord(word));
+      // A capital in mid-sentence marks a name.
+      const isName = /^[A-Z]/.test(word) && !/(?:^|[.!?]\s+)$/.test(typed.slice(0, start));
+      const mends =
+        meant &&
+        meant !== word.toLowerCase() &&
+        !quoted &&
+        !isName &&
+        (Object.hasOwn(shorthand, word) || !isWord(word));
       return mends ? result.slice(0, start) + meant + result.slice(end) : result;
     },
     typed,

@@ -29,7 +29,7 @@ const directing = terms(
 
 /** A percentage as a share, and whether it is the level to reach ("to 30%") or the size of the change. */
 export function percentIn(folded: string): { share: number; level: boolean } | undefined {
-  const match = /(\d+(?:\.\d+)?) ?(%|percent|パーセント|割)/.exec(folded);
+  const match = /(\d+(?:\.\d+)?) ?(%|percent|パー(?:セント)?|割)/.exec(folded);
   // The editor's own scale, as in "take it to 0.55".
   const fraction = /\bto (0?\.\d+)(?! ?[\ds])/.exec(folded);
   if (!match) return fraction ? { share: Number(fraction[1]), level: true } : undefined;
@@ -43,6 +43,14 @@ export function percentIn(folded: string): { share: number; level: boolean } | u
         /^(?:くらい|ぐらい|程度|ほど)?(?:に|まで|で)/.test(after) ||
         !directing.test(folded)),
   };
+}
+
+/** A volume given without its percent sign, as in "try 50". */
+export function bareLevelIn(folded: string): { share: number; level: true } | undefined {
+  const number = /\b(?:try|to|more like|make it) (\d{2}|100)(?=[.!?]?(?:$|,| please| instead))/.exec(
+    folded,
+  )?.[1];
+  return number ? { share: Number(number) / 100, level: true } : undefined;
 }
 
 export const decibelsIn = (folded: string): number | undefined =>

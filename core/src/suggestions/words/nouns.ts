@@ -10,7 +10,7 @@ export const textRoles = {
   name: terms('name', '名前|[一-鿿゠-ヿ]名(?![一-鿿])'),
   price: terms(
     'prices?|pricing|costs?|how much|amount|dollars?|euros?|pounds?|offer|deal|discount',
-    '価格|値段|金額|料金|プライス',
+    '価格|値段|値札|金額|料金|プライス',
   ),
   date: terms('dates?|deadline|expiry', '日付|日程|日時|期限|締め?切|開催日'),
   hours: terms('hours|(?:opening|closing) times?', '営業時間|時間帯|開店|閉店'),
