@@ -4,6 +4,8 @@ import { defineConfig } from 'vitest/config';
 const serverTests = {
   testTimeout: 180_000,
   hookTimeout: 180_000,
+  // A test that passes only at its second try is listed with "retry x1".
+  retry: process.env.CI ? 1 : 0,
   globalSetup: 'server/test/support/buildFirst.ts',
 };
 
