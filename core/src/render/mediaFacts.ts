@@ -33,6 +33,8 @@ export interface SoundFacts {
   stream: number;
   codec: string;
   channels: number;
+  /** More than two channels, and no word on which loudspeaker each is for. */
+  unlabelled?: boolean;
 }
 
 /** What probing learns of an upload. For music there is no `picture`, and the size is 0 by 0. */

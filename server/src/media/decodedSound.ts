@@ -15,6 +15,12 @@ export const bytesPerSample = 4;
 /** Timestamps between the two steps of decoding must not be negative. */
 const leadSeconds = 3600;
 
+/** For a recorder's inputs. ffmpeg would guess at loudspeakers, and drop the one that it takes for the subwoofer. */
+function everyChannelInStereo({ channels }: SoundFacts): string {
+  const others = Array.from({ length: channels - 2 }, (_, n) => `+0.707*c${n + 2}`).join('');
+  return `aformat=fltp,pan=stereo|c0=c0${others}|c1=c1${others},alimiter=level=0:latency=1`;
+}
+
 /**
  * ffmpeg restarts its filters where a file's channels or rate change, and would then pad from time 0 again.
  * So one run gives the sound a single format, and a second one puts it on the picture's clock.
@@ -30,6 +36,7 @@ function writeSamples(
   const uniform = streamFfmpeg(
     [
       ...['-copyts', ...guardedInput(source), '-map', `0:${sound.stream}`, '-max_error_rate', '1'],
+      ...(sound.unlabelled ? ['-af', everyChannelInStereo(sound)] : []),
       ...['-ar', String(sampleRate), '-ac', isMono ? '1' : '2', '-c:a', 'pcm_s16le'],
       ...['-output_ts_offset', String(leadSeconds), '-f', 'nut', 'pipe:1'],
     ],

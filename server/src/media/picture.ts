@@ -38,8 +38,11 @@ export const pictureOutput = (fps: FrameRate, frameCount: number): string[] => [
 ];
 
 /** With `-copyts` among the input arguments, puts sound on the picture's clock: gaps are filled, a lead is cut. */
-export const soundFromZero = ({ zeroUs }: MediaFacts): string =>
-  `asetpts=PTS-(${zeroUs / 1e6})/TB,aresample=async=1:min_hard_comp=0.02:first_pts=0`;
+export function soundFromZero({ zeroUs, container }: MediaFacts): string {
+  // Browsers stamp a recording's packets as they arrive, and that jitter is no gap.
+  const leastGapSeconds = container === 'matroska' ? 0.04 : 0.02;
+  return `asetpts=PTS-(${zeroUs / 1e6})/TB,aresample=async=1:min_hard_comp=${leastGapSeconds}:first_pts=0`;
+}
 
 /** Input arguments that start decoding at the last keyframe up to a source time. */
 export function inputFrom(path: string, { picture, zeroUs }: MediaFacts, sourceUs: number): string[] {
@@ -66,12 +69,13 @@ export function readPicture(path: string, facts: MediaFacts, request: PictureReq
   const startUs = secondsOfFrame(fromFrame, fps) * 1e6 + slackUs;
 
   const mapsGamut = picture.color.transfer !== 'sdr' || picture.color.primaries !== 'bt709';
+  const byItsTags = `scale=in_color_matrix=${picture.color.matrix}:in_range=${picture.color.range}`;
   const filters = [
     ...(picture.interlaced ? ['bwdif=mode=send_field:deint=interlaced'] : []),
     `settb=AVTB,setpts=PTS-(${facts.zeroUs + slackUs})`,
     `fps=${rateOf(fps)}:round=up:eof_action=pass,tpad=stop=-1:stop_mode=clone`,
     `trim=start_pts=${fromFrame},setpts=PTS-${fromFrame}`,
-    ...(picture.transparent ? ['format=gbrap,premultiply=inplace=1'] : []),
+    ...(picture.transparent ? [`${byItsTags},format=gbrap,premultiply=inplace=1`] : []),
     ...shapeAndColor(picture, request, mapsGamut),
     'sidedata=delete,setsar=1',
     'setparams=field_mode=prog:range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709',

@@ -5,7 +5,7 @@ import { frameAt, secondsOfFrame } from '@core/timeline/frames';
 import { formatTimecode } from '@core/timeline/timecode';
 import { guardedInput } from './ffmpeg';
 import { inputFrom } from './picture';
-import { decodePictures, decodeSoundLength, firstAudible, hasFalseClock } from './probeDecoding';
+import { decodePictures, decodes, decodeSoundLength, firstAudible, hasFalseClock } from './probeDecoding';
 import { choosePicture, colorOf, decodableSounds, liesOnItsSide, readHeader } from './probeHeader';
 import type { StreamHeader } from './probeHeader';
 import { scanPackets, type Track } from './probePackets';
@@ -37,9 +37,10 @@ export async function probeMedia(
   const indexed = container === 'mov' || container === 'matroska';
   if (container === 'mov') checkLength((video ?? audio)?.duration ?? 0);
 
-  const [{ tracks, hadErrors }, first] = await Promise.all([
+  const [{ tracks, hadErrors }, first, soundDecodes] = await Promise.all([
     scanPackets(path, options),
     video && decodePictures(['-copyts', ...guardedInput(path)], video, 1, options),
+    audio && decodes(path, audio, options),
   ]);
   const soundTrack = audio && tracks.get(audio.index);
   const pictureTrack = video && tracks.get(video.index);
@@ -47,14 +48,16 @@ export async function probeMedia(
   if (indexed && hadErrors && lastPacket < declaredSeconds - 0.25) throw new MediaRefusal('incomplete');
 
   const soundStart = soundTrack?.times[0];
+  const unlabelled = audio && audio.channels > 2 && audio.channel_layout === 'unknown';
   const sound =
     audio && soundStart !== undefined
-      ? { stream: audio.index, codec: audio.codec_name, channels: audio.channels }
+      ? { stream: audio.index, codec: audio.codec_name, channels: audio.channels, unlabelled }
       : undefined;
   const common = { container, hasAudio: sound !== undefined, sound };
 
   if (!video || !first) {
-    if (video || !audio || !soundTrack || soundStart === undefined) throw new MediaRefusal('damaged');
+    if (video || !audio || !soundDecodes || !soundTrack || soundStart === undefined)
+      throw new MediaRefusal('damaged');
     if (clockRestarts(soundTrack)) throw new MediaRefusal('joined');
     // Packets before the stream's start hold the encoder's warm-up.
     const zero = Math.max(soundStart, audio.start_time);
@@ -68,6 +71,7 @@ export async function probeMedia(
     return { ...common, durationMs, width: 0, height: 0, fps: 30, zeroUs: microseconds(zero) };
   }
 
+  if (sound && !soundDecodes) throw new MediaRefusal('damaged');
   const times = pictureTrack?.times ?? [];
   if (!pictureTrack || times.length === 0) throw new MediaRefusal('damaged');
   if (times.length === 1 && !sound) throw new MediaRefusal('stillImage');
@@ -106,7 +110,7 @@ export async function probeMedia(
       rate,
       startUs: microseconds(first.seconds - zero),
       interlaced: first.interlaced,
-      transparent: container !== 'gif' && /^yuva|^gbrap|rgba|bgra|argb|abgr/.test(video.pix_fmt),
+      transparent: container !== 'gif' && /^yuva|^ya|^gbrap|rgba|bgra|argb|abgr/.test(video.pix_fmt),
       color: colorOf(video),
       keyframesUs: spacedKeyframes(pictureTrack, zero - delay),
       seekLeadUs: indexed ? 0 : microseconds(longestDecodingLead(pictureTrack) + delay + 0.1),
@@ -118,6 +122,12 @@ export async function probeMedia(
   if (lastKeyframeUs === 0 && !hadErrors) return facts;
   const input = inputFrom(path, facts, lastKeyframeUs);
   const last = await decodePictures(input, video, hadErrors ? times.length : 1, options);
+  // With intra refresh, a keyframe only begins a picture that is whole by the next one.
+  if (!hadErrors && (!last || last.seconds - zero > lastKeyframeUs / 1e6 + 0.5 / rate)) {
+    const gaps = facts.picture.keyframesUs.map((time, index, all) => time - (all[index - 1] ?? 0));
+    facts.picture.seekLeadUs += Math.max(...gaps);
+    if (await decodePictures(inputFrom(path, facts, lastKeyframeUs), video, 1, options)) return facts;
+  }
   if (!last || (hadErrors && last.seconds < lastStart - 1)) throw new MediaRefusal('damaged');
   return facts;
 }

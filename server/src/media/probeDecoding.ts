@@ -48,16 +48,10 @@ async function* coarseSamples(
   audio: StreamHeader,
   options: RunOptions,
 ): AsyncGenerator<Buffer> {
+  const all = Array.from({ length: audio.channels }, (_, n) => `c${n}`).join('+');
   const output = [
-    '-max_error_rate',
-    '1',
-    '-ar',
-    String(coarseBytesPerSecond / 2),
-    '-ac',
-    '1',
-    '-f',
-    's16le',
-    '-',
+    ...(audio.channels > 2 ? ['-af', `pan=mono|c0=${all}`] : []),
+    ...['-max_error_rate', '1', '-ar', String(coarseBytesPerSecond / 2), '-ac', '1', '-f', 's16le', '-'],
   ];
   try {
     yield* streamFfmpeg([...guardedInput(path), '-map', `0:${audio.index}`, ...output], options);
@@ -87,20 +81,25 @@ const listened = { seconds: 120, tracks: 8 };
 async function isAudible(path: string, audio: StreamHeader, options: RunOptions): Promise<boolean> {
   let seconds = 0;
   for await (const chunk of coarseSamples(path, audio, options)) {
-    if (chunk.some(Boolean)) return true;
+    // An input with nothing plugged in still hisses, below -60 dBFS.
+    for (let at = 0; at + 1 < chunk.length; at += 2) if (Math.abs(chunk.readInt16LE(at)) > 32) return true;
     if ((seconds += chunk.length / coarseBytesPerSecond) > listened.seconds) break;
   }
   return false;
 }
 
+function noIfRefused(error: unknown): false {
+  if (error instanceof MediaRefusal) return false;
+  throw error;
+}
+
+export const decodes = (path: string, audio: StreamHeader, options: RunOptions): Promise<boolean> =>
+  decodeSoundLength(path, audio, 0, options).then(Boolean, noIfRefused);
+
 /** Cameras and screen recorders write a track for each input, also for those with nothing plugged in. */
 export async function firstAudible(path: string, sounds: StreamHeader[], options: RunOptions) {
   if (sounds.length > 1)
-    for (const audio of sounds.slice(0, listened.tracks)) {
-      const audible = await isAudible(path, audio, options).catch((error: unknown) => {
-        if (!(error instanceof MediaRefusal)) throw error;
-      });
-      if (audible) return audio;
-    }
+    for (const audio of sounds.slice(0, listened.tracks))
+      if (await isAudible(path, audio, options).catch(noIfRefused)) return audio;
   return sounds[0];
 }

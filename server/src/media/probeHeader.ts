@@ -23,6 +23,7 @@ const streamSchema = z.object({
   duration: amount,
   start_time: amount,
   channels: count,
+  channel_layout: word,
   sample_rate: amount,
   width: count,
   height: count,

@@ -47,6 +47,7 @@ const hevc = '-c:v libx265 -preset ultrafast -x265-params log-level=none:keyint=
 describe('any frame can be reached exactly, with its sound, in', () => {
   test.each([
     ['MP4 with open GOPs', 'mp4', `${h264} -x264-params open-gop=1:b-adapt=0`],
+    ['MP4 with intra refresh', 'mp4', `${h264} -tune zerolatency -x264-params intra-refresh=1`],
     ['fragmented MP4', 'mp4', `${h264} -movflags frag_keyframe+delay_moov`],
     ['10-bit HEVC', 'mov', `${hevc} -pix_fmt yuv420p10le -tag:v hvc1`],
     ['ProRes 422', 'mov', '-c:v prores_ks -c:a pcm_s24le -timecode 01:00:00:00'],
