@@ -325,9 +325,10 @@ CREATE TABLE "comment_readings" (
 );
 --> statement-breakpoint
 CREATE TABLE "model_answers" (
-	"comment_id" uuid PRIMARY KEY NOT NULL,
+	"comment_id" uuid NOT NULL,
 	"prompt_hash" text NOT NULL,
-	"tokens" jsonb NOT NULL
+	"tokens" jsonb NOT NULL,
+	CONSTRAINT "model_answers_comment_id_prompt_hash_pk" PRIMARY KEY("comment_id","prompt_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "suggestion_runs" (
@@ -338,6 +339,7 @@ CREATE TABLE "suggestion_runs" (
 	"waiting_ids" uuid[] NOT NULL,
 	"dropped_count" integer DEFAULT 0 NOT NULL,
 	"failure" text,
+	"without_model" boolean DEFAULT false NOT NULL,
 	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "suggestion_runs_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );

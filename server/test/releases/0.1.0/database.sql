@@ -2,6 +2,7 @@
 -- PostgreSQL database dump
 --
 
+\restrict 4FHXvfbVld6xRJafkjVB0ie1KJ9jVXC22hJElNomRdNC44BU0DKTlJhygpQpeRG
 
 -- Dumped from database version 15.18 (Debian 15.18-0+deb12u1)
 -- Dumped by pg_dump version 15.18 (Debian 15.18-0+deb12u1)
@@ -563,10 +564,10 @@ PARTITION BY RANGE (captured_on);
 
 
 --
--- Name: queue_stats_20270106; Type: TABLE; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270109; Type: TABLE; Schema: pgboss; Owner: -
 --
 
-CREATE TABLE pgboss.queue_stats_20270106 (
+CREATE TABLE pgboss.queue_stats_20270109 (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     name text NOT NULL,
     deferred_count integer DEFAULT 0 NOT NULL,
@@ -588,10 +589,10 @@ CREATE TABLE pgboss.queue_stats_20270106 (
 
 
 --
--- Name: queue_stats_20270107; Type: TABLE; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270110; Type: TABLE; Schema: pgboss; Owner: -
 --
 
-CREATE TABLE pgboss.queue_stats_20270107 (
+CREATE TABLE pgboss.queue_stats_20270110 (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     name text NOT NULL,
     deferred_count integer DEFAULT 0 NOT NULL,
@@ -1185,6 +1186,7 @@ CREATE TABLE public.suggestion_runs (
     waiting_ids uuid[] NOT NULL,
     dropped_count integer DEFAULT 0 NOT NULL,
     failure text,
+    without_model boolean DEFAULT false NOT NULL,
     "position" integer NOT NULL,
     created_at timestamp(3) with time zone DEFAULT now() NOT NULL
 );
@@ -1304,17 +1306,17 @@ ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.job_common DEFAULT;
 
 
 --
--- Name: queue_stats_20270106; Type: TABLE ATTACH; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270109; Type: TABLE ATTACH; Schema: pgboss; Owner: -
 --
 
-ALTER TABLE ONLY pgboss.queue_stats ATTACH PARTITION pgboss.queue_stats_20270106 FOR VALUES FROM ('2027-01-06 00:00:00+00') TO ('2027-01-07 00:00:00+00');
+ALTER TABLE ONLY pgboss.queue_stats ATTACH PARTITION pgboss.queue_stats_20270109 FOR VALUES FROM ('2027-01-09 00:00:00+00') TO ('2027-01-10 00:00:00+00');
 
 
 --
--- Name: queue_stats_20270107; Type: TABLE ATTACH; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270110; Type: TABLE ATTACH; Schema: pgboss; Owner: -
 --
 
-ALTER TABLE ONLY pgboss.queue_stats ATTACH PARTITION pgboss.queue_stats_20270107 FOR VALUES FROM ('2027-01-07 00:00:00+00') TO ('2027-01-08 00:00:00+00');
+ALTER TABLE ONLY pgboss.queue_stats ATTACH PARTITION pgboss.queue_stats_20270110 FOR VALUES FROM ('2027-01-10 00:00:00+00') TO ('2027-01-11 00:00:00+00');
 
 
 --
@@ -1329,8 +1331,8 @@ ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextva
 --
 
 COPY drizzle.__drizzle_migrations (id, hash, created_at) FROM stdin;
-1	414f90b9cc0d8d81db513558f1ab5234cccbb68a449dcc51a3030efeffe4e2a1	1799243553321
-2	6fae7bb324fbc97c83659974cad802c23e9f3df5cb54b1c793937fb1d7a06e2f	1799243554315
+1	5c6313e8cf09c4849169f57b13d8dd603ce6ac3f9d0cf503e9f0fb25993ebde2	1799478304308
+2	6fae7bb324fbc97c83659974cad802c23e9f3df5cb54b1c793937fb1d7a06e2f	1799478305805
 \.
 
 
@@ -1347,6 +1349,7 @@ COPY pgboss.bam (id, name, version, status, queue, table_name, command, error, c
 --
 
 COPY pgboss.instance (id, name, host, pid, version, node_version, application_name, heartbeat_seconds, supervise, schedule, migrate, persist_queue_stats, persist_warnings, pool_max, pool_total, pool_idle, pool_waiting, workers, metrics, config, crash_restarts, crash_restarts_since, started_on, heartbeat_on, stopped_on) FROM stdin;
+2ec1e4a6-b596-409a-b886-96e39e8d142d	\N	vm	24175	12.40.0	v20.20.2	pgboss:2ec1e4a6	30	t	t	t	f	f	6	2	1	0	[]	{"cpu": null, "rss": 177631232, "cgroup": 1, "cpuLimit": 4, "heapUsed": 57377432, "heapLimit": 4345298944, "loopDelay": null, "memoryUsed": null, "memoryLimit": 25271971840, "cpuThrottled": null, "loopDelayMax": null, "loopUtilization": null}	{"max": 6, "adapter": "pg", "backend": "postgres", "migrate": true, "reindex": true, "schedule": true, "supervise": true, "createSchema": true, "useListenNotify": true, "bamIntervalSeconds": 60, "flowIntervalSeconds": 5, "warningRetentionDays": 365, "monitorIntervalSeconds": 5, "queueStatRetentionDays": 7, "reindexIntervalSeconds": 86400, "instanceHeartbeatSeconds": 30, "superviseIntervalSeconds": 5, "queueCacheIntervalSeconds": 60, "cronMonitorIntervalSeconds": 30, "maintenanceIntervalSeconds": 86400, "clockMonitorIntervalSeconds": 600}	0	\N	2027-01-09 07:05:10.7046+00	2027-01-09 07:05:10.7046+00	\N
 \.
 
 
@@ -1355,36 +1358,7 @@ COPY pgboss.instance (id, name, host, pid, version, node_version, application_na
 --
 
 COPY pgboss.job_common (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, retry_delay_max, expire_seconds, deletion_seconds, singleton_key, singleton_on, group_id, group_tier, start_after, created_on, started_on, completed_on, keep_until, output, dead_letter, policy, heartbeat_on, heartbeat_seconds, blocked, blocking, pending_dependencies, source_name, source_id, source_created_on, source_retry_count, source_output, source_root_id, trace_context, upsert_by_key) FROM stdin;
-0998e320-28b2-4048-82b9-fe23be1165ca	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:27.80505+00	2027-01-06 13:53:27.80505+00	2027-01-06 13:53:27.820092+00	2027-01-06 13:53:28.506193+00	2027-01-20 13:53:27.80505+00	\N	\N	short	2027-01-06 13:53:27.820092+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-41a3c801-2766-4dc5-9532-2a42d40fbf5a	finish-upload	0	{"assetId": "635c48c0-fcd3-40dc-89dd-d21606166dbd"}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:29.650899+00	2027-01-06 13:53:29.650899+00	2027-01-06 13:53:29.73498+00	2027-01-06 13:53:31.846068+00	2027-01-20 13:53:29.650899+00	\N	\N	standard	2027-01-06 13:53:29.73498+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-2294b3e7-fe4b-411a-92eb-7858c52d59f2	news-mail	0	{"userId": "8fc78e0a-2dba-49ec-83cc-a59c7cda4b28"}	created	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:54:32.184118+00	2027-01-06 13:53:32.184118+00	\N	\N	2027-01-20 13:54:32.184118+00	\N	\N	standard	\N	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-d8e892ed-a4e5-4ce2-b0ed-024dfd664ab1	render-sound-ahead	0	{"subject": {"id": "19daebec-362a-4427-9185-9235e41427a1", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:31.811838+00	2027-01-06 13:53:31.811838+00	2027-01-06 13:53:31.882961+00	2027-01-06 13:53:32.992394+00	2027-01-20 13:53:31.811838+00	\N	\N	standard	2027-01-06 13:53:31.882961+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-3bdc9e4b-3a21-4e0d-856a-78634d0c08fa	render-sound-ahead	0	{"subject": {"id": "b1ad6978-710b-478a-84d1-77b1d31dc6f4", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:31.9716+00	2027-01-06 13:53:31.9716+00	2027-01-06 13:53:32.0122+00	2027-01-06 13:53:33.130132+00	2027-01-20 13:53:31.9716+00	\N	\N	standard	2027-01-06 13:53:32.0122+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-1662d0b3-2ca7-4aa8-b254-dcc77f150edf	render-sound-ahead	0	{"subject": {"id": "02fd8d5b-291e-4fb1-9e40-f5826f6999d3", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:33.271686+00	2027-01-06 13:53:33.271686+00	2027-01-06 13:53:33.3722+00	2027-01-06 13:53:33.426365+00	2027-01-20 13:53:33.271686+00	\N	\N	standard	2027-01-06 13:53:33.3722+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-34d4dfd7-e370-4d99-89a7-1fdf90e74bae	make-proxy	0	{"assetId": "635c48c0-fcd3-40dc-89dd-d21606166dbd"}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:31.656897+00	2027-01-06 13:53:31.656897+00	2027-01-06 13:53:31.687776+00	2027-01-06 13:53:33.619502+00	2027-01-20 13:53:31.656897+00	\N	\N	standard	2027-01-06 13:53:31.687776+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-971ef5d6-3766-4e51-8e0c-3bd969ebed72	news-mail	0	{"userId": "8fc78e0a-2dba-49ec-83cc-a59c7cda4b28"}	created	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:54:33.615161+00	2027-01-06 13:53:33.615161+00	\N	\N	2027-01-20 13:54:33.615161+00	\N	\N	standard	\N	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-2eb66dc4-ce6a-494b-a7fa-92933a0390a8	news-mail	0	{"userId": "8fc78e0a-2dba-49ec-83cc-a59c7cda4b28"}	created	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:54:33.615161+00	2027-01-06 13:53:33.615161+00	\N	\N	2027-01-20 13:54:33.615161+00	\N	\N	standard	\N	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-a0efafe7-0183-4297-a3cc-66e026777cae	render-ahead	1	{"from": 0, "subject": {"id": "19daebec-362a-4427-9185-9235e41427a1", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "540p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:31.811838+00	2027-01-06 13:53:31.811838+00	2027-01-06 13:53:31.886494+00	2027-01-06 13:53:33.921488+00	2027-01-20 13:53:31.811838+00	\N	\N	standard	2027-01-06 13:53:31.886494+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-5a3f4b2f-1e6b-409b-ad29-3276eff8928a	render-ahead	0	{"from": 0, "subject": {"id": "19daebec-362a-4427-9185-9235e41427a1", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "1080p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:31.811838+00	2027-01-06 13:53:31.811838+00	2027-01-06 13:53:31.887585+00	2027-01-06 13:53:33.956479+00	2027-01-20 13:53:31.811838+00	\N	\N	standard	2027-01-06 13:53:31.887585+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-9b74e09b-6b42-4239-bb03-fd00701e3743	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:34.359277+00	2027-01-06 13:53:34.359277+00	2027-01-06 13:53:34.37206+00	2027-01-06 13:53:34.41903+00	2027-01-20 13:53:34.359277+00	\N	\N	short	2027-01-06 13:53:34.37206+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-208319f8-e5ac-4b54-8b72-c0d48e103fff	render-export	0	{"exportId": "97760267-0569-423b-9736-b10070fd51a6"}	completed	1000	0	1	t	10	14400	3600	\N	\N	7a2731ea-1aba-4d12-bf16-133df82e9db6	\N	2027-01-06 13:53:33.685037+00	2027-01-06 13:53:33.685037+00	2027-01-06 13:53:33.746951+00	2027-01-06 13:53:36.257597+00	2027-01-20 13:53:33.685037+00	\N	\N	standard	2027-01-06 13:53:33.746951+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-4e0a7490-de54-4b9e-87fd-594551cc7401	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:36.247293+00	2027-01-06 13:53:36.247293+00	2027-01-06 13:53:36.253653+00	2027-01-06 13:53:36.2705+00	2027-01-20 13:53:36.247293+00	\N	\N	short	2027-01-06 13:53:36.253653+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-a9c35a2b-07d5-459c-8b37-06da9d9f7f82	render-exporting	0	{"key": "604dcd553a4b9bb06e31837b1215e683", "index": 0, "subject": {"id": "02fd8d5b-291e-4fb1-9e40-f5826f6999d3", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "exportId": "97760267-0569-423b-9736-b10070fd51a6", "rendition": "720p"}	completed	2	0	1	t	\N	14400	60	604dcd553a4b9bb06e31837b1215e683	\N	\N	\N	2027-01-06 13:53:33.967676+00	2027-01-06 13:53:33.967676+00	2027-01-06 13:53:33.990171+00	2027-01-06 13:53:36.358781+00	2027-01-20 13:53:33.967676+00	\N	\N	short	2027-01-06 13:53:33.990171+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-2380d938-6590-4b7f-adc0-6701cfea4979	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:36.959167+00	2027-01-06 13:53:36.959167+00	2027-01-06 13:53:37.000668+00	2027-01-06 13:53:37.101706+00	2027-01-20 13:53:36.959167+00	\N	\N	short	2027-01-06 13:53:37.000668+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-0441ffda-d043-4e2b-8d20-720797ea9248	render-ahead	1	{"from": 0, "subject": {"id": "b1ad6978-710b-478a-84d1-77b1d31dc6f4", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "540p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:31.9716+00	2027-01-06 13:53:31.9716+00	2027-01-06 13:53:33.934789+00	2027-01-06 13:53:38.956626+00	2027-01-20 13:53:31.9716+00	\N	\N	standard	2027-01-06 13:53:33.934789+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-183b3de3-27aa-42c5-ad37-cf301bcb5821	render-ahead	1	{"from": 0, "subject": {"id": "19daebec-362a-4427-9185-9235e41427a1", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "540p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:33.89649+00	2027-01-06 13:53:33.89649+00	2027-01-06 13:53:38.976404+00	2027-01-06 13:53:38.99829+00	2027-01-20 13:53:33.89649+00	\N	\N	standard	2027-01-06 13:53:38.976404+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-daf42bfe-9726-4694-9911-ed71cacde7a1	render-ahead	1	{"from": 1, "subject": {"id": "b1ad6978-710b-478a-84d1-77b1d31dc6f4", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "540p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:38.943405+00	2027-01-06 13:53:38.943405+00	2027-01-06 13:53:39.00853+00	2027-01-06 13:53:39.019477+00	2027-01-20 13:53:38.943405+00	\N	\N	standard	2027-01-06 13:53:39.00853+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-df4e5a09-a66b-4bf7-85d0-40fcf4acf655	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:39.395327+00	2027-01-06 13:53:39.395327+00	2027-01-06 13:53:39.404749+00	2027-01-06 13:53:39.415291+00	2027-01-20 13:53:39.395327+00	\N	\N	short	2027-01-06 13:53:39.404749+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-3bed37c6-7c44-419b-bd36-81d595301377	render-ahead	1	{"from": 0, "subject": {"id": "02fd8d5b-291e-4fb1-9e40-f5826f6999d3", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "540p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:33.271686+00	2027-01-06 13:53:33.271686+00	2027-01-06 13:53:33.977412+00	2027-01-06 13:53:40.561672+00	2027-01-20 13:53:33.271686+00	\N	\N	standard	2027-01-06 13:53:39.009508+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-d0bb2193-f230-48a4-b282-de097a71a2e0	render-ahead	1	{"from": 1, "subject": {"id": "02fd8d5b-291e-4fb1-9e40-f5826f6999d3", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "540p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:40.558323+00	2027-01-06 13:53:40.558323+00	2027-01-06 13:53:40.563202+00	2027-01-06 13:53:40.568634+00	2027-01-20 13:53:40.558323+00	\N	\N	standard	2027-01-06 13:53:40.563202+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-2bfba6a5-85b7-4eca-a8a7-bf4451070f03	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:40.583545+00	2027-01-06 13:53:40.583545+00	2027-01-06 13:53:40.59153+00	2027-01-06 13:53:40.622779+00	2027-01-20 13:53:40.583545+00	\N	\N	short	2027-01-06 13:53:40.59153+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-18f1f79f-ea00-42fd-b29f-a481883e8fae	render-ahead	0	{"from": 0, "subject": {"id": "19daebec-362a-4427-9185-9235e41427a1", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "1080p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:33.933639+00	2027-01-06 13:53:33.933639+00	2027-01-06 13:53:42.733892+00	2027-01-06 13:53:42.740358+00	2027-01-20 13:53:33.933639+00	\N	\N	standard	2027-01-06 13:53:42.733892+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-09705e7d-bdb7-438c-80f5-efade10fbafb	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:43.023871+00	2027-01-06 13:53:43.023871+00	2027-01-06 13:53:43.031479+00	2027-01-06 13:53:43.040327+00	2027-01-20 13:53:43.023871+00	\N	\N	short	2027-01-06 13:53:43.031479+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-7992a005-67a8-45ad-8b9c-fb5c36c374a4	render-trim	0	{}	completed	5	0	1	t	\N	14400	3600	\N	\N	\N	\N	2027-01-06 13:53:44.287157+00	2027-01-06 13:53:44.287157+00	2027-01-06 13:53:44.292535+00	2027-01-06 13:53:44.301007+00	2027-01-20 13:53:44.287157+00	\N	\N	short	2027-01-06 13:53:44.292535+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-a320c4fd-d8db-43b7-9d18-8f5ad6af2790	render-ahead	0	{"from": 0, "subject": {"id": "b1ad6978-710b-478a-84d1-77b1d31dc6f4", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "1080p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:31.9716+00	2027-01-06 13:53:31.9716+00	2027-01-06 13:53:39.021823+00	2027-01-06 13:53:42.730295+00	2027-01-20 13:53:31.9716+00	\N	\N	standard	2027-01-06 13:53:39.021823+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-e50e2b43-dc84-4e75-9d26-abec53906869	render-ahead	0	{"from": 1, "subject": {"id": "b1ad6978-710b-478a-84d1-77b1d31dc6f4", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "1080p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:42.722184+00	2027-01-06 13:53:42.722184+00	2027-01-06 13:53:42.743262+00	2027-01-06 13:53:42.751251+00	2027-01-20 13:53:42.722184+00	\N	\N	standard	2027-01-06 13:53:42.743262+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-1c36f3ee-7848-41e9-b7f4-58543aff0a3b	render-ahead	0	{"from": 0, "subject": {"id": "02fd8d5b-291e-4fb1-9e40-f5826f6999d3", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "1080p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:33.271686+00	2027-01-06 13:53:33.271686+00	2027-01-06 13:53:40.57145+00	2027-01-06 13:53:44.182096+00	2027-01-20 13:53:33.271686+00	\N	\N	standard	2027-01-06 13:53:40.57145+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
-0ab2e818-28cf-4dfc-b09b-c2c35ce42c35	render-ahead	0	{"from": 1, "subject": {"id": "02fd8d5b-291e-4fb1-9e40-f5826f6999d3", "kind": "version", "projectId": "7a2731ea-1aba-4d12-bf16-133df82e9db6"}, "rendition": "1080p"}	completed	5	0	1	t	\N	14400	60	\N	\N	\N	\N	2027-01-06 13:53:44.144111+00	2027-01-06 13:53:44.144111+00	2027-01-06 13:53:44.181265+00	2027-01-06 13:53:44.236729+00	2027-01-20 13:53:44.144111+00	\N	\N	standard	2027-01-06 13:53:44.181265+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
+c8b1cfa1-08ba-497f-acc9-9c6a8e967bc1	render-trim	0	{}	completed	60	0	1	t	60	14400	3600	\N	\N	\N	\N	2027-01-09 07:05:16.558416+00	2027-01-09 07:05:16.558416+00	2027-01-09 07:05:16.563092+00	2027-01-09 07:05:16.570727+00	2027-01-23 07:05:16.558416+00	\N	\N	short	2027-01-09 07:05:16.563092+00	10	f	f	0	\N	\N	\N	\N	\N	\N	\N	\N
 \.
 
 
@@ -1401,50 +1375,50 @@ COPY pgboss.job_dependency (child_name, child_id, parent_name, parent_id) FROM s
 --
 
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, retry_delay_max, expire_seconds, retention_seconds, deletion_seconds, dead_letter, partition, table_name, deferred_count, blocked_count, queued_count, ready_count, warning_queued, active_count, failed_count, total_count, retained_count, retained_on, created_delta, completed_delta, failed_delta, delta_on, delta_seconds, wait_bins, run_bins, ready_oldest_seconds, ready_history, heartbeat_seconds, notify, paused_on, singletons_active, monitor_claim_on, monitor_on, maintain_on, created_on, updated_on) FROM stdin;
-__pgboss__send-it	standard	2	0	f	\N	900	1209600	604800	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	\N	f	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.328304+00	2027-01-06 13:53:27.328304+00
-speak-natural	standard	2	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.478131+00	2027-01-06 13:53:27.478131+00
-speak-system	standard	2	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.491144+00	2027-01-06 13:53:27.491144+00
-mail	standard	20	2	t	3600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.497517+00	2027-01-06 13:53:27.497517+00
-approver-mail	standard	20	2	t	3600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.500645+00	2027-01-06 13:53:27.500645+00
-approval-reminder	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.506959+00	2027-01-06 13:53:27.506959+00
-remove-folders	standard	100	1	t	21600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.513614+00	2027-01-06 13:53:27.513614+00
-erase-account	standard	100	1	t	21600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.524811+00	2027-01-06 13:53:27.524811+00
-render-export	standard	1000	1	t	10	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	1	1	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.528248+00	2027-01-06 13:53:27.528248+00
-chat-post	standard	15	1	t	3600	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.539462+00	2027-01-06 13:53:27.539462+00
-chat-sweep	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.543396+00	2027-01-06 13:53:27.543396+00
-finish-upload	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	1	1	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.54782+00	2027-01-06 13:53:27.54782+00
-make-proxy	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	1	1	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.55618+00	2027-01-06 13:53:27.55618+00
-make-waveform	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.567052+00	2027-01-06 13:53:27.567052+00
-remove-abandoned-assets	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.570019+00	2027-01-06 13:53:27.570019+00
-news-mail	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	3	0	3	0	0	0	0	3	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.58105+00	2027-01-06 13:53:27.58105+00
-sweep-news	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.591228+00	2027-01-06 13:53:27.591228+00
-render-trim	short	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	8	4	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.593704+00	2027-01-06 13:53:27.593704+00
-render-sweep	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.603559+00	2027-01-06 13:53:27.603559+00
-render-playing	short	2	1	t	\N	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.605753+00	2027-01-06 13:53:27.605753+00
-render-exporting	short	2	1	t	\N	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	1	1	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.608554+00	2027-01-06 13:53:27.608554+00
-render-sound	short	2	1	t	\N	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.610936+00	2027-01-06 13:53:27.610936+00
-render-still	short	2	1	t	\N	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.626483+00	2027-01-06 13:53:27.626483+00
-render-ahead	standard	5	1	t	\N	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	12	2	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,4,2}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.63372+00	2027-01-06 13:53:27.63372+00
-render-sound-ahead	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	3	3	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.639641+00	2027-01-06 13:53:27.639641+00
-suggestion-run	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.64361+00	2027-01-06 13:53:27.64361+00
-suggestion-read-ahead	standard	0	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.651071+00	2027-01-06 13:53:27.651071+00
-sweep-expired	standard	5	1	t	\N	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-06 13:53:38.947902+00	0	0	0	\N	\N	\N	\N	\N	{0,0,0,0}	10	t	\N	\N	2027-01-06 13:53:48.94059+00	2027-01-06 13:53:48.947902+00	2027-01-06 13:53:32.596062+00	2027-01-06 13:53:27.653719+00	2027-01-06 13:53:27.653719+00
+__pgboss__send-it	standard	2	0	f	\N	900	1209600	604800	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.714+00	0	0	0	\N	\N	\N	\N	\N	{0}	\N	f	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.669555+00	2027-01-09 07:05:10.669555+00
+speak-natural	standard	2	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.725+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.715723+00	2027-01-09 07:05:10.715723+00
+speak-system	standard	2	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.733+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.722884+00	2027-01-09 07:05:10.722884+00
+mail	standard	20	2	t	3600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.744+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.725265+00	2027-01-09 07:05:10.725265+00
+remove-folders	standard	100	1	t	21600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.752+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.727567+00	2027-01-09 07:05:10.727567+00
+approver-mail	standard	20	2	t	3600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.759+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.729632+00	2027-01-09 07:05:10.729632+00
+approval-reminder	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.77+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.731756+00	2027-01-09 07:05:10.731756+00
+erase-account	standard	100	1	t	21600	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.779+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.733627+00	2027-01-09 07:05:10.733627+00
+render-export	standard	1000	1	t	10	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	1	0	2027-01-09 07:05:05.784+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.73563+00	2027-01-09 07:05:10.73563+00
+chat-post	standard	15	1	t	3600	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.79+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.737438+00	2027-01-09 07:05:10.737438+00
+chat-sweep	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.793+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.739224+00	2027-01-09 07:05:10.739224+00
+finish-upload	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	1	0	2027-01-09 07:05:05.797+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.740934+00	2027-01-09 07:05:10.740934+00
+make-proxy	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	1	0	2027-01-09 07:05:05.803+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.742971+00	2027-01-09 07:05:10.742971+00
+make-waveform	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.807+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.745258+00	2027-01-09 07:05:10.745258+00
+remove-abandoned-assets	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.81+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.748438+00	2027-01-09 07:05:10.748438+00
+news-mail	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	3	0	3	0	0	0	0	3	0	2027-01-09 07:05:05.818+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.750744+00	2027-01-09 07:05:10.750744+00
+sweep-news	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.823+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.753309+00	2027-01-09 07:05:10.753309+00
+render-trim	short	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	4	0	2027-01-09 07:05:05.828+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.756914+00	2027-01-09 07:05:10.756914+00
+render-sweep	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.833+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.759259+00	2027-01-09 07:05:10.759259+00
+render-playing	short	2	1	t	60	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.838+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.76239+00	2027-01-09 07:05:10.76239+00
+render-exporting	short	2	1	t	60	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	1	0	2027-01-09 07:05:05.844+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.76457+00	2027-01-09 07:05:10.76457+00
+render-sound	short	2	1	t	60	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.85+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.766557+00	2027-01-09 07:05:10.766557+00
+render-still	short	2	1	t	60	14400	1209600	60	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.856+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.768361+00	2027-01-09 07:05:10.768361+00
+render-ahead	standard	60	1	t	60	14400	1209600	60	\N	f	job_common	0	0	1	1	0	2	0	14	0	2027-01-09 07:05:05.863+00	0	0	0	\N	\N	\N	\N	\N	{1}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.770526+00	2027-01-09 07:05:10.770526+00
+render-sound-ahead	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	3	0	2027-01-09 07:05:05.869+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.772221+00	2027-01-09 07:05:10.772221+00
+suggestion-run	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.877+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.774119+00	2027-01-09 07:05:10.774119+00
+suggestion-read-ahead	standard	0	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.883+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.775789+00	2027-01-09 07:05:10.775789+00
+sweep-expired	standard	60	1	t	60	14400	1209600	3600	\N	f	job_common	0	0	0	0	0	0	0	0	0	2027-01-09 07:05:05.889+00	0	0	0	\N	\N	\N	\N	\N	{0}	10	t	\N	\N	2027-01-09 07:05:15.672194+00	2027-01-09 07:05:15.687152+00	2027-01-09 07:05:15.71104+00	2027-01-09 07:05:10.777535+00	2027-01-09 07:05:10.777535+00
 \.
 
 
 --
--- Data for Name: queue_stats_20270106; Type: TABLE DATA; Schema: pgboss; Owner: -
+-- Data for Name: queue_stats_20270109; Type: TABLE DATA; Schema: pgboss; Owner: -
 --
 
-COPY pgboss.queue_stats_20270106 (id, name, deferred_count, queued_count, ready_count, active_count, failed_count, total_count, created_delta, completed_delta, failed_delta, delta_seconds, delta_on, wait_bins, run_bins, ready_oldest_seconds, captured_on) FROM stdin;
+COPY pgboss.queue_stats_20270109 (id, name, deferred_count, queued_count, ready_count, active_count, failed_count, total_count, created_delta, completed_delta, failed_delta, delta_seconds, delta_on, wait_bins, run_bins, ready_oldest_seconds, captured_on) FROM stdin;
 \.
 
 
 --
--- Data for Name: queue_stats_20270107; Type: TABLE DATA; Schema: pgboss; Owner: -
+-- Data for Name: queue_stats_20270110; Type: TABLE DATA; Schema: pgboss; Owner: -
 --
 
-COPY pgboss.queue_stats_20270107 (id, name, deferred_count, queued_count, ready_count, active_count, failed_count, total_count, created_delta, completed_delta, failed_delta, delta_seconds, delta_on, wait_bins, run_bins, ready_oldest_seconds, captured_on) FROM stdin;
+COPY pgboss.queue_stats_20270110 (id, name, deferred_count, queued_count, ready_count, active_count, failed_count, total_count, created_delta, completed_delta, failed_delta, delta_seconds, delta_on, wait_bins, run_bins, ready_oldest_seconds, captured_on) FROM stdin;
 \.
 
 
@@ -1453,11 +1427,11 @@ COPY pgboss.queue_stats_20270107 (id, name, deferred_count, queued_count, ready_
 --
 
 COPY pgboss.schedule (name, key, kind, cron, timezone, data, options, created_on, updated_on, last_job_id, sent_on) FROM stdin;
-sweep-expired		cron	17 * * * *	UTC	\N	{}	2027-01-06 13:53:27.720899+00	2027-01-06 13:53:27.720899+00	\N	2027-01-06 13:53:27.720899+00
-remove-abandoned-assets		cron	41 * * * *	UTC	\N	{}	2027-01-06 13:53:27.750067+00	2027-01-06 13:53:27.750067+00	\N	2027-01-06 13:53:27.750067+00
-render-sweep		cron	41 * * * *	UTC	\N	{}	2027-01-06 13:53:27.800316+00	2027-01-06 13:53:27.800316+00	\N	2027-01-06 13:53:27.800316+00
-chat-sweep		cron	43 * * * *	UTC	\N	{}	2027-01-06 13:53:27.840568+00	2027-01-06 13:53:27.840568+00	\N	2027-01-06 13:53:27.840568+00
-sweep-news		cron	43 * * * *	UTC	\N	{}	2027-01-06 13:53:27.844218+00	2027-01-06 13:53:27.844218+00	\N	2027-01-06 13:53:27.844218+00
+sweep-expired		cron	17 * * * *	UTC	\N	{}	2027-01-09 07:05:10.826505+00	2027-01-09 07:05:10.826505+00	\N	2027-01-09 07:05:10.826505+00
+remove-abandoned-assets		cron	41 * * * *	UTC	\N	{}	2027-01-09 07:05:10.860155+00	2027-01-09 07:05:10.860155+00	\N	2027-01-09 07:05:10.860155+00
+render-sweep		cron	41 * * * *	UTC	\N	{}	2027-01-09 07:05:10.896092+00	2027-01-09 07:05:10.896092+00	\N	2027-01-09 07:05:10.896092+00
+chat-sweep		cron	43 * * * *	UTC	\N	{}	2027-01-09 07:05:10.913877+00	2027-01-09 07:05:10.913877+00	\N	2027-01-09 07:05:10.913877+00
+sweep-news		cron	43 * * * *	UTC	\N	{}	2027-01-09 07:05:10.918159+00	2027-01-09 07:05:10.918159+00	\N	2027-01-09 07:05:10.918159+00
 \.
 
 
@@ -1474,7 +1448,7 @@ COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
 --
 
 COPY pgboss.version (version, cron_on, bam_on, flow_on, reindex_on, monitor_backoff_on) FROM stdin;
-48	2027-01-06 13:53:27.338646+00	2027-01-06 13:53:27.354726+00	2027-01-06 13:53:47.510642+00	2027-01-06 13:53:33.836273+00	\N
+48	2027-01-09 07:05:10.680862+00	2027-01-09 07:05:10.69211+00	2027-01-09 07:05:15.687508+00	2027-01-09 07:05:15.905763+00	\N
 \.
 
 
@@ -1491,13 +1465,13 @@ COPY pgboss.warning (id, type, message, data, created_on) FROM stdin;
 --
 
 COPY public.approval_history (id, project_id, kind, round_number, version_id, version_number, timeline_hash, stage_name, approver_id, actor_user_id, actor_name, identified_by, note, detail, once_key, created_at) FROM stdin;
-1	7a2731ea-1aba-4d12-bf16-133df82e9db6	plan_changed	\N	\N	\N	\N	\N	\N	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	editor	\N		Client (anyone)	\N	2027-01-06 13:53:33.396+00
-2	7a2731ea-1aba-4d12-bf16-133df82e9db6	approver_added	\N	\N	\N	\N	Client	3c45e3ac-e4f5-407b-a5da-1bac66ca6d95	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	editor	\N			\N	2027-01-06 13:53:33.403+00
-3	7a2731ea-1aba-4d12-bf16-133df82e9db6	round_started	1	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	3	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	\N	\N	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	editor	\N			\N	2027-01-06 13:53:33.465+00
-4	7a2731ea-1aba-4d12-bf16-133df82e9db6	stage_opened	1	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	3	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	Client	\N	\N	\N	\N			\N	2027-01-06 13:53:33.476+00
-5	7a2731ea-1aba-4d12-bf16-133df82e9db6	approved	1	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	3	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	Client	3c45e3ac-e4f5-407b-a5da-1bac66ca6d95	\N	Client	personal_link			\N	2027-01-06 13:53:33.629+00
-6	7a2731ea-1aba-4d12-bf16-133df82e9db6	stage_passed	1	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	3	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	Client	\N	\N	\N	\N			\N	2027-01-06 13:53:33.638+00
-7	7a2731ea-1aba-4d12-bf16-133df82e9db6	round_approved	1	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	3	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	\N	\N	\N	\N	\N			\N	2027-01-06 13:53:33.641+00
+1	3b610f95-17bd-4d78-9ef2-4ba068945932	plan_changed	\N	\N	\N	\N	\N	\N	c7de691b-6146-4449-8e20-c8be01b2b447	editor	\N		Client (anyone)	\N	2027-01-09 07:05:13.782+00
+2	3b610f95-17bd-4d78-9ef2-4ba068945932	approver_added	\N	\N	\N	\N	Client	3f5ac91b-5d75-4a52-bc27-dc5ad38af690	c7de691b-6146-4449-8e20-c8be01b2b447	editor	\N			\N	2027-01-09 07:05:13.797+00
+3	3b610f95-17bd-4d78-9ef2-4ba068945932	round_started	1	112a29e5-8add-4b16-ac4f-d883a75e3d7f	3	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	\N	\N	c7de691b-6146-4449-8e20-c8be01b2b447	editor	\N			\N	2027-01-09 07:05:13.847+00
+4	3b610f95-17bd-4d78-9ef2-4ba068945932	stage_opened	1	112a29e5-8add-4b16-ac4f-d883a75e3d7f	3	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	Client	\N	\N	\N	\N			\N	2027-01-09 07:05:13.848+00
+5	3b610f95-17bd-4d78-9ef2-4ba068945932	approved	1	112a29e5-8add-4b16-ac4f-d883a75e3d7f	3	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	Client	3f5ac91b-5d75-4a52-bc27-dc5ad38af690	\N	Client	personal_link			\N	2027-01-09 07:05:13.929+00
+6	3b610f95-17bd-4d78-9ef2-4ba068945932	stage_passed	1	112a29e5-8add-4b16-ac4f-d883a75e3d7f	3	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	Client	\N	\N	\N	\N			\N	2027-01-09 07:05:13.942+00
+7	3b610f95-17bd-4d78-9ef2-4ba068945932	round_approved	1	112a29e5-8add-4b16-ac4f-d883a75e3d7f	3	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	\N	\N	\N	\N	\N			\N	2027-01-09 07:05:13.943+00
 \.
 
 
@@ -1506,7 +1480,7 @@ COPY public.approval_history (id, project_id, kind, round_number, version_id, ve
 --
 
 COPY public.approval_plans (project_id, stages, allow_download, language, time_zone, updated_at) FROM stdin;
-7a2731ea-1aba-4d12-bf16-133df82e9db6	[{"id": "a6b52059-70be-40d4-aa76-424315782a48", "name": "Client", "rule": "anyone", "dueAt": null, "message": "", "approverIds": ["3c45e3ac-e4f5-407b-a5da-1bac66ca6d95"], "requiresCode": false}]	f	en	UTC	2027-01-06 13:53:33.404+00
+3b610f95-17bd-4d78-9ef2-4ba068945932	[{"id": "fe7ffe5c-f1b0-49bc-b70f-bc66bad34ccc", "name": "Client", "rule": "anyone", "dueAt": null, "message": "", "approverIds": ["3f5ac91b-5d75-4a52-bc27-dc5ad38af690"], "requiresCode": false}]	f	en	UTC	2027-01-09 07:05:13.801+00
 \.
 
 
@@ -1515,7 +1489,7 @@ COPY public.approval_plans (project_id, stages, allow_download, language, time_z
 --
 
 COPY public.approval_rounds (id, project_id, number, version_id, version_number, timeline_hash, requested_by_id, status, stages, awaited_user_ids, is_stalled, started_at) FROM stdin;
-eb28177b-9146-4ee4-b346-c4e96f68cbf1	7a2731ea-1aba-4d12-bf16-133df82e9db6	1	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	3	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	approved	[{"id": "a6b52059-70be-40d4-aa76-424315782a48", "name": "Client", "rule": "anyone", "dueAt": null, "state": "passed", "message": "", "openedAt": "2027-01-06T13:53:33.458Z", "verdicts": [{"at": "2027-01-06T13:53:33.626Z", "note": "", "decision": "approve", "approverId": "3c45e3ac-e4f5-407b-a5da-1bac66ca6d95", "identifiedBy": "personal_link"}], "skipReason": null, "approverIds": ["3c45e3ac-e4f5-407b-a5da-1bac66ca6d95"], "requiresCode": false}]	{}	f	2027-01-06 13:53:33.458+00
+ef2e4bd1-7854-42f3-81cc-b701cf93c275	3b610f95-17bd-4d78-9ef2-4ba068945932	1	112a29e5-8add-4b16-ac4f-d883a75e3d7f	3	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	c7de691b-6146-4449-8e20-c8be01b2b447	approved	[{"id": "fe7ffe5c-f1b0-49bc-b70f-bc66bad34ccc", "name": "Client", "rule": "anyone", "dueAt": null, "state": "passed", "message": "", "openedAt": "2027-01-09T07:05:13.839Z", "verdicts": [{"at": "2027-01-09T07:05:13.928Z", "note": "", "decision": "approve", "approverId": "3f5ac91b-5d75-4a52-bc27-dc5ad38af690", "identifiedBy": "personal_link"}], "skipReason": null, "approverIds": ["3f5ac91b-5d75-4a52-bc27-dc5ad38af690"], "requiresCode": false}]	{}	f	2027-01-09 07:05:13.839+00
 \.
 
 
@@ -1524,7 +1498,7 @@ eb28177b-9146-4ee4-b346-c4e96f68cbf1	7a2731ea-1aba-4d12-bf16-133df82e9db6	1	02fd
 --
 
 COPY public.approvers (id, project_id, link_id, user_id, guest_name, guest_email, verified_reviewer_id, verified_round_id, revoked_at, created_at) FROM stdin;
-3c45e3ac-e4f5-407b-a5da-1bac66ca6d95	7a2731ea-1aba-4d12-bf16-133df82e9db6	275eda96-c3d2-41c0-bd7a-327c79b8423b	\N	Client	\N	\N	\N	\N	2027-01-06 13:53:33.382+00
+3f5ac91b-5d75-4a52-bc27-dc5ad38af690	3b610f95-17bd-4d78-9ef2-4ba068945932	27b6725e-162e-4feb-ada1-88a94d56e076	\N	Client	\N	\N	\N	\N	2027-01-09 07:05:13.756+00
 \.
 
 
@@ -1533,8 +1507,8 @@ COPY public.approvers (id, project_id, link_id, user_id, guest_name, guest_email
 --
 
 COPY public.assets (id, project_id, uploader_id, kind, file_name, storage_key, size_bytes, status, duration_ms, facts, failure, next_chunk, later_chunks, proxy_status, filmstrip, has_waveform, script, saved, touched_at, created_at) FROM stdin;
-635c48c0-fcd3-40dc-89dd-d21606166dbd	7a2731ea-1aba-4d12-bf16-133df82e9db6	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	video	241d32d8417d16dc.mp4	assets/635c48c0-fcd3-40dc-89dd-d21606166dbd/original	2196	ready	2000	{"fps": 24, "width": 64, "height": 64, "zeroUs": 0, "picture": {"rate": 24, "codec": "h264", "color": {"range": "limited", "matrix": "bt709", "transfer": "sdr", "primaries": "bt709"}, "stream": 0, "startUs": 0, "interlaced": false, "seekLeadUs": 0, "keyframesUs": [1000000], "pixelFormat": "yuv420p", "transparent": false}, "hasAudio": false, "container": "mov", "durationMs": 2000}	\N	1	{}	ready	{"rows": 1, "count": 4, "columns": 4, "tileWidth": 112, "intervalMs": 500, "tileHeight": 112}	f	\N	f	2027-01-06 13:53:29.705+00	2027-01-06 13:53:29.47+00
-3507592c-ac3b-462f-871c-ff23abaf6bb1	7a2731ea-1aba-4d12-bf16-133df82e9db6	\N	render	export.mp4	projects/7a2731ea-1aba-4d12-bf16-133df82e9db6/exports/97760267-0569-423b-9736-b10070fd51a6/c4ab35d4-5d48-4be0-991b-bbb0cd816905.mp4	10669	ready	2000	\N	\N	0	{}	pending	\N	f	\N	f	2027-01-06 13:53:36.209+00	2027-01-06 13:53:36.209+00
+9ae2fb6d-0a3d-4c2d-8f46-5d91373c59cc	3b610f95-17bd-4d78-9ef2-4ba068945932	c7de691b-6146-4449-8e20-c8be01b2b447	video	ffcb80f4b7612304.mp4	assets/9ae2fb6d-0a3d-4c2d-8f46-5d91373c59cc/original	2197	ready	2000	{"fps": 24, "width": 64, "height": 64, "zeroUs": 0, "picture": {"rate": 24, "codec": "h264", "color": {"range": "limited", "matrix": "bt709", "transfer": "sdr", "primaries": "bt709"}, "stream": 0, "startUs": 0, "interlaced": false, "seekLeadUs": 0, "keyframesUs": [1000000], "pixelFormat": "yuv420p", "transparent": false}, "hasAudio": false, "container": "mov", "durationMs": 2000}	\N	1	{}	ready	{"rows": 1, "count": 4, "columns": 4, "tileWidth": 112, "intervalMs": 500, "tileHeight": 112}	f	\N	f	2027-01-09 07:05:11.455+00	2027-01-09 07:05:11.401+00
+62a30d88-ce57-4327-9b66-c9dd2088fd6d	3b610f95-17bd-4d78-9ef2-4ba068945932	\N	render	export.mp4	projects/3b610f95-17bd-4d78-9ef2-4ba068945932/exports/5d602193-01e3-4bc4-a592-5b656b3cdcc2/06a7256d-9705-4e15-8993-0ad26296de1b.mp4	10214	ready	2000	\N	\N	0	{}	pending	\N	f	\N	f	2027-01-09 07:05:14.564+00	2027-01-09 07:05:14.564+00
 \.
 
 
@@ -1551,7 +1525,7 @@ COPY public.chat_accounts (id, user_id, provider, identity, host, name, encrypte
 --
 
 COPY public.comment_readings (run_id, comment_id, shortfall, read_at) FROM stdin;
-37ffbe5e-5dc4-4fdc-86a5-6f64094525d4	865207df-8ab6-4fe3-a9bf-b972e675ef2f	\N	2027-01-06 13:53:32.607+00
+0f0b5f9d-fae3-4a3d-a7af-735748f0bf7e	daf518c5-6697-4983-ac29-20ee94eb3d57	\N	2027-01-09 07:05:12.497+00
 \.
 
 
@@ -1568,7 +1542,7 @@ COPY public.comment_reads (comment_id, user_id) FROM stdin;
 --
 
 COPY public.comments (id, project_id, version_id, parent_id, audience_id, share_link_id, reviewer_id, author_name, author_user_id, time_ms, end_ms, text, annotation, resolved, resolved_in_number, deleted, edited_at, created_at) FROM stdin;
-865207df-8ab6-4fe3-a9bf-b972e675ef2f	7a2731ea-1aba-4d12-bf16-133df82e9db6	b1ad6978-710b-478a-84d1-77b1d31dc6f4	\N	d3342488-1fbb-4356-909d-35be16651028	d3342488-1fbb-4356-909d-35be16651028	3150c75d-35f5-4659-80f2-3c2e34822a73	Rin	\N	1500	\N	brighter here	{"strokes": [{"color": "#FF3B30", "width": 8, "points": [[0.1, 0.8], [0.3, 0.9]]}]}	t	3	f	\N	2027-01-06 13:53:32.184+00
+daf518c5-6697-4983-ac29-20ee94eb3d57	3b610f95-17bd-4d78-9ef2-4ba068945932	93081313-362b-4d79-847e-311b971af1a8	\N	dae57560-6399-4c12-a1fe-d224c1a15d24	dae57560-6399-4c12-a1fe-d224c1a15d24	008b6b43-587e-45ee-81da-9aa03f864a98	Rin	\N	1500	\N	brighter here	{"strokes": [{"color": "#FF3B30", "width": 8, "points": [[0.1, 0.8], [0.3, 0.9]]}]}	t	3	f	\N	2027-01-09 07:05:12.44+00
 \.
 
 
@@ -1585,7 +1559,7 @@ COPY public.drafts (project_id, user_id, revision, base_version_id, timeline, pl
 --
 
 COPY public.export_jobs (id, project_id, version_id, resolution, status, progress, waiting_for_speech, run_id, failures, error, asset_id, size_bytes, sha256, created_at) FROM stdin;
-97760267-0569-423b-9736-b10070fd51a6	7a2731ea-1aba-4d12-bf16-133df82e9db6	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	720p	done	1	f	c4ab35d4-5d48-4be0-991b-bbb0cd816905	0	\N	3507592c-ac3b-462f-871c-ff23abaf6bb1	10669	4c68b4335ce661470d7c3ce5faa988f6c6f6a4f7dd499f0d79ac71ecb6720e67	2027-01-06 13:53:33.685+00
+5d602193-01e3-4bc4-a592-5b656b3cdcc2	3b610f95-17bd-4d78-9ef2-4ba068945932	112a29e5-8add-4b16-ac4f-d883a75e3d7f	720p	done	1	f	06a7256d-9705-4e15-8993-0ad26296de1b	0	\N	62a30d88-ce57-4327-9b66-c9dd2088fd6d	10214	aff5e45c76001d7f3dd202324924796c61eb932ce1c868241b955497632bc4b2	2027-01-09 07:05:13.969+00
 \.
 
 
@@ -1618,8 +1592,8 @@ COPY public.invitations (id, project_id, email, created_at) FROM stdin;
 --
 
 COPY public.link_versions (link_id, version_id, sent_at) FROM stdin;
-d3342488-1fbb-4356-909d-35be16651028	b1ad6978-710b-478a-84d1-77b1d31dc6f4	2027-01-06 13:53:32.037+00
-275eda96-c3d2-41c0-bd7a-327c79b8423b	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	2027-01-06 13:53:33.442+00
+dae57560-6399-4c12-a1fe-d224c1a15d24	93081313-362b-4d79-847e-311b971af1a8	2027-01-09 07:05:12.235+00
+27b6725e-162e-4feb-ada1-88a94d56e076	112a29e5-8add-4b16-ac4f-d883a75e3d7f	2027-01-09 07:05:13.824+00
 \.
 
 
@@ -1654,9 +1628,9 @@ language	unavailable	\N
 --
 
 COPY public.notifications (id, "position", project_id, user_id, actor_user_id, comment_id, type, details, seen, awaits_mail, mailed_at, created_at) FROM stdin;
-d0ce3bc3-4d40-47c4-9bf4-c0f00eeb05a0	1	7a2731ea-1aba-4d12-bf16-133df82e9db6	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	\N	865207df-8ab6-4fe3-a9bf-b972e675ef2f	comment.created	{"actorName": "Rin", "versionNumber": 2}	f	t	\N	2027-01-06 13:53:32.184+00
-076bbccf-247c-47f9-81b8-4a76f7f61888	2	7a2731ea-1aba-4d12-bf16-133df82e9db6	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	\N	\N	approval.decided	{"actorName": "Client", "versionNumber": 3}	f	t	\N	2027-01-06 13:53:33.615+00
-670386c8-2008-4919-b80a-63a903918725	3	7a2731ea-1aba-4d12-bf16-133df82e9db6	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	\N	\N	approval.approved	{"actorName": "Client", "versionNumber": 3}	f	t	\N	2027-01-06 13:53:33.615+00
+3dcd320e-da29-4198-b15e-d80ef128e3e1	1	3b610f95-17bd-4d78-9ef2-4ba068945932	c7de691b-6146-4449-8e20-c8be01b2b447	\N	daf518c5-6697-4983-ac29-20ee94eb3d57	comment.created	{"actorName": "Rin", "versionNumber": 2}	f	t	\N	2027-01-09 07:05:12.44+00
+96167eba-1a5f-4b0b-bccf-8bd036464157	2	3b610f95-17bd-4d78-9ef2-4ba068945932	c7de691b-6146-4449-8e20-c8be01b2b447	\N	\N	approval.decided	{"actorName": "Client", "versionNumber": 3}	f	t	\N	2027-01-09 07:05:13.919+00
+689a85d4-7a17-4b41-8eb9-28f1753c785a	3	3b610f95-17bd-4d78-9ef2-4ba068945932	c7de691b-6146-4449-8e20-c8be01b2b447	\N	\N	approval.approved	{"actorName": "Client", "versionNumber": 3}	f	t	\N	2027-01-09 07:05:13.919+00
 \.
 
 
@@ -1681,7 +1655,7 @@ COPY public.passkeys (id, user_id, label, public_key, counter, created_at, last_
 --
 
 COPY public.project_members (project_id, user_id, role, created_at) FROM stdin;
-7a2731ea-1aba-4d12-bf16-133df82e9db6	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	owner	2027-01-06 13:53:31.812+00
+3b610f95-17bd-4d78-9ef2-4ba068945932	c7de691b-6146-4449-8e20-c8be01b2b447	owner	2027-01-09 07:05:12.056+00
 \.
 
 
@@ -1690,7 +1664,7 @@ COPY public.project_members (project_id, user_id, role, created_at) FROM stdin;
 --
 
 COPY public.projects (id, owner_id, title, search_title, current_version_id, created_at, updated_at) FROM stdin;
-7a2731ea-1aba-4d12-bf16-133df82e9db6	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	Autumn menu	autumn menu	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	2027-01-06 13:53:31.812+00	2027-01-06 13:53:33.323+00
+3b610f95-17bd-4d78-9ef2-4ba068945932	c7de691b-6146-4449-8e20-c8be01b2b447	Autumn menu	autumn menu	112a29e5-8add-4b16-ac4f-d883a75e3d7f	2027-01-09 07:05:12.056+00	2027-01-09 07:05:13.69+00
 \.
 
 
@@ -1707,12 +1681,12 @@ COPY public.push_tokens (session_id, user_id, token, platform, updated_at) FROM 
 --
 
 COPY public.rate_limit_hits (key, expires_at) FROM stdin;
-ca2cb7cec317c968c961375877e16352e97b5f43e6a48431a43ae651412236c6	2027-01-06 14:03:28.622+00
-d7a79d29804bbde46643bb96b51c17bd489e1ae13ed7a7deb09cee05cd23c1ab	2027-01-06 14:53:29.494+00
-0c90843eebcdaf3cffa8c3c57591fc273f503986696b21a83a68c496db9e5d8d	2027-01-06 14:03:32.124+00
-b389eb17d5cb3ccd314eba105310f136cb0efc3f605d4ca7ff3eb3f1cb6af2c2	2027-01-06 14:03:32.2+00
-a47f401e355667a4fdafcc7e9770d47f962d64eefa1399e53da9e0fe169958de	2027-01-06 14:03:33.581+00
-c11c0aa404f4dd213344bc865ed87e77b01f138d3c5969912620a3af2f7febc2	2027-01-06 14:53:33.687+00
+ca2cb7cec317c968c961375877e16352e97b5f43e6a48431a43ae651412236c6	2027-01-09 07:15:11.125+00
+7859d37e3922983c04c41fd28b807c31ad635bd1ddc0f0506cc07bd29a69f108	2027-01-09 08:05:11.403+00
+7e67e2bd7391576b7a5db8d4cb52249fd76086a9e0a231e4f544b612a33b7fa1	2027-01-09 07:15:12.411+00
+07c938b97079e7d55993f13d35ccd2a8085e94f833c3c9f0cf986ee50a8cfd1e	2027-01-09 07:15:12.442+00
+aacd0b98825018dd471b3241f82c9e24afa94d0c14a640c8f43a9d3413267c4c	2027-01-09 07:15:13.899+00
+de8ec1f5eb643289d0205156ed0805150696e0e57c9ab6b4bf325d3776ccca76	2027-01-09 08:05:13.969+00
 \.
 
 
@@ -1721,17 +1695,19 @@ c11c0aa404f4dd213344bc865ed87e77b01f138d3c5969912620a3af2f7febc2	2027-01-06 14:5
 --
 
 COPY public.render_cache (key, project_id, size_bytes, crc32, maker, claimed_until, used_at) FROM stdin;
-80cc146477ee2badc22c63425e5bccdb-0	7a2731ea-1aba-4d12-bf16-133df82e9db6	822	4062090116	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:33.93+00
-604dcd553a4b9bb06e31837b1215e683	7a2731ea-1aba-4d12-bf16-133df82e9db6	6183	3427318237	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:35.933+00
-eb14797e01b00d11a2a1c61ef29e1054	7a2731ea-1aba-4d12-bf16-133df82e9db6	1018	2309195611	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:36.152+00
-023903323bb310cacbd44f3493732a03	7a2731ea-1aba-4d12-bf16-133df82e9db6	4419	2732614243	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:38.389+00
-008a6563d3020e77e6bf1242f9a12205	7a2731ea-1aba-4d12-bf16-133df82e9db6	842	2703142157	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:38.876+00
-f7423ed9a6e665bad547104753613788	7a2731ea-1aba-4d12-bf16-133df82e9db6	4577	1866853189	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:39.581+00
-9877253c948d17904c84cf5d46ed07dc	7a2731ea-1aba-4d12-bf16-133df82e9db6	842	3008378559	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:40.505+00
-5c83d920ee184fe7dc650c1276067bb5	7a2731ea-1aba-4d12-bf16-133df82e9db6	8709	3874821305	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:42.018+00
-a6192fe5c1c0893c941a6f0381366af0	7a2731ea-1aba-4d12-bf16-133df82e9db6	1556	2185045549	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:42.557+00
-426540216fa81962b6b3c7ff20e54c3d	7a2731ea-1aba-4d12-bf16-133df82e9db6	9060	2234863483	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:43.28+00
-18911b62183863c71e113c6abd214169	7a2731ea-1aba-4d12-bf16-133df82e9db6	1555	2897640125	3e6468dc-4e93-42cc-a85f-7a998623aebe	\N	2027-01-06 13:53:43.951+00
+ad3363255823966673b2166095059cab	3b610f95-17bd-4d78-9ef2-4ba068945932	2198	2110705484	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:13.333+00
+59cf8633e3e9ff583e7da3727c65a8df	3b610f95-17bd-4d78-9ef2-4ba068945932	4264	3478704642	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:13.891+00
+9ea2042210f281b0fe21afc67cdd7f80	3b610f95-17bd-4d78-9ef2-4ba068945932	842	186560808	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:13.957+00
+751feea7f8103282d5c9f2c7c83c0044	3b610f95-17bd-4d78-9ef2-4ba068945932	3497	3880869951	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:13.958+00
+4c9003225fcda335b95a880c30462f8d-0	3b610f95-17bd-4d78-9ef2-4ba068945932	822	4062090116	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:14.055+00
+b22bc06f3a37a40822ec320180124300	3b610f95-17bd-4d78-9ef2-4ba068945932	5726	3869993616	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:14.503+00
+84f84e39fb53c118ed63b530af45c39f	3b610f95-17bd-4d78-9ef2-4ba068945932	1019	662501985	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:14.539+00
+d90d561e857f0ef7bc90dc5cdc7a8976	3b610f95-17bd-4d78-9ef2-4ba068945932	4360	1401472106	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:15.465+00
+369d4da6a293be6822164ed61a3bb11c	3b610f95-17bd-4d78-9ef2-4ba068945932	842	2084317508	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:15.554+00
+7a89b662e3f66d3c84581d5ba19d8b4c	3b610f95-17bd-4d78-9ef2-4ba068945932	8264	3440081591	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:15.642+00
+776722ab897e0e67b3ccb615256ae2dc	3b610f95-17bd-4d78-9ef2-4ba068945932	1556	3966933808	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:15.738+00
+27f8a87d6454a23f53fe8cb44d3ef07d	3b610f95-17bd-4d78-9ef2-4ba068945932	8330	3682862515	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:16.099+00
+a5489e9213dbeff62404e9a0d34a4b2a	3b610f95-17bd-4d78-9ef2-4ba068945932	1556	41985192	77229579-ab51-4ffd-8eb9-530812f95f95	\N	2027-01-09 07:05:16.169+00
 \.
 
 
@@ -1740,7 +1716,7 @@ a6192fe5c1c0893c941a6f0381366af0	7a2731ea-1aba-4d12-bf16-133df82e9db6	1556	21850
 --
 
 COPY public.render_previews (hash, project_id, timeline, used_at) FROM stdin;
-d4bb4bb2280d182b6dbe4677ab760dcd	7a2731ea-1aba-4d12-bf16-133df82e9db6	{"clips": [{"id": "clip-1", "inMs": 0, "color": {"contrast": 0, "brightness": 0.18, "saturation": 0}, "outMs": 2000, "assetId": "635c48c0-fcd3-40dc-89dd-d21606166dbd"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [{"x": 0.5, "y": 0.5, "id": "title", "color": "#FFFFFF", "endMs": 1000, "sizePt": 80, "content": "Order ahead", "startMs": 0}], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	2027-01-06 13:53:32.607+00
+290f8d052324f6570973a2f7c8b5b178	3b610f95-17bd-4d78-9ef2-4ba068945932	{"clips": [{"id": "clip-1", "inMs": 0, "color": {"contrast": 0, "brightness": 0.18, "saturation": 0}, "outMs": 2000, "assetId": "9ae2fb6d-0a3d-4c2d-8f46-5d91373c59cc"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [{"x": 0.5, "y": 0.5, "id": "title", "color": "#FFFFFF", "endMs": 1000, "sizePt": 80, "content": "Order ahead", "startMs": 0}], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	2027-01-09 07:05:12.497+00
 \.
 
 
@@ -1749,8 +1725,8 @@ d4bb4bb2280d182b6dbe4677ab760dcd	7a2731ea-1aba-4d12-bf16-133df82e9db6	{"clips": 
 --
 
 COPY public.reviewers (id, link_id, name, token_hash, locked_token_hash, language, email, email_confirmed, created_at) FROM stdin;
-3150c75d-35f5-4659-80f2-3c2e34822a73	d3342488-1fbb-4356-909d-35be16651028	Rin	8f7ae1d7e6bb01812a767285d0f4b6692da0644beba313d1f1dae10ddc440483	\N	en	\N	f	2027-01-06 13:53:32.138+00
-04574876-ff21-415a-8886-cc9dd5d86f17	275eda96-c3d2-41c0-bd7a-327c79b8423b	Client	c3a8093d91559ec9a2b4fe137a73c629db6a1cdd583bb92bc071faed981f964d	\N	en	\N	f	2027-01-06 13:53:33.584+00
+008b6b43-587e-45ee-81da-9aa03f864a98	dae57560-6399-4c12-a1fe-d224c1a15d24	Rin	dd291cdcb43bd39900fe7344a5849c3f80276938958430a24e0dc0b475fdcd85	\N	en	\N	f	2027-01-09 07:05:12.41+00
+b8825ec0-3e90-4e75-aec1-5ae303ff2157	27b6725e-162e-4feb-ada1-88a94d56e076	Client	8da8c7956143d7de71d5fcd507a529e4c2931e0fceea28495f7e18d81aa7b777	\N	en	\N	f	2027-01-09 07:05:13.892+00
 \.
 
 
@@ -1759,7 +1735,7 @@ COPY public.reviewers (id, link_id, name, token_hash, locked_token_hash, languag
 --
 
 COPY public.server_facts (name, value) FROM stdin;
-secret fingerprint	LlYw900GMpBvt1B6ALlOlw
+secret fingerprint	U6yTTVNuEbqmCqg_stOkQg
 \.
 
 
@@ -1768,6 +1744,7 @@ secret fingerprint	LlYw900GMpBvt1B6ALlOlw
 --
 
 COPY public.sessions (id, user_id, token_hash, created_at, expires_at) FROM stdin;
+af29e675-a0b6-4a72-8481-6f27f25bdf2b	c7de691b-6146-4449-8e20-c8be01b2b447	c0c808030b2eaf86fe2a81272d97ce78be7c2b44f4d3bd009036f9d664c5dc8b	2027-01-09 07:05:11.259+00	2028-01-09 07:05:11.261+00
 \.
 
 
@@ -1776,8 +1753,8 @@ COPY public.sessions (id, user_id, token_hash, created_at, expires_at) FROM stdi
 --
 
 COPY public.share_links (id, project_id, token_hash, label, audience_id, personal, passcode_hash, passcode_count, allow_download, expires_at, revoked_at, created_at) FROM stdin;
-d3342488-1fbb-4356-909d-35be16651028	7a2731ea-1aba-4d12-bf16-133df82e9db6	bf3732bce955a033bfe2eaab4479ba7cabd22f6812fb1d20cedc6ad0e5a03d96		d3342488-1fbb-4356-909d-35be16651028	f	\N	0	f	\N	\N	2027-01-06 13:53:32.037+00
-275eda96-c3d2-41c0-bd7a-327c79b8423b	7a2731ea-1aba-4d12-bf16-133df82e9db6	15ec74c3a6fd384ebfac284e5b390cbe660fb07295a36f4f677e926ec739aeaf	Client	a6b52059-70be-40d4-aa76-424315782a48	t	\N	0	f	\N	\N	2027-01-06 13:53:33.382+00
+dae57560-6399-4c12-a1fe-d224c1a15d24	3b610f95-17bd-4d78-9ef2-4ba068945932	9cafb171be461c5dfcafdf70653cdf1ce5d75b425ca144462ae138a40047a87d		dae57560-6399-4c12-a1fe-d224c1a15d24	f	\N	0	f	\N	\N	2027-01-09 07:05:12.235+00
+27b6725e-162e-4feb-ada1-88a94d56e076	3b610f95-17bd-4d78-9ef2-4ba068945932	719a45023be7160c9b42444aa6b07d7aa227e30bb2b9c08a16d6d7792dc14b0e	Client	fe7ffe5c-f1b0-49bc-b70f-bc66bad34ccc	t	\N	0	f	\N	\N	2027-01-09 07:05:13.756+00
 \.
 
 
@@ -1785,8 +1762,8 @@ d3342488-1fbb-4356-909d-35be16651028	7a2731ea-1aba-4d12-bf16-133df82e9db6	bf3732
 -- Data for Name: suggestion_runs; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-COPY public.suggestion_runs (id, project_id, status, comment_count, waiting_ids, dropped_count, failure, "position", created_at) FROM stdin;
-37ffbe5e-5dc4-4fdc-86a5-6f64094525d4	7a2731ea-1aba-4d12-bf16-133df82e9db6	done	1	{}	0	\N	1	2027-01-06 13:53:32.607+00
+COPY public.suggestion_runs (id, project_id, status, comment_count, waiting_ids, dropped_count, failure, without_model, "position", created_at) FROM stdin;
+0f0b5f9d-fae3-4a3d-a7af-735748f0bf7e	3b610f95-17bd-4d78-9ef2-4ba068945932	done	1	{}	0	\N	t	1	2027-01-09 07:05:12.497+00
 \.
 
 
@@ -1795,7 +1772,7 @@ COPY public.suggestion_runs (id, project_id, status, comment_count, waiting_ids,
 --
 
 COPY public.suggestion_sources (suggestion_id, comment_id, run_id) FROM stdin;
-1c9ff33f-ecce-4316-9369-560310eb86f6	865207df-8ab6-4fe3-a9bf-b972e675ef2f	37ffbe5e-5dc4-4fdc-86a5-6f64094525d4
+fd235ec0-a87d-4f7c-9bac-d3a447376c7f	daf518c5-6697-4983-ac29-20ee94eb3d57	0f0b5f9d-fae3-4a3d-a7af-735748f0bf7e
 \.
 
 
@@ -1804,7 +1781,7 @@ COPY public.suggestion_sources (suggestion_id, comment_id, run_id) FROM stdin;
 --
 
 COPY public.suggestions (id, project_id, version_id, run_id, patch, exact, status, approved_on_version_id, approved_at, "position", created_at) FROM stdin;
-1c9ff33f-ecce-4316-9369-560310eb86f6	7a2731ea-1aba-4d12-bf16-133df82e9db6	b1ad6978-710b-478a-84d1-77b1d31dc6f4	37ffbe5e-5dc4-4fdc-86a5-6f64094525d4	{"op": "set", "field": "brightness", "value": 0.18, "targetId": "clip-1"}	f	applied	b1ad6978-710b-478a-84d1-77b1d31dc6f4	2027-01-06 13:53:33.2+00	1	2027-01-06 13:53:32.607+00
+fd235ec0-a87d-4f7c-9bac-d3a447376c7f	3b610f95-17bd-4d78-9ef2-4ba068945932	93081313-362b-4d79-847e-311b971af1a8	0f0b5f9d-fae3-4a3d-a7af-735748f0bf7e	{"op": "set", "field": "brightness", "value": 0.18, "targetId": "clip-1"}	f	applied	93081313-362b-4d79-847e-311b971af1a8	2027-01-09 07:05:13.582+00	1	2027-01-09 07:05:12.497+00
 \.
 
 
@@ -1813,7 +1790,7 @@ COPY public.suggestions (id, project_id, version_id, run_id, patch, exact, statu
 --
 
 COPY public.users (id, email, display_name, language, password_hash, notification_settings, created_at, delete_requested_at) FROM stdin;
-8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	editor@example.com	editor	en	\N	{"mail": true, "comments": true, "approvals": true, "revisions": true}	2027-01-06 13:53:28.947+00	\N
+c7de691b-6146-4449-8e20-c8be01b2b447	editor@example.com	editor	en	\N	{"mail": true, "comments": true, "approvals": true, "revisions": true}	2027-01-09 07:05:11.256+00	\N
 \.
 
 
@@ -1822,9 +1799,9 @@ COPY public.users (id, email, display_name, language, password_hash, notificatio
 --
 
 COPY public.versions (id, project_id, number, timeline, timeline_hash, duration_ms, note, author_id, source, created_at) FROM stdin;
-19daebec-362a-4427-9185-9235e41427a1	7a2731ea-1aba-4d12-bf16-133df82e9db6	1	{"clips": [{"id": "clip-1", "inMs": 0, "outMs": 2000, "assetId": "635c48c0-fcd3-40dc-89dd-d21606166dbd"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	8f3576249de29218e35c0fea7b510c1a4707e9afcb1c09db0fce01a3ce251d4a	2000		8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	manual	2027-01-06 13:53:31.812+00
-b1ad6978-710b-478a-84d1-77b1d31dc6f4	7a2731ea-1aba-4d12-bf16-133df82e9db6	2	{"clips": [{"id": "clip-1", "inMs": 0, "outMs": 2000, "assetId": "635c48c0-fcd3-40dc-89dd-d21606166dbd"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [{"x": 0.5, "y": 0.5, "id": "title", "color": "#FFFFFF", "endMs": 1000, "sizePt": 80, "content": "Order ahead", "startMs": 0}], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	8034c02630b338b1637536dcd69e0d09eab9f4f5914b50c4dd34d2bd61757fef	2000		8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	manual	2027-01-06 13:53:31.972+00
-02fd8d5b-291e-4fb1-9e40-f5826f6999d3	7a2731ea-1aba-4d12-bf16-133df82e9db6	3	{"clips": [{"id": "clip-1", "inMs": 0, "color": {"contrast": 0, "brightness": 0.18, "saturation": 0}, "outMs": 2000, "assetId": "635c48c0-fcd3-40dc-89dd-d21606166dbd"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [{"x": 0.5, "y": 0.5, "id": "title", "color": "#FFFFFF", "endMs": 1000, "sizePt": 80, "content": "Order ahead", "startMs": 0}], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	dc1ec090f9d5c30c7efb14f3f2e225ff095583cae7a0b12fc169bcd5edf4553c	2000	Made this part brighter	8fc78e0a-2dba-49ec-83cc-a59c7cda4b28	ai_apply	2027-01-06 13:53:33.272+00
+c0d0e73c-69d3-4ac0-a09d-cd3da8d3a2f5	3b610f95-17bd-4d78-9ef2-4ba068945932	1	{"clips": [{"id": "clip-1", "inMs": 0, "outMs": 2000, "assetId": "9ae2fb6d-0a3d-4c2d-8f46-5d91373c59cc"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	8861480bf750555e47272f9b4666ca159f99caa71f67aab2e031b2ec8bf2740c	2000		c7de691b-6146-4449-8e20-c8be01b2b447	manual	2027-01-09 07:05:12.056+00
+93081313-362b-4d79-847e-311b971af1a8	3b610f95-17bd-4d78-9ef2-4ba068945932	2	{"clips": [{"id": "clip-1", "inMs": 0, "outMs": 2000, "assetId": "9ae2fb6d-0a3d-4c2d-8f46-5d91373c59cc"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [{"x": 0.5, "y": 0.5, "id": "title", "color": "#FFFFFF", "endMs": 1000, "sizePt": 80, "content": "Order ahead", "startMs": 0}], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	741f4c66894fe1c5701709814cceab83a5dd8743a9f02a7a27ddf145fa348e1a	2000		c7de691b-6146-4449-8e20-c8be01b2b447	manual	2027-01-09 07:05:12.174+00
+112a29e5-8add-4b16-ac4f-d883a75e3d7f	3b610f95-17bd-4d78-9ef2-4ba068945932	3	{"clips": [{"id": "clip-1", "inMs": 0, "color": {"contrast": 0, "brightness": 0.18, "saturation": 0}, "outMs": 2000, "assetId": "9ae2fb6d-0a3d-4c2d-8f46-5d91373c59cc"}], "color": {"contrast": 0, "brightness": 0, "saturation": 0}, "texts": [{"x": 0.5, "y": 0.5, "id": "title", "color": "#FFFFFF", "endMs": 1000, "sizePt": 80, "content": "Order ahead", "startMs": 0}], "canvas": {"fit": "fit", "fps": 24, "aspect": "source", "sourceRatio": 1}, "speech": []}	934363c03580d397d1d5c8417ec41827959f056c6a0e564c0c5a40647ebda579	2000	Made this part brighter	c7de691b-6146-4449-8e20-c8be01b2b447	ai_apply	2027-01-09 07:05:13.657+00
 \.
 
 
@@ -1833,8 +1810,8 @@ b1ad6978-710b-478a-84d1-77b1d31dc6f4	7a2731ea-1aba-4d12-bf16-133df82e9db6	2	{"cl
 --
 
 COPY public.viewings (reviewer_id, version_id, watched_ms, finished_at, opened_at, last_seen_at) FROM stdin;
-3150c75d-35f5-4659-80f2-3c2e34822a73	b1ad6978-710b-478a-84d1-77b1d31dc6f4	0	\N	2027-01-06 13:53:32.138+00	2027-01-06 13:53:32.138+00
-04574876-ff21-415a-8886-cc9dd5d86f17	02fd8d5b-291e-4fb1-9e40-f5826f6999d3	0	\N	2027-01-06 13:53:33.584+00	2027-01-06 13:53:33.584+00
+008b6b43-587e-45ee-81da-9aa03f864a98	93081313-362b-4d79-847e-311b971af1a8	0	\N	2027-01-09 07:05:12.41+00	2027-01-09 07:05:12.41+00
+b8825ec0-3e90-4e75-aec1-5ae303ff2157	112a29e5-8add-4b16-ac4f-d883a75e3d7f	0	\N	2027-01-09 07:05:13.892+00	2027-01-09 07:05:13.892+00
 \.
 
 
@@ -1938,19 +1915,19 @@ ALTER TABLE ONLY pgboss.queue_stats
 
 
 --
--- Name: queue_stats_20270106 queue_stats_20270106_pkey; Type: CONSTRAINT; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270109 queue_stats_20270109_pkey; Type: CONSTRAINT; Schema: pgboss; Owner: -
 --
 
-ALTER TABLE ONLY pgboss.queue_stats_20270106
-    ADD CONSTRAINT queue_stats_20270106_pkey PRIMARY KEY (id, captured_on);
+ALTER TABLE ONLY pgboss.queue_stats_20270109
+    ADD CONSTRAINT queue_stats_20270109_pkey PRIMARY KEY (id, captured_on);
 
 
 --
--- Name: queue_stats_20270107 queue_stats_20270107_pkey; Type: CONSTRAINT; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270110 queue_stats_20270110_pkey; Type: CONSTRAINT; Schema: pgboss; Owner: -
 --
 
-ALTER TABLE ONLY pgboss.queue_stats_20270107
-    ADD CONSTRAINT queue_stats_20270107_pkey PRIMARY KEY (id, captured_on);
+ALTER TABLE ONLY pgboss.queue_stats_20270110
+    ADD CONSTRAINT queue_stats_20270110_pkey PRIMARY KEY (id, captured_on);
 
 
 --
@@ -2162,11 +2139,11 @@ ALTER TABLE ONLY public.mailed_codes
 
 
 --
--- Name: model_answers model_answers_pkey; Type: CONSTRAINT; Schema: public; Owner: -
+-- Name: model_answers model_answers_comment_id_prompt_hash_pk; Type: CONSTRAINT; Schema: public; Owner: -
 --
 
 ALTER TABLE ONLY public.model_answers
-    ADD CONSTRAINT model_answers_pkey PRIMARY KEY (comment_id);
+    ADD CONSTRAINT model_answers_comment_id_prompt_hash_pk PRIMARY KEY (comment_id, prompt_hash);
 
 
 --
@@ -2488,17 +2465,17 @@ CREATE INDEX queue_stats_i1 ON ONLY pgboss.queue_stats USING btree (name, captur
 
 
 --
--- Name: queue_stats_20270106_name_captured_on_deferred_count_queued_idx; Type: INDEX; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270109_name_captured_on_deferred_count_queued_idx; Type: INDEX; Schema: pgboss; Owner: -
 --
 
-CREATE INDEX queue_stats_20270106_name_captured_on_deferred_count_queued_idx ON pgboss.queue_stats_20270106 USING btree (name, captured_on DESC) INCLUDE (deferred_count, queued_count, ready_count, active_count, failed_count, total_count);
+CREATE INDEX queue_stats_20270109_name_captured_on_deferred_count_queued_idx ON pgboss.queue_stats_20270109 USING btree (name, captured_on DESC) INCLUDE (deferred_count, queued_count, ready_count, active_count, failed_count, total_count);
 
 
 --
--- Name: queue_stats_20270107_name_captured_on_deferred_count_queued_idx; Type: INDEX; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270110_name_captured_on_deferred_count_queued_idx; Type: INDEX; Schema: pgboss; Owner: -
 --
 
-CREATE INDEX queue_stats_20270107_name_captured_on_deferred_count_queued_idx ON pgboss.queue_stats_20270107 USING btree (name, captured_on DESC) INCLUDE (deferred_count, queued_count, ready_count, active_count, failed_count, total_count);
+CREATE INDEX queue_stats_20270110_name_captured_on_deferred_count_queued_idx ON pgboss.queue_stats_20270110 USING btree (name, captured_on DESC) INCLUDE (deferred_count, queued_count, ready_count, active_count, failed_count, total_count);
 
 
 --
@@ -2845,31 +2822,31 @@ ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.job_common_pkey;
 
 
 --
--- Name: queue_stats_20270106_name_captured_on_deferred_count_queued_idx; Type: INDEX ATTACH; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270109_name_captured_on_deferred_count_queued_idx; Type: INDEX ATTACH; Schema: pgboss; Owner: -
 --
 
-ALTER INDEX pgboss.queue_stats_i1 ATTACH PARTITION pgboss.queue_stats_20270106_name_captured_on_deferred_count_queued_idx;
-
-
---
--- Name: queue_stats_20270106_pkey; Type: INDEX ATTACH; Schema: pgboss; Owner: -
---
-
-ALTER INDEX pgboss.queue_stats_pkey ATTACH PARTITION pgboss.queue_stats_20270106_pkey;
+ALTER INDEX pgboss.queue_stats_i1 ATTACH PARTITION pgboss.queue_stats_20270109_name_captured_on_deferred_count_queued_idx;
 
 
 --
--- Name: queue_stats_20270107_name_captured_on_deferred_count_queued_idx; Type: INDEX ATTACH; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270109_pkey; Type: INDEX ATTACH; Schema: pgboss; Owner: -
 --
 
-ALTER INDEX pgboss.queue_stats_i1 ATTACH PARTITION pgboss.queue_stats_20270107_name_captured_on_deferred_count_queued_idx;
+ALTER INDEX pgboss.queue_stats_pkey ATTACH PARTITION pgboss.queue_stats_20270109_pkey;
 
 
 --
--- Name: queue_stats_20270107_pkey; Type: INDEX ATTACH; Schema: pgboss; Owner: -
+-- Name: queue_stats_20270110_name_captured_on_deferred_count_queued_idx; Type: INDEX ATTACH; Schema: pgboss; Owner: -
 --
 
-ALTER INDEX pgboss.queue_stats_pkey ATTACH PARTITION pgboss.queue_stats_20270107_pkey;
+ALTER INDEX pgboss.queue_stats_i1 ATTACH PARTITION pgboss.queue_stats_20270110_name_captured_on_deferred_count_queued_idx;
+
+
+--
+-- Name: queue_stats_20270110_pkey; Type: INDEX ATTACH; Schema: pgboss; Owner: -
+--
+
+ALTER INDEX pgboss.queue_stats_pkey ATTACH PARTITION pgboss.queue_stats_20270110_pkey;
 
 
 --
@@ -3410,4 +3387,5 @@ ALTER TABLE ONLY public.viewings
 -- PostgreSQL database dump complete
 --
 
+\unrestrict 4FHXvfbVld6xRJafkjVB0ie1KJ9jVXC22hJElNomRdNC44BU0DKTlJhygpQpeRG
 

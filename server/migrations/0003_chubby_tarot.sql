@@ -1,1 +1,0 @@
-ALTER TABLE "suggestion_runs" ADD COLUMN "without_model" boolean DEFAULT false NOT NULL;
