@@ -175,13 +175,13 @@ test('the list gets its height back after a rotation, and no play sign covers a 
   const { link } = await sharedVideo(server);
   const page = await openPage(phone);
   await enter(page, link.url, 'Rin');
-  const middle = async () => {
+  const redWhereTheSignIs = async () => {
     const { width, height, data } = await screenPicture(page);
-    return data[4 * (Math.floor(height / 2) * width + Math.floor(width / 2))];
+    return data[4 * ((height - 30) * width + 31)];
   };
-  await expect.poll(middle).toBeGreaterThan(200);
+  await expect.poll(redWhereTheSignIs).toBeGreaterThan(200);
   await button(page, 'Draw').tap();
-  await expect.poll(middle).toBeLessThan(150);
+  await expect.poll(redWhereTheSignIs).toBeLessThan(150);
   await button(page, 'Draw').tap();
 
   await page.getByTestId('open-comments').tap();

@@ -27,7 +27,17 @@ const open = (board, answers = {}) =>
         video: { number: 2, ratio: 9 / 16, fps: 30 },
         openCommentCount: 1,
         newCommentCount: 0,
-        comments: [{ id: 'comment', authorName: 'Rin', timeMs: 12_000, versionNumber: 1, text: 'bigger' }],
+        comments: [
+          {
+            id: 'comment',
+            authorName: 'Rin',
+            timeMs: 14_000,
+            shown: { timeMs: 12_000 },
+            versionNumber: 1,
+            text: 'bigger',
+          },
+          { id: 'reply', parentId: 'comment', authorName: 'Kai', text: 'not much' },
+        ],
         needsPerson: [],
         ...board,
       },
@@ -44,6 +54,7 @@ test('with no open comments there is nothing to generate, and the screen says th
 test('a card shows its source comment, and can be approved', async () => {
   const { requests } = open({ items: [card('a', 'Make “Menu” larger')] });
   expect(await screen.findByText('Rin · 00:12 · v1')).toBeOnTheScreen();
+  expect(screen.getByText('Kai replied: not much')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply approved' })).toBeDisabled();
   fireEvent.press(screen.getByRole('button', { name: 'Approve: Make “Menu” larger' }));
   await waitFor(() => expect(requests.map(({ call }) => call)).toContain('POST /suggestions/a/approve'));
@@ -93,7 +104,7 @@ test('a card says when its comment asks for more, and a long comment is folded',
   const text = 'Bigger, and add our logo. '.repeat(20);
   open({
     items: [card('a', 'Make “Menu” larger')],
-    comments: [{ id: 'comment', authorName: 'Rin', timeMs: 0, versionNumber: 2, text }],
+    comments: [{ id: 'comment', authorName: 'Rin', shown: { timeMs: 0 }, versionNumber: 2, text }],
     needsPerson: [{ commentId: 'comment', reason: 'beyond_tools' }],
   });
   expect(await screen.findByText(/^Also asks for something/)).toBeOnTheScreen();

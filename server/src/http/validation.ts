@@ -8,7 +8,7 @@ function dropRefusedNulls(schema: z.core.$ZodType, data: unknown): boolean {
   const refused = (z.safeParse(schema, data).error?.issues ?? []).filter(({ path }) => {
     const holder = path.slice(0, -1).reduce((part, key) => part?.[key] as Fields, data as Fields);
     const field = path.at(-1);
-    return typeof field === 'string' && holder?.[field] === null && delete holder[field];
+    return typeof field === 'string' && holder?.[field] === null && Reflect.deleteProperty(holder, field);
   });
   return refused.length > 0;
 }
