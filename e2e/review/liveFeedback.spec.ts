@@ -126,7 +126,7 @@ test('a team-only reply stays so when Reply is pressed again, here or in another
   await page.goto(feedback);
   await page.getByText('brighter here', { exact: true }).click();
   await button(page, 'Reply').click();
-  await page.getByText('Team only', { exact: true }).click();
+  await page.getByText('Team only, hidden from Rin').click();
   await page.getByRole('textbox', { name: 'Reply' }).fill('Bill this extra');
   await button(page, 'Reply').click();
   await page.getByText('louder', { exact: true }).click();
