@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '@components/toast';
 import type { ApprovalRequest } from '@core/approvals/round.schema';
 import { limits } from '@core/limits';
+import { deviceStorage } from '@data/deviceStorage';
 import { useKeptText } from '@data/useKeptText';
 import type { ApiError } from '@features/api/ApiError';
 import { lightApi } from '@features/api/lightApi';
@@ -23,6 +24,22 @@ export interface CommentInBar {
   pause: () => void;
   read: () => Unsent;
   send: () => Promise<void>;
+  append: (text: string) => void;
+}
+
+const noteKey = ({ linkToken }: PersonalLink, request?: ApprovalRequest, action?: DecisionAction) =>
+  `note:${linkToken}:${request?.versionId}:${action}`;
+
+/** Once no decision is wanted any more, an unsent note could not be reached, so it moves to the input bar. */
+function useLeftoverNote(key: string | undefined, bar: CommentInBar) {
+  const takeOver = useEffectEvent((note: string) => bar.append(note));
+  useEffect(() => {
+    if (!key) return;
+    void deviceStorage.getItem(key).then((note) => {
+      if (note) takeOver(note);
+      return deviceStorage.removeItem(key);
+    });
+  }, [key]);
 }
 
 /** Call it above whatever the page's layout moves or hides, and give it to `DecisionBar` and `DecisionPrompt`. */
@@ -37,7 +54,11 @@ export function useDecision(link: PersonalLink, isPersonal: boolean, bar: Commen
   const [asked, setAsked] = useState<Question>();
   const [code, setCode] = useState<string>();
   // Fetching a mailed code takes people out of the page, which a phone may then reload.
-  const [note, setNote] = useKeptText(`note:${link.linkToken}:${asked?.request.versionId}:${asked?.action}`);
+  const [note, setNote] = useKeptText(noteKey(link, asked?.request, asked?.action));
+  useLeftoverNote(
+    current && !current.isAwaited && !asked?.visible ? noteKey(link, current, 'request_changes') : undefined,
+    bar,
+  );
   const close = () => setAsked((question) => question && { ...question, visible: false });
 
   const answer = useMutation<unknown, ApiError, Question & { note: string }>({

@@ -22,6 +22,8 @@ export function CommentWords({ comment, versionNumber, expanded }: Props) {
   const { t } = useTranslation(['review', 'common']);
   const { authorName, shown, parentId, resolvedInNumber: number } = comment;
   const onReviewPage = comment.teamOnly === undefined;
+  // As the note of a decision is.
+  const isGeneral = comment.timeMs === 0 && comment.endMs === null && !comment.annotation;
   const details = expanded && [
     timeAgo(comment.createdAt),
     comment.editedAt && t('thread.edited'),
@@ -43,7 +45,7 @@ export function CommentWords({ comment, versionNumber, expanded }: Props) {
         {!parentId && comment.versionNumber !== versionNumber && (
           <Badge label={t('common:versionShort', { number: comment.versionNumber })} />
         )}
-        {!parentId && shown.cut && <Badge icon="cut-outline" label={t('thread.cut')} />}
+        {!parentId && shown.cut && !isGeneral && <Badge icon="cut-outline" label={t('thread.cut')} />}
         {onReviewPage && comment.fromTeam && <Badge label={t('thread.editor')} />}
         {comment.teamOnly && <Badge tone="warning" icon="lock-closed-outline" label={t('thread.teamOnly')} />}
         {comment.resolved && (

@@ -42,9 +42,10 @@ export function SuggestionList({ board, header, selectedId, onPlay, onComment }:
       )
     );
   };
-  // Applying resolves the comment, so the card is where the editor must learn of the rest.
   const restOf = (id: string) =>
-    needsPerson.some(({ commentId }) => commentId === id) ? t('reason.partly') : undefined;
+    needsPerson.some(({ commentId, reason }) => commentId === id && reason !== 'rejected')
+      ? t('reason.partly')
+      : undefined;
   const cardRow = (card: Suggestion) => (
     <SuggestionCard
       key={card.id}

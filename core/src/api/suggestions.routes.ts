@@ -65,7 +65,9 @@ const boardSchema = listOf(suggestionSchema).extend({
   openCommentCount: z.int(),
   newCommentCount: z.int().describe('Open comments that no run has read'),
   comments: z.array(teamCommentSchema).describe('The sources of the items, and those that need a person'),
-  needsPerson: z.array(z.object({ commentId: uuid, reason: z.enum(['no_edit', 'dropped', 'beyond_tools']) })),
+  needsPerson: z.array(
+    z.object({ commentId: uuid, reason: z.enum(['no_edit', 'dropped', 'beyond_tools', 'rejected']) }),
+  ),
 });
 export type SuggestionBoard = z.input<typeof boardSchema>;
 

@@ -1,3 +1,4 @@
+import { speechCaptionedBy } from '../editing/captions';
 import { musicDefaults, speechDefaults, textDefaults } from '../timeline/options';
 import { durationOf } from '../timeline/placement';
 import type { SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
@@ -82,7 +83,7 @@ function wholeVideoChanges(before: Timeline, after: Timeline): TimelineChange[] 
   );
 }
 
-/** What a viewer would notice, whole-video changes first and then by time. Texts that a cut carried along are left out. */
+/** What a viewer would notice, whole-video changes first and then by time. What only followed a cut or its speech is left out. */
 export function diffTimelines(before: Timeline, after: Timeline): TimelineChange[] {
   const carry = spanCarrier(before, after);
   const durationMs = durationOf(after);
@@ -128,10 +129,18 @@ export function diffTimelines(before: Timeline, after: Timeline): TimelineChange
     ];
   }
 
+  const spoken = itemChanges('speech', [before.speech, after.speech], ({ text }) => text, speechDifferences);
+  const isOfWordsOrTime = ({ kind }: TimelineChange) => /_(?:added|removed|reworded|retimed)$/.test(kind);
+  const allSpeech = [...before.speech, ...after.speech];
+  function followsSpeech(change: TimelineChange) {
+    const speechId = speechCaptionedBy(change.targetId, allSpeech)?.id;
+    return isOfWordsOrTime(change) && spoken.some((own) => own.targetId === speechId && isOfWordsOrTime(own));
+  }
+  const written = itemChanges('text', [before.texts, after.texts], ({ content }) => content, textDifferences);
   return [
     ...wholeVideoChanges(before, after),
     ...diffFootage(before, after),
-    ...itemChanges('text', [before.texts, after.texts], ({ content }) => content, textDifferences),
-    ...itemChanges('speech', [before.speech, after.speech], ({ text }) => text, speechDifferences),
+    ...written.filter((change) => !followsSpeech(change)),
+    ...spoken,
   ].sort((a, b) => (a.startMs ?? -1) - (b.startMs ?? -1));
 }

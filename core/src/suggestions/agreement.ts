@@ -38,3 +38,27 @@ export function agree(timeline: Timeline, first: Proposal, second: Proposal): bo
   if (first.exact && second.exact) return a.field === b.field && sameData(a.value, b.value);
   return sameData(directionsOf(timeline, a), directionsOf(timeline, b));
 }
+
+/** The stretch of `old` that differs, and what stands there instead. */
+function correctionOf(old: string, now: string) {
+  let [start, kept] = [0, 0];
+  const most = Math.min(old.length, now.length);
+  while (start < most && old[start] === now[start]) start++;
+  while (start + kept < most && old.at(-1 - kept) === now.at(-1 - kept)) kept++;
+  return { start, end: old.length - kept, words: now.slice(start, now.length - kept) };
+}
+
+/** One patch for two corrections to different words of a line. As two cards, the later would undo the earlier. */
+export function bothCorrections(timeline: Timeline, a: Patch, b: Patch): Patch | undefined {
+  const rewords = (patch: Patch) => patch.field === 'content' || patch.field === 'text';
+  if (!rewords(a) || !rewords(b) || a.targetId !== b.targetId) return undefined;
+  const old = String(targetOf(timeline, a)?.values[a.field]);
+  const [one, other] = [correctionOf(old, a.value), correctionOf(old, b.value)];
+  const [first, second] = one.start < other.start ? [one, other] : [other, one];
+  const between = old.slice(first.end, second.start);
+  if (!/[\sぁ-鿿]/.test(between)) return undefined;
+  return {
+    ...a,
+    value: old.slice(0, first.start) + first.words + between + second.words + old.slice(second.end),
+  };
+}

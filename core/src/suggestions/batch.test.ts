@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
+import { diffTimelines } from '../changes/diffTimelines';
+import { moveClip } from '../editing/arrange';
+import { addCaptions } from '../editing/captions';
 import { cutRange, splitAt } from '../editing/cuts';
-import { changeText } from '../editing/items';
+import { changeClip, changeText } from '../editing/items';
+import { bothCorrections } from './agreement';
 import { applyBatch } from './batch';
 import { carryPatch } from './carryPatch';
+import { applyPatch } from './patch';
 
 const assetId = '00000000-0000-4000-8000-000000000001';
 const timeline = {
@@ -83,4 +88,33 @@ test('a text that a cut only moved is not flagged, and one that was retimed is',
   });
   expect(carryPatch(longer, timeline, changeText(timeline, 'title', { endMs: 7000 })).state).toBe('changed');
   expect(carryPatch(cut(0, 1000), timeline, cutRange(timeline, 0, 2000)).state).toBe('gone');
+});
+
+test('turning every shot down keeps their balance', () => {
+  const { clips } = applyPatch(changeClip(timeline, 'shot1', { volume: 0.1 }), set('clips', 'volume', 0.5));
+  expect(clips.map(({ volume }) => volume)).toEqual([0.5, 0.05]);
+});
+
+test('a later end follows its text through a reordering', () => {
+  const { patches } = carryPatch(set('title', 'endMs', 10_000), timeline, moveClip(timeline, 'shot1', 0));
+  expect(patches).toMatchObject([{ value: 5000 }]);
+});
+
+test('corrections to different words are joined, and those to one word or number are not', () => {
+  const line = changeText(timeline, 'title', { content: 'Monday from $3.00' });
+  const join = (...values) =>
+    bothCorrections(line, ...values.map((value) => set('title', 'content', value)))?.value;
+  expect(join('Monday from $4.00', 'Friday from $3.00')).toBe('Friday from $4.00');
+  expect(join('Monday from $4.00', 'Monday from $3.50')).toBeUndefined();
+  expect(join('Friday from $3.00', 'Friday from $3.00')).toBeUndefined();
+});
+
+test('captions change size together, and only their speech is listed when they follow it', () => {
+  const item = { id: 'line', text: 'One. Two.', voice: 'default', startMs: 0 };
+  const captioned = addCaptions({ ...timeline, speech: [item] }, item, 2000);
+  const { texts } = applyPatch(captioned, set('line:caption2', 'sizePt', 90));
+  expect(texts.map(({ sizePt }) => sizePt)).toEqual([80, 90, 90]);
+  const moved = applyPatch(captioned, set('line', 'startMs', 1000));
+  expect(moved.texts[1].startMs).toBe(1000);
+  expect(diffTimelines(captioned, moved)).toMatchObject([{ kind: 'speech_retimed' }]);
 });

@@ -70,8 +70,10 @@ function withCarriedTimes(patch: Patch, from: Timeline, to: Timeline): Patch[] {
       ? [{ ...patch, value: { ...patch.value, ...carry(patch.value) } }]
       : [{ ...patch, value: { ...patch.value, startMs: moment(patch.value.startMs) } }];
   if (patch.field === 'timing') return [{ ...patch, value: carry(patch.value) }];
+  const text = from.texts.find(({ id }) => id === patch.targetId);
+  if (patch.field === 'endMs')
+    return [{ ...patch, value: carry({ startMs: text?.startMs ?? 0, endMs: patch.value }).endMs }];
   if (patch.field === 'startMs') return [{ ...patch, value: moment(patch.value) }];
-  if (patch.field === 'endMs') return [{ ...patch, value: carry({ startMs: 0, endMs: patch.value }).endMs }];
   const clip = placeClips(from).find(({ clip: { id } }) => id === patch.targetId);
   return clip ? piecesOf(from, to, clip).map(({ clipId }) => ({ ...patch, targetId: clipId })) : [patch];
 }

@@ -1,13 +1,33 @@
+import { fellowCaptions } from '../editing/captions';
 import { cutRange } from '../editing/cuts';
 import { changeClip, changeSpeech, changeText, removeItem } from '../editing/items';
 import { clipDefaults, neutralColor, speechDefaults } from '../timeline/options';
 import { findProblems } from '../timeline/problems';
 import { timelineSchema, type Clip, type Timeline } from '../timeline/timeline.schema';
 import type { Patch, SetPatch } from './patch.schema';
+import { tidy } from './proposing/numbers';
 
 type Values = Partial<Record<string, unknown>>;
 
 const clipVolume = (clip: Clip): number => (clip.muted ? 0 : (clip.volume ?? clipDefaults.volume));
+
+const loudestOf = (clips: Clip[]) => Math.max(...clips.map(clipVolume));
+
+/** The others keep their balance with the loudest. */
+function withLoudest(clips: Clip[], volume: number): Clip[] {
+  const loudest = loudestOf(clips);
+  return clips.map((clip) => {
+    const share = loudest === 0 ? 1 : clipVolume(clip) / loudest;
+    return share === 0 ? clip : { ...clip, muted: undefined, volume: tidy(volume * share) };
+  });
+}
+
+/** A speech item's captions share their look and place. */
+function changeTextAndFellows(timeline: Timeline, id: string, values: Values): Timeline {
+  const isOwn = ['content', 'startMs', 'endMs'].some((field) => field in values);
+  const ids = [id, ...(isOwn ? [] : fellowCaptions(timeline, id).map((caption) => caption.id))];
+  return ids.reduce((changed, each) => changeText(changed, each, values), timeline);
+}
 
 /** The timeline's own fields that a patch sets: `position` and `timing` are two each. */
 export const valuesSetBy = ({ field, value }: SetPatch): Values =>
@@ -30,7 +50,9 @@ function targetsNamed(timeline: Timeline, id: string): Target[] {
     change,
   });
   return [
-    ...texts.filter(named).map((text) => target('text', text, (values) => changeText(timeline, id, values))),
+    ...texts
+      .filter(named)
+      .map((text) => target('text', text, (values) => changeTextAndFellows(timeline, id, values))),
     ...speech
       .filter(named)
       .map((item) =>
@@ -49,11 +71,9 @@ function targetsNamed(timeline: Timeline, id: string): Target[] {
       ),
     ...(id === 'clips'
       ? [
-          target('clips', { volume: Math.max(...clips.map(clipVolume)) }, (values) => ({
+          target('clips', { volume: loudestOf(clips) }, ({ volume }) => ({
             ...timeline,
-            clips: clips.map((clip) =>
-              clipVolume(clip) === 0 && clips.some(clipVolume) ? clip : { ...clip, ...audible(values) },
-            ),
+            clips: withLoudest(clips, Number(volume)),
           })),
         ]
       : []),

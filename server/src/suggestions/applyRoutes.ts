@@ -12,7 +12,8 @@ import { appendVersion, lockNewestVersion } from '../projects/versionLog';
 import { previewAddresses } from '../render/previews';
 import { resolveComments } from '../review/resolution';
 import type { Services } from '../services';
-import { approvedBatch, isPending, loadCards, newestVersion } from './cards';
+import { approvedBatch, isPending, loadCards, newestVersion, type Card } from './cards';
+import { openCommentsWithReadings } from './openScenes';
 import { announceSuggestions } from './runs';
 
 async function pendingBatch(db: Database, newest: VersionRow) {
@@ -30,6 +31,36 @@ function noteOf(lines: string[]): string {
     : characters.join('');
 }
 
+/** A comment stays open while a card or a person still has something to do for it. */
+async function resolveAnswered(
+  services: Services,
+  tx: Database,
+  { cards, taken, conflicts }: Awaited<ReturnType<typeof pendingBatch>>,
+  { projectId, number }: VersionRow,
+) {
+  const commentsOf = (some: Card[]) => new Set(some.flatMap(({ commentIds }) => commentIds));
+  const undecided = commentsOf(cards.filter((card) => card.status !== 'rejected' && !taken.includes(card)));
+  const turnedDown = commentsOf(
+    cards.filter(
+      ({ id, status }) => status === 'rejected' || conflicts.some(({ overruledId }) => overruledId === id),
+    ),
+  );
+  const sources = commentsOf(taken);
+  const answered = (await openCommentsWithReadings(tx, projectId))
+    .filter(
+      ({ id, reading }) => sources.has(id) && !undecided.has(id) && reading?.shortfall !== 'beyond_tools',
+    )
+    .map(({ id }) => id);
+  await resolveComments(
+    services,
+    tx,
+    answered.filter((id) => !turnedDown.has(id)),
+    { projectId, number },
+  );
+  // The rest are settled too, but no version did all that they ask.
+  await resolveComments(services, tx, answered, { projectId, number: null });
+}
+
 export function applyRoutes(router: Router, services: Services): void {
   const { db } = services;
 
@@ -41,7 +72,8 @@ export function applyRoutes(router: Router, services: Services): void {
 
   router.transact('POST /projects/:id/suggestions/apply', async ({ tx, projectId, user, viewer, t }) => {
     const after = await lockNewestVersion(tx, projectId);
-    const { cards, taken, timeline, conflicts } = await pendingBatch(tx, after);
+    const batch = await pendingBatch(tx, after);
+    const { taken, timeline } = batch;
     const note = noteOf(diffTimelines(after.timeline, timeline).map((change) => describeChange(change, t)));
     const version = await appendVersion(services, tx, {
       after,
@@ -60,21 +92,7 @@ export function applyRoutes(router: Router, services: Services): void {
         ),
       );
 
-    const undecided = cards
-      .filter((card) => card.status !== 'rejected' && !taken.includes(card))
-      .flatMap(({ commentIds }) => commentIds);
-    const answered = taken.flatMap(({ commentIds }) => commentIds).filter((id) => !undecided.includes(id));
-    const carriedOut = taken
-      .filter((card) => !conflicts.some(({ overruledId }) => overruledId === card.id))
-      .flatMap(({ commentIds }) => commentIds);
-    await resolveComments(
-      services,
-      tx,
-      answered.filter((id) => carriedOut.includes(id)),
-      version,
-    );
-    // Those that lost a conflict are settled too, but no version did what they ask.
-    await resolveComments(services, tx, answered, { projectId, number: null });
+    await resolveAnswered(services, tx, batch, version);
     await announceSuggestions(services, tx, projectId);
     return presentVersion(services, viewer, version, user.displayName);
   });

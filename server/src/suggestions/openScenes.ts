@@ -42,7 +42,8 @@ export async function openCommentsWithReadings(db: Database, projectId: string) 
   return (await openComments(db, projectId)).map((comment) => {
     const last = readingOf.get(comment.id);
     const own = cards.filter(({ commentId }) => commentId === comment.id);
-    const answered = own.some(({ status }) => status !== 'applied');
+    // Apply leaves a comment open when the rest of it needs a person.
+    const answered = own.some(({ status }) => status !== 'applied' || last?.shortfall === 'beyond_tools');
     // One whose cards were all applied has been reopened, and asks for more of the same.
     const current =
       last &&

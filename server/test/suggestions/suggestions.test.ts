@@ -217,3 +217,21 @@ test('rewording a comment takes back the cards that only it asked for, and reope
     resolvedInNumber: null,
   });
 });
+
+test('a comment that also asks for something beyond the tools stays open, and gets no second card', async () => {
+  const video = await promo(editor);
+  const { id } = await video.comment(1000, 'make the title bigger, and blur the number plate');
+  await video.approve((await video.generate()).suggestions);
+  await video.apply();
+  expect((await video.board()).needsPerson).toEqual([{ commentId: id, reason: 'beyond_tools' }]);
+  expect((await video.generate()).suggestions).toEqual([]);
+});
+
+test('a new comment that asks for what was rejected is listed for a person', async () => {
+  const video = await promo(editor);
+  await video.comment(1000, 'make the title bigger');
+  await editor.post(`/suggestions/${(await video.generate()).suggestions[0].id}/reject`);
+  const { id } = await video.comment(1000, 'the title is too small');
+  expect((await video.generate()).suggestions).toEqual([]);
+  expect((await video.board()).needsPerson).toEqual([{ commentId: id, reason: 'rejected' }]);
+});

@@ -16,6 +16,10 @@ export function useCommentInBar(
         hasWordlessDrawing: comment.strokes.length > 0 && !comment.text.trim(),
       };
     },
+    append(text) {
+      const { comment, reply } = composer.store.getState();
+      composer.type([(reply ?? comment).text, text].filter(Boolean).join('\n'));
+    },
     send: useSending(composer, post).sendAll,
   };
 }

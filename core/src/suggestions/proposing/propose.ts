@@ -1,6 +1,7 @@
 import { spanCarrier } from '../../changes/carrySpan';
 import { sameData } from '../../sameData';
-import type { Timeline } from '../../timeline/timeline.schema';
+import { speechCaptionedBy } from '../../editing/captions';
+import type { TextItem, Timeline } from '../../timeline/timeline.schema';
 import type { Proposal } from '../agreement';
 import { carryPatch } from '../carryPatch';
 import type { Intent, IntentAbout } from '../intent';
@@ -46,6 +47,15 @@ function proposeForSpeech(intent: IntentAbout<'voiceover'>, scene: Scene, newId:
   });
 }
 
+/** A caption's words are corrected in its speech, which then corrects the caption. */
+function throughSpeech(proposal: Proposal, { id, content }: TextItem, { speech }: Timeline): Proposal {
+  const { patch } = proposal;
+  const spoken = speechCaptionedBy(id, speech);
+  if (patch.field !== 'content' || !spoken?.text.includes(content)) return proposal;
+  const value = spoken.text.replace(content, () => patch.value);
+  return { ...proposal, patch: { op: 'set', targetId: spoken.id, field: 'text', value } };
+}
+
 function proposeOnScene(intent: Intent, seen: Scene, scene: Scene, newId: () => string): Proposal[] {
   switch (intent.about) {
     case 'footage':
@@ -62,7 +72,9 @@ function proposeOnScene(intent: Intent, seen: Scene, scene: Scene, newId: () => 
       if (intent.change === 'add') return proposeNewText(intent, scene, newId());
       return findTexts(intent, seen)
         .flatMap(({ id }) => scene.timeline.texts.filter((text) => text.id === id))
-        .flatMap((text) => proposeForText(intent, text, scene));
+        .flatMap((text) =>
+          proposeForText(intent, text, scene).map((each) => throughSpeech(each, text, scene.timeline)),
+        );
   }
 }
 

@@ -82,7 +82,7 @@ export const commentReadings = pgTable(
   {
     runId: ofRun(),
     commentId: ofComment(),
-    shortfall: text({ enum: ['no_edit', 'dropped', 'beyond_tools'] }),
+    shortfall: text({ enum: ['no_edit', 'dropped', 'beyond_tools', 'rejected'] }),
     readAt: momentNow(),
   },
   (table) => [primaryKey({ columns: [table.commentId, table.runId] }), index().on(table.runId)],
