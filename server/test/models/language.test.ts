@@ -38,8 +38,8 @@ async function expectAnswersWithinSchema({ server, video }) {
 
 test('the labeller reads what the phrase reader cannot, and overrules it', async () => {
   const { video } = await withModel({ SENTENCE_MODEL: sentenceModel });
-  const dark = await video.comment(5000, 'it looks like a cellar in here');
-  const faint = await video.comment(9000, '何を話しているのかさっぱりです');
+  const dark = await video.comment(5000, 'did someone forget to switch the lights on');
+  const faint = await video.comment(9000, '彼の声がぼそぼそしています');
   const loud = await video.comment(1000, "bed's too hot under the VO");
   const chat = await video.comment(1000, 'the client is travelling this week');
   const partly = await video.comment(1000, 'make the title bigger and swap in the drone shot');
