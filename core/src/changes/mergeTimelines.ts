@@ -1,9 +1,8 @@
-import { captionGroup } from '../editing/captions';
 import { limits } from '../limits';
 import { msOfFrame } from '../timeline/frames';
 import { durationOf, type Footage } from '../timeline/placement';
 import type { TextItem, Timeline } from '../timeline/timeline.schema';
-import { timeMapper } from '../timeline/timeMapping';
+import { displacedTexts, withCaptionsInStep, withDistinctIds } from './afterMerging';
 import { spanCarrier, wasRetimed, type Span } from './carrySpan';
 import type { TimelineChange } from './change';
 import { sameData } from '../sameData';
@@ -85,36 +84,6 @@ function itemMerger(sides: Sides<Timeline>, merged: Footage, onClash: OnClash) {
   };
 }
 
-/** Each side may have given one id to a new item of another kind. */
-function withDistinctIds(timeline: Timeline): Timeline {
-  const taken = new Set<string>();
-  const distinct = <Item extends { id: string }>(item: Item): Item => {
-    let { id } = item;
-    for (let copy = 2; taken.has(id); copy++) id = `${[...item.id].slice(0, 56).join('')}.${copy}`;
-    taken.add(id);
-    return { ...item, id };
-  };
-  const { clips, texts, speech } = timeline;
-  return {
-    ...timeline,
-    clips: clips.map(distinct),
-    texts: texts.map(distinct),
-    speech: speech.map(distinct),
-  };
-}
-
-/** Texts that one side has, over footage that the other has cut. */
-function displacedTexts({ theirs, draft }: Sides<Timeline>, merged: Timeline): TextItem[] {
-  const ids = [theirs, draft].flatMap((side) => {
-    const map = timeMapper(side, merged);
-    const frameMs = msOfFrame(1, side.canvas.fps);
-    const isCut = ({ id, startMs, endMs }: TextItem) =>
-      !captionGroup(id) && [startMs, (startMs + endMs) / 2, endMs - frameMs].every((ms) => map(ms).cut);
-    return side.texts.filter(isCut).map(({ id }) => id);
-  });
-  return merged.texts.filter(({ id }) => ids.includes(id));
-}
-
 interface Merge {
   timeline: Timeline;
   /** Their changes that lost a clash with the draft. */
@@ -167,7 +136,7 @@ export function mergeTimelines(sides: Sides<Timeline>): Merge {
       ({ targetId, field }) => targetId === change.targetId && (!field || change.fields.includes(field)),
     );
   return {
-    timeline: withDistinctIds(timeline),
+    timeline: withDistinctIds(withCaptionsInStep(sides, timeline)),
     replaced: diffTimelines(sides.base, sides.theirs).filter(lost),
     displaced: displacedTexts(sides, timeline),
   };

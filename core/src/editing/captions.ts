@@ -4,10 +4,13 @@ import { frameCountOf } from '../timeline/placement';
 import type { SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
 import { captionPhrases, timeToSay } from './captionPhrases';
 
-const captionPrefix = (item: SpeechItem) => `${[...item.id].slice(0, 48).join('')}:caption`;
+const captionPrefix = ({ id }: SpeechItem) =>
+  `${id.length > 48 ? [...id].slice(0, 48).join('') : id}:caption`;
 
-export const captionsOf = (timeline: Timeline, item: SpeechItem): TextItem[] =>
-  timeline.texts.filter(({ id }) => id.startsWith(captionPrefix(item)));
+export function captionsOf(timeline: Timeline, item: SpeechItem): TextItem[] {
+  const prefix = captionPrefix(item);
+  return timeline.texts.filter(({ id }) => id.startsWith(prefix));
+}
 
 /** What the captions of one speech item share. An ordinary text has none. */
 export const captionGroup = (textId: string): string | undefined => /^.*:caption(?=\d+$)/su.exec(textId)?.[0];
@@ -79,15 +82,36 @@ export function addCaptions(timeline: Timeline, item: SpeechItem, lengthMs: numb
 
 const usualLetterMs = 62;
 /** Fewer letters than this say little about a voice's pace. */
-const leastLettersTimed = 20;
+const leastLettersTimed = 10;
 
-/** Gives captions their speech's new words, at the pace of the old ones. Speech without captions gets none. */
-export function rewordCaptions(timeline: Timeline, item: SpeechItem): Timeline {
-  const old = captionsOf(timeline, item);
-  if (old.length === 0) return timeline;
-  const whole = old.filter(({ endMs }) => frameAt(endMs, timeline.canvas.fps) < frameCountOf(timeline));
-  const letters = timeToSay(whole.map(({ content }) => content));
-  const shownMs = whole.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0);
+/** Whether the video's end may have cut a speech item's captions short. */
+export const captionsReachEnd = (timeline: Timeline, item: SpeechItem): boolean =>
+  captionsOf(timeline, item).some(
+    ({ endMs }) => frameAt(endMs, timeline.canvas.fps) >= frameCountOf(timeline),
+  );
+
+/**
+ * Makes an item's captions again after an edit, at the pace that they had before it. A phrase that has stayed keeps
+ * its caption's own words and look. Speech without captions gets none.
+ */
+export function refitCaptions(before: Timeline, timeline: Timeline, id: string): Timeline {
+  const [old, item] = [before, timeline].map(({ speech }) => speech.find((candidate) => candidate.id === id));
+  if (!old || !item || captionsOf(before, old).length === 0) return timeline;
+  const earlier = captionPhrases(old.text).flatMap((phrase, index) =>
+    before.texts
+      .filter((text) => text.id === `${captionPrefix(old)}${index + 1}`)
+      .map((caption) => ({ phrase, caption })),
+  );
+  const whole = captionsReachEnd(before, old) ? earlier.slice(0, -1) : earlier;
+  const letters = timeToSay(whole.map(({ phrase }) => phrase));
+  const shownMs = whole.reduce((sum, { caption }) => sum + caption.endMs - caption.startMs, 0);
   const letterMs = letters < leastLettersTimed ? usualLetterMs : shownMs / letters;
-  return addCaptions(timeline, item, letterMs * timeToSay(captionPhrases(item.text)));
+
+  const refitted = addCaptions(timeline, item, letterMs * timeToSay(captionPhrases(item.text)));
+  const made = new Set(captionsOf(refitted, item));
+  const texts = refitted.texts.map((text) => {
+    const kept = made.has(text) && earlier.find(({ phrase }) => phrase === text.content)?.caption;
+    return kept ? { ...kept, id: text.id, startMs: text.startMs, endMs: text.endMs } : text;
+  });
+  return { ...refitted, texts };
 }

@@ -294,6 +294,28 @@ describe('speech', () => {
       expect(removeItem(splitText(captioned, 's:caption2', 2500, 'x'), 's').texts).toEqual(bare.texts);
     });
 
+    it('gets back those that the end cut off, once there is room again', () => {
+      const trimmed = trimClip(captioned, 'c1', 'end', 500, 7000);
+      expect(spans(trimmed).slice(1)).toEqual([inStep[0], [2000, 2500]]);
+      expect(spans(trimClip(trimmed, 'c1', 'end', 7000, 7000)).slice(1)).toEqual(inStep);
+    });
+
+    it("keeps a caption's own words and place while its phrase stays", () => {
+      const corrected = changeText(captioned, 's:caption2', { content: '2!', y: 0.2 });
+      const { texts } = changeSpeech(corrected, 's', { text: 'Ten. Two. Six.' });
+      expect(texts.slice(1, 3)).toMatchObject([{ content: 'Ten.' }, corrected.texts[2]]);
+    });
+
+    it('takes newly merged ones to where a teammate has moved it, or away with it', () => {
+      const onto = (theirs) =>
+        spans(mergeTimelines({ base: bare, theirs, draft: captioned }).timeline).slice(1);
+      expect(onto(moveItem(bare, 's', 7000))).toEqual([
+        [7000, 8000],
+        [8000, 9000],
+      ]);
+      expect(onto(removeItem(bare, 's'))).toEqual([]);
+    });
+
     it('shows them in one row', () => {
       expect(packRows(captioned.texts)).toEqual([0, 1, 1, 1]);
     });

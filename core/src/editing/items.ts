@@ -4,7 +4,7 @@ import { limits } from '../limits';
 import { frameAt, msOfFrame } from '../timeline/frames';
 import { durationOf, frameCountOf } from '../timeline/placement';
 import type { Clip, SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
-import { captionsOf, nextCaptionId, rewordCaptions, speechCaptionedBy } from './captions';
+import { captionsOf, nextCaptionId, refitCaptions, speechCaptionedBy } from './captions';
 import type { Edge } from './cuts';
 import { moveTexts, shifted } from './ripple';
 
@@ -37,7 +37,7 @@ export function changeSpeech(timeline: Timeline, id: string, change: Partial<Spe
       : text,
   );
   const changed = { ...timeline, texts, speech: changeById(timeline.speech, id, () => item) };
-  return item.text === old.text ? changed : rewordCaptions(changed, item);
+  return item.text === old.text ? changed : refitCaptions(timeline, changed, id);
 }
 
 /** Removes a text, or a speech item with its captions. */
@@ -61,6 +61,14 @@ function moveText(timeline: Timeline, text: TextItem, startFrame: number): Timel
   });
 }
 
+/** Captions that were pushed against the video's end would be lost. */
+export function latestStartMs(timeline: Timeline, item: SpeechItem): number {
+  const { fps } = timeline.canvas;
+  const from = frameAt(item.startMs, fps);
+  const reach = Math.max(1, ...captionsOf(timeline, item).map(({ endMs }) => frameAt(endMs, fps) - from));
+  return msOfFrame(frameCountOf(timeline) - reach, fps);
+}
+
 /** Starts a text or a speech item at another time. Speech takes its captions along, as far as they can go. */
 export function moveItem(timeline: Timeline, id: string, startMs: number): Timeline {
   const { fps } = timeline.canvas;
@@ -68,12 +76,7 @@ export function moveItem(timeline: Timeline, id: string, startMs: number): Timel
   if (text) return moveText(timeline, text, frameAt(startMs, fps));
   const item = timeline.speech.find((candidate) => candidate.id === id);
   if (!item) return timeline;
-
-  const captions = captionsOf(timeline, item);
-  const from = frameAt(item.startMs, fps);
-  // Captions that were pushed against the video's end would be lost.
-  const reach = Math.max(1, ...captions.map(({ endMs }) => frameAt(endMs, fps) - from));
-  const start = clamp(frameAt(startMs, fps), 0, frameCountOf(timeline) - reach);
+  const start = clamp(frameAt(startMs, fps), 0, frameAt(latestStartMs(timeline, item), fps));
   return changeSpeech(timeline, id, { startMs: msOfFrame(start, fps) });
 }
 

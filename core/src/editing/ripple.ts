@@ -1,7 +1,7 @@
 import { frameAt, msOfFrame } from '../timeline/frames';
 import { frameCountOf } from '../timeline/placement';
 import type { Clip, SpeechItem, TextItem, Timeline } from '../timeline/timeline.schema';
-import { speechCaptionedBy } from './captions';
+import { captionsReachEnd, refitCaptions, speechCaptionedBy } from './captions';
 
 /** Output frames; the end is excluded. */
 export type FrameSpan = [start: number, end: number];
@@ -68,5 +68,8 @@ export function ripple(timeline: Timeline, clips: Clip[], move: SpanMove): Timel
     const spoken = speechCaptionedBy(id, timeline.speech);
     return spoken ? shifted(span, shiftOf(spoken)) : move(span);
   });
-  return { ...timeline, clips, texts, speech };
+  const rippled = { ...timeline, clips, texts, speech };
+  return speech
+    .filter((item) => captionsReachEnd(timeline, item) && !captionsReachEnd(rippled, item))
+    .reduce((refitted, { id }) => refitCaptions(timeline, refitted, id), rippled);
 }

@@ -4,8 +4,7 @@ import { Button } from '@components/Button';
 import { TextField } from '@components/TextField';
 import { showToast } from '@components/toast';
 import { addCaptions, captionsOf } from '@core/editing/captions';
-import { changeSpeech, moveItem } from '@core/editing/items';
-import { msOfFrame } from '@core/timeline/frames';
+import { changeSpeech, latestStartMs, moveItem } from '@core/editing/items';
 import { speechDefaults } from '@core/timeline/options';
 import { durationOf } from '@core/timeline/placement';
 import { speechSchema, type SpeechItem } from '@core/timeline/timeline.schema';
@@ -93,10 +92,11 @@ function SpeechActions({ item }: { item: SpeechItem }) {
   );
 }
 
-function SpeechTiming({ item: { id, startMs, volume } }: { item: SpeechItem }) {
+function SpeechTiming({ item }: { item: SpeechItem }) {
+  const { id, startMs, volume } = item;
   const { t } = useTranslation('editor');
   const { store, playback } = useEditorSession();
-  const lastMs = useEditor(({ settled }) => durationOf(settled) - msOfFrame(1, settled.canvas.fps));
+  const lastMs = useEditor(({ timeline }) => latestStartMs(timeline, item));
   return (
     <>
       <TimeField
