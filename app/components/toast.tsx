@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { create } from 'zustand';
 import { themedStyles } from '@design/theme';
 import { radius, raisedShadow, size, space } from '@design/tokens';
@@ -25,6 +25,8 @@ export function showToast(message: string, options?: Options): void {
 export function ToastHost() {
   const styles = useStyles();
   const { toast } = useToast();
+  const { width, height } = useWindowDimensions();
+  const isLow = height < 500 && width > height;
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +42,11 @@ export function ToastHost() {
   return (
     <View
       role="status"
-      style={[styles.host, Keyboard.isVisible() && { marginBottom: Keyboard.metrics()?.height }]}
+      style={[
+        styles.host,
+        isLow && styles.overStage,
+        Keyboard.isVisible() && { marginBottom: Keyboard.metrics()?.height },
+      ]}
     >
       {toast && (
         <View style={[styles.toast, toast.tone === 'error' && styles.error, !toast.action && styles.inert]}>
@@ -76,6 +82,8 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // On a phone that lies on its side, the controls take the right half.
+  overStage: { right: '55%', bottom: space.lg },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',

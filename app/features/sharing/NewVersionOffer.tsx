@@ -15,7 +15,7 @@ interface Props {
 /** What to do with a version that was just made. Where approvers have seen an earlier one, they come before the links. */
 export function NewVersionOffer(version: Props) {
   const { projectId, versionId, versionNumber: number } = version;
-  const { t } = useTranslation(['approvals', 'project']);
+  const { t } = useTranslation('approvals');
   const { data, isLoading } = useProjectApproval(projectId);
   const [dismissedId, setDismissedId] = useState<string>();
   const starting = useApiMutation('POST /versions/:id/approval', {
@@ -31,7 +31,7 @@ export function NewVersionOffer(version: Props) {
     <Banner
       strip
       message={t('request.approversBehind', { number: round.versionNumber })}
-      action={{ label: t('project:next.next_round', { number }), onPress: start }}
+      action={{ label: t('request.sendNext'), onPress: start }}
       onClose={() => setDismissedId(versionId)}
     />
   );
