@@ -7,6 +7,7 @@ import { Text } from '@components/Text';
 import { showToast } from '@components/toast';
 import { onOnlineChange } from '@data/connectivity';
 import { useSession } from '@features/auth/session';
+import { changeText } from '@i18n/changeText';
 import { loadDrafts, useDrafts } from './draftStore';
 import { stopSyncing, syncAllDrafts, useSaveOutcomes } from './draftSync';
 
@@ -58,6 +59,18 @@ export function PendingSaves() {
         title={t('save.refused', { title: outcome.title })}
         message={t('save.refusedHint', { reason: outcome.refusal })}
       />
+    );
+  if ('replaced' in outcome)
+    return (
+      <Dialog
+        {...frame}
+        title={t('save.devicesMerged')}
+        message={t('save.devicesMergedHint', { title: outcome.title })}
+      >
+        {outcome.replaced.map((change, index) => (
+          <Text key={index}>• {changeText(change)}</Text>
+        ))}
+      </Dialog>
     );
 
   const { number, merge } = outcome.version;

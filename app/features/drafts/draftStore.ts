@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { differsFromAccount, hasUnsavedEdits, type Draft } from '@core/drafts/draft';
+import { sameData } from '@core/sameData';
 import { deviceStorage, readStored, writeStored } from '@data/deviceStorage';
 import { onSignOut } from '@features/auth/session';
 import { onOtherTabWrite } from './onOtherTabWrite';
@@ -83,7 +84,11 @@ export function loadDrafts(userId: string): () => void {
 
   const stopSharing = onOtherTabWrite(async (key) => {
     const draft = key.startsWith(prefix) && (await readStored<StoredDraft>(key));
-    if (draft && loaded) hold(key.slice(prefix.length), draft);
+    if (!draft || !loaded) return;
+    const projectId = key.slice(prefix.length);
+    const { timeline, arrivals } = draftOf(projectId) ?? draft;
+    // To this tab's Undo, that is work from elsewhere.
+    hold(projectId, { ...draft, arrivals: arrivals + Number(!sameData(timeline, draft.timeline)) });
   });
   const stopClearing = onSignOut(() =>
     Promise.all(Object.keys(useDrafts.getState().byProject).map(forgetDraft)),

@@ -1,6 +1,13 @@
 /** Carries drafts to the server: queued saves first, then the unsaved edit and the playhead. */
 import { create } from 'zustand';
-import { differsFromAccount, withAccountEdit, withSaveConfirmed, withSaveQueued } from '@core/drafts/draft';
+import type { TimelineChange } from '@core/changes/change';
+import {
+  differsFromAccount,
+  withAccountEdit,
+  withSaveConfirmed,
+  withSaveQueued,
+  withSaveSent,
+} from '@core/drafts/draft';
 import { timelineSchema } from '@core/timeline/timeline.schema';
 import { api } from '@features/api/api';
 import { ApiError } from '@features/api/ApiError';
@@ -11,7 +18,7 @@ import { changeDraft, draftOf, useDrafts } from './draftStore';
 import { parseVersion } from './parseVersion';
 
 type SaveOutcome = { projectId: string; title: string } & (
-  { version: Answer<'POST /projects/:id/versions'> } | { refusal: string }
+  { version: Answer<'POST /projects/:id/versions'> } | { refusal: string } | { replaced: TimelineChange[] }
 );
 
 /** What became of saves, until the user has been told. */
@@ -32,14 +39,19 @@ const isRefusal = (error: unknown): error is ApiError =>
   error.status < 500 &&
   ![401, 408, 409, 429].includes(error.status);
 
+async function readyToSend(projectId: string) {
+  await changeDraft(projectId, withSaveSent);
+  return draftOf(projectId);
+}
+
 async function sendSaves(projectId: string) {
-  for (let draft = draftOf(projectId); draft?.saves[0]; draft = draftOf(projectId)) {
-    const { key, timeline, note } = draft.saves[0];
+  for (let draft = await readyToSend(projectId); draft?.saves[0]; draft = await readyToSend(projectId)) {
+    const { key, timeline, note, sentAfter } = draft.saves[0];
     const { title } = draft;
     try {
       const version = await api('POST /projects/:id/versions', {
         params: { id: projectId },
-        body: { baseVersionId: draft.base.id, timeline, note },
+        body: { baseVersionId: draft.base.id, timeline, note, draftRevision: sentAfter },
         idempotencyKey: key,
       });
       await changeDraft(projectId, (current) => withSaveConfirmed(current, key, parseVersion(version)));
@@ -60,8 +72,10 @@ async function sendSaves(projectId: string) {
 async function fetchEdit(projectId: string) {
   const { revision, edit, playheadMs } = await api('GET /projects/:id/draft', { params: { id: projectId } });
   const other = edit && { base: parseVersion(edit.base), timeline: timelineSchema.parse(edit.timeline) };
+  const title = draftOf(projectId)?.title ?? '';
+  const onReplaced = (replaced: TimelineChange[]) => report({ projectId, title, replaced });
   await changeDraft(projectId, (draft) => {
-    const merged = other ? withAccountEdit(draft, revision, other) : draft;
+    const merged = other ? withAccountEdit(draft, revision, other, onReplaced) : draft;
     const keepsPlayhead =
       playheadMs === null || playheadMs === merged.playheadMs || movedPlayheads.has(projectId);
     return keepsPlayhead ? merged : { ...merged, playheadMs };
@@ -90,8 +104,13 @@ async function sendPlayhead(projectId: string) {
 }
 
 async function exchange(projectId: string, fetchFirst: boolean) {
-  // A save moves the account's draft on.
+  // Another device may have saved a part of these edits, and this save moves the account's draft on in turn.
   const isSaving = !!draftOf(projectId)?.saves.length;
+  if (isSaving)
+    await fetchEdit(projectId).catch((error: unknown) => {
+      // The save will meet the same refusal, and report it.
+      if (!isRefusal(error)) throw error;
+    });
   await sendSaves(projectId);
   if (fetchFirst || isSaving) await fetchEdit(projectId);
   await sendEdit(projectId).catch(async (error) => {

@@ -4,14 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from '@components/Row';
 import { Text } from '@components/Text';
 import type { Version } from '@core/api/projects.routes';
-import { describeChange } from '@core/changes/change';
 import { diffTimelines } from '@core/changes/diffTimelines';
 import { canvasRatio } from '@core/timeline/canvas';
 import { timelineSchema } from '@core/timeline/timeline.schema';
 import { space } from '@design/tokens';
 import { StreamPlayer } from '@features/player/StreamPlayer';
 import { usePlayback } from '@features/player/usePlayback';
-import { i18n } from '@i18n/i18n';
+import { changeText } from '@i18n/changeText';
 
 interface Props {
   version: Version;
@@ -57,11 +56,7 @@ export function VersionPreview({ version, previous, buttons }: Props) {
       </View>
       <ScrollView style={styles.fill}>
         {changes.map((change, index) => (
-          <Row
-            key={index}
-            title={describeChange(change, i18n.t as Parameters<typeof describeChange>[1])}
-            onPress={() => playback.seek(change.startMs ?? 0)}
-          />
+          <Row key={index} title={changeText(change)} onPress={() => playback.seek(change.startMs ?? 0)} />
         ))}
       </ScrollView>
     </View>

@@ -91,6 +91,11 @@ export const projectRoutes = defineRoutes({
     access: { member: 'project' },
     body: z.object({
       baseVersionId: uuid,
+      draftRevision: z
+        .int32()
+        .min(0)
+        .optional()
+        .describe('The revision of your stored draft that this save includes'),
       timeline: sentTimelineSchema,
       note: typedText(0, limits.noteLength).optional(),
     }),

@@ -10,6 +10,7 @@ import {
   withNewestVersion,
   withSaveConfirmed,
   withSaveQueued,
+  withSaveSent,
 } from './draft';
 import { sameData } from '../sameData';
 
@@ -46,9 +47,13 @@ function makeWorld() {
   }
 
   function sync(start, { loseAnswer = false } = {}) {
-    let draft = start;
+    let draft = account.edit ? withAccountEdit(start, account.revision, account.edit) : start;
     for (let [next] = draft.saves; next; [next] = draft.saves) {
+      draft = withSaveSent(draft);
+      const isNew = !answers.has(next.key);
       const version = save(draft.base, next.timeline, next.key);
+      if (isNew && account.edit && account.revision === draft.saves[0].sentAfter)
+        account = { revision: account.revision + 1, edit: { base: version, timeline: version.timeline } };
       if (loseAnswer) return draft;
       draft = withSaveConfirmed(draft, next.key, version);
     }
@@ -136,6 +141,36 @@ it('does not offer saved edits to another device as unsaved', () => {
   const moved = save(versions[1], changeText(versions[1].timeline, 'a', { y: 0.2 }), 'teammate');
   const pc = sync(startDraft(moved));
   expect([pc.base.number, hasUnsavedEdits(pc), pc.timeline.texts[0].y]).toEqual([3, false, 0.2]);
+});
+
+it('does not bring back what was saved on another device and then deleted', () => {
+  const { sync, save, versions } = makeWorld();
+  const pc = sync(titled(startDraft(first), 'wrong'));
+  const phone = withSaveQueued(titled(sync(startDraft(first)), 'mine'), 'phone');
+  sync(withSaveQueued(pc, 'pc'));
+  save(versions[1], removeItem(versions[1].timeline, 'wrong'), 'teammate');
+  expect(titles(sync(phone).base)).toEqual(['mine']);
+});
+
+it('leaves no older draft behind when the app closes as a save leaves', () => {
+  const { sync, versions } = makeWorld();
+  sync(withSaveQueued(titled(sync(titled(startDraft(first), 'a')), 'b'), 'key'), { loseAnswer: true });
+  const phone = sync(startDraft(versions[1]));
+  expect([titles(phone), hasUnsavedEdits(phone)]).toEqual([['a', 'b'], false]);
+});
+
+it('says what it replaces when it takes in a draft on a newer version', () => {
+  const second = { ...titled(first, 'a'), id: 'v2', number: 2 };
+  const worded = (content) => changeText(second.timeline, 'a', { content });
+  const third = { id: 'v3', number: 3, timeline: worded('theirs') };
+  const told = [];
+  withAccountEdit(
+    { ...startDraft(second), timeline: worded('mine') },
+    1,
+    titled({ base: third, ...third }, 'b'),
+    (changes) => told.push(...changes),
+  );
+  expect(told).toMatchObject([{ kind: 'text_reworded', values: { words: 'theirs' } }]);
 });
 
 it('compares as stored JSON does', () => {

@@ -1,4 +1,5 @@
 /** How a device's draft takes in saves, newer versions and the same person's edits on other devices. */
+import type { TimelineChange } from '../changes/change';
 import { mergeTimelines } from '../changes/mergeTimelines';
 import { timeMapper } from '../timeline/timeMapping';
 import type { Timeline } from '../timeline/timeline.schema';
@@ -20,6 +21,8 @@ interface QueuedSave {
   key: string;
   timeline: Timeline;
   note?: string;
+  /** Set before it is first sent, to the account's revision that it includes. From then on it must not change. */
+  sentAfter?: number;
 }
 
 export interface Draft extends UnsavedEdit {
@@ -52,10 +55,14 @@ export const hasUnsavedEdits = (draft: Draft): boolean => !sameData(draft.timeli
 export const differsFromAccount = ({ base, timeline, agreed }: Draft): boolean =>
   base.id !== agreed.baseId || !sameData(timeline, agreed.timeline);
 
-function combine(ancestor: Timeline, theirs: Timeline, mine: Timeline): Timeline {
+type OnReplaced = (theirs: TimelineChange[]) => void;
+
+function combine(ancestor: Timeline, theirs: Timeline, mine: Timeline, onReplaced?: OnReplaced): Timeline {
   if (sameData(mine, ancestor)) return theirs;
   if (sameData(theirs, ancestor) || sameData(theirs, mine)) return mine;
-  return mergeTimelines({ base: ancestor, theirs, draft: mine }).timeline;
+  const { timeline, replaced } = mergeTimelines({ base: ancestor, theirs, draft: mine });
+  if (replaced.length > 0) onReplaced?.(replaced);
+  return timeline;
 }
 
 function arrive(draft: Draft, base: BaseVersion, timeline: Timeline): Draft {
@@ -76,6 +83,11 @@ export const withSaveQueued = (draft: Draft, key: string, note?: string): Draft 
     ? { ...draft, saves: [...draft.saves, { key, timeline: draft.timeline, note }] }
     : draft;
 
+export function withSaveSent(draft: Draft): Draft {
+  const [first, ...later] = draft.saves;
+  return first ? { ...draft, saves: [{ sentAfter: draft.agreed.revision, ...first }, ...later] } : draft;
+}
+
 /** The save with this key became `version`. Later saves and edits carry over onto it. */
 export function withSaveConfirmed(draft: Draft, key: string, version: BaseVersion): Draft {
   const [sent, ...later] = draft.saves;
@@ -88,18 +100,35 @@ export function withSaveConfirmed(draft: Draft, key: string, version: BaseVersio
 }
 
 /** Takes in what another device stored. When both have unsaved edits, both are kept, and this device wins a clash. */
-export function withAccountEdit(draft: Draft, revision: number, other: UnsavedEdit): Draft {
-  if (revision === draft.agreed.revision || draft.saves.length > 0) return draft;
+export function withAccountEdit(
+  draft: Draft,
+  revision: number,
+  other: UnsavedEdit,
+  onReplaced?: OnReplaced,
+): Draft {
+  if (revision === draft.agreed.revision || draft.saves[0]?.sentAfter !== undefined) return draft;
   const agreed = { revision, baseId: other.base.id, timeline: other.timeline };
   const [older, newer] = other.base.number < draft.base.number ? [other, draft] : [draft, other];
+  // A device on an older base may never have seen what this one agreed on and then saved.
+  const agreedByBoth = older === draft && draft.agreed.baseId === draft.base.id;
+  const ancestor = agreedByBoth ? draft.agreed.timeline : older.base.timeline;
+  // Saved from the old base, the edits that both devices had would pass for new, and undo what came after them.
+  const sharedEditsMovedOn =
+    other.base.number > draft.base.number && !sameData(ancestor, draft.base.timeline);
 
-  if (!isEdited(draft) || !differsFromAccount(draft)) {
+  if (draft.saves.length > 0) {
+    if (!sharedEditsMovedOn) return draft;
+  } else if (!isEdited(draft) || !differsFromAccount(draft)) {
     const behind = !isEdited(other) && older === other;
     return { ...(behind ? draft : arrive(draft, other.base, other.timeline)), agreed };
   }
-  // What the other device has saved is left to the server's merge, which reports clashes.
-  if (!isEdited(other) && other.base.id !== draft.base.id) return { ...draft, agreed };
+  // What else the other device has saved is left to the server's merge.
+  if (!isEdited(other) && other.base.id !== draft.base.id && !sharedEditsMovedOn) return { ...draft, agreed };
 
-  const ancestor = draft.agreed.baseId === older.base.id ? draft.agreed.timeline : older.base.timeline;
-  return { ...arrive(draft, newer.base, combine(ancestor, other.timeline, draft.timeline)), agreed };
+  const saves = draft.saves.map((save) => ({
+    ...save,
+    timeline: combine(ancestor, other.timeline, save.timeline),
+  }));
+  const timeline = combine(ancestor, other.timeline, draft.timeline, onReplaced);
+  return { ...arrive({ ...draft, saves }, newer.base, timeline), agreed };
 }

@@ -1,5 +1,5 @@
 import type { Timeline } from '@core/timeline/timeline.schema';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../data/database';
 import { drafts } from '../data/schema/drafts';
 import type { VersionRow } from '../data/schema/projects';
@@ -8,11 +8,15 @@ import type { VersionRow } from '../data/schema/projects';
 export async function settleDraft(
   tx: Database,
   userId: string,
-  sent: Timeline,
+  sent: { timeline: Timeline; revision: number | undefined },
   saved: VersionRow,
 ): Promise<void> {
+  const isIncluded = or(
+    eq(drafts.timeline, sent.timeline),
+    sent.revision ? eq(drafts.revision, sent.revision) : undefined,
+  );
   await tx
     .update(drafts)
     .set({ revision: sql`${drafts.revision} + 1`, baseVersionId: saved.id, timeline: saved.timeline })
-    .where(and(eq(drafts.projectId, saved.projectId), eq(drafts.userId, userId), eq(drafts.timeline, sent)));
+    .where(and(eq(drafts.projectId, saved.projectId), eq(drafts.userId, userId), isIncluded));
 }

@@ -79,7 +79,7 @@ export function versionRoutes(router: Router, services: Services): void {
       source: 'manual',
       note,
     });
-    await settleDraft(tx, user.id, draft, version);
+    await settleDraft(tx, user.id, { timeline: draft, revision: body.draftRevision }, version);
     return { ...presentVersion(services, viewer, version, user.displayName), merge };
   });
 
