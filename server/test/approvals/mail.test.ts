@@ -188,7 +188,7 @@ test("an account's daily mail is limited by every route, and the limit stops no 
     await edit(stage('Client', [rin, guest('Kai')])),
     await edit({ ...plan[1], dueAt: inDays(2) }),
   ];
-  expect(refused.map(refusalOf)).toEqual(Array(6).fill([429, 'tooManyMails']));
+  expect(refused.map(refusalOf)).toEqual(Array(6).fill([429, 'too_many_mails']));
   expect((await edit(stage('Client', [rin, 'Ana']))).status).toBe(200);
   expect([await statusOf(), (await people.Sam.approve(version)).status]).toEqual(['pending', 200]);
   expect((await firstMailTo(rin)).text).toContain(people.Rin.url);
