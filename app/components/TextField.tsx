@@ -1,8 +1,9 @@
 import type { Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { themedStyles, useTheme } from '@design/theme';
 import { opacity, radius, size, space } from '@design/tokens';
 import { Text } from './Text';
+import { TextInput } from './TextInput';
 
 interface Props extends TextInputProps {
   label: string;

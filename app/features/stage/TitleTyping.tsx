@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@components/IconButton';
+import { TextInput } from '@components/TextInput';
 import { limits } from '@core/limits';
 import type { TextItem } from '@core/timeline/timeline.schema';
 import { themedStyles } from '@design/theme';
