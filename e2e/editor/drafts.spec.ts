@@ -129,3 +129,36 @@ test('a newer version shows at once, or waits for Save if there are edits, and l
   await openEditor(page, editor, project);
   await expect(page.getByText('v4 · Saved')).toBeVisible();
 });
+
+test('when two devices reword one title, the later one wins and says what it replaced', async ({
+  page,
+  editor,
+  server,
+  openPage,
+}) => {
+  const { project, version } = await createProject(editor);
+  await saveVersion(editor, version, { texts: [aText({ content: 'Menu' })] });
+  const pc = await openEditor(page, editor, project);
+  const phonePage = await openPage(phone);
+  await signIn(phonePage, server, editor.user.email);
+  const onPhone = await openEditor(phonePage, editor, project);
+  await phonePage.context().setOffline(true);
+
+  for (const [device, ui, words] of [
+    [phonePage, onPhone, 'Winter menu'],
+    [page, pc, 'Autumn menu'],
+  ]) {
+    await ui.tapBar('Text: Menu');
+    await ui.open('Text');
+    await device.getByRole('textbox', { name: 'Words' }).fill(words);
+  }
+  await expect
+    .poll(() => editor.get(`/projects/${project.id}/draft`))
+    .toMatchObject({ edit: { timeline: { texts: [{ content: 'Autumn menu' }] } } });
+
+  await phonePage.context().setOffline(false);
+  await expect(phonePage.getByText('Your drafts were merged')).toBeVisible();
+  await expect(phonePage.getByText('Changed “Menu” to “Autumn menu”')).toBeVisible();
+  await phonePage.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  expect(titlesOf(await onPhone.save())).toEqual(['Winter menu']);
+});
